@@ -1,0 +1,37 @@
+import { AppState } from 'react-native';
+
+/** Android's share sheet and dialler can answer before they have taken the screen. */
+const HANDOVER_MS = 2000;
+
+let openErrands = 0;
+let lastErrandEndedAt = -Infinity;
+
+/** Runs something that shows another app (texting, camera, sharing), so that coming back does not lock ours. */
+export async function runErrand<Result>(errand: () => Promise<Result>): Promise<Result> {
+  openErrands += 1;
+  try {
+    return await errand();
+  } finally {
+    openErrands -= 1;
+    lastErrandEndedAt = Date.now();
+  }
+}
+
+/**
+ * Reports each return from the background with how long it lasted. `inactive` is not leaving: iOS
+ * goes there for the fingerprint prompt itself.
+ */
+export function onReturn(listener: (absence: { ms: number; onErrand: boolean }) => void): () => void {
+  let left: { at: number; onErrand: boolean } | null = null;
+  const subscription = AppState.addEventListener('change', (state) => {
+    const now = Date.now();
+    if (state === 'background') {
+      left ??= { at: now, onErrand: openErrands > 0 || now - lastErrandEndedAt < HANDOVER_MS };
+    } else if (state === 'active' && left) {
+      const { at, onErrand } = left;
+      left = null;
+      listener({ ms: now - at, onErrand });
+    }
+  });
+  return () => subscription.remove();
+}

@@ -1,0 +1,36 @@
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import { PHOTO_PIXELS, PHOTO_QUALITY } from '@ymd/core/contract/photos';
+import { runErrand } from './away';
+import { type KeptPhoto, keepPhoto } from './photoFiles';
+
+export type PhotoSource = 'camera' | 'library';
+export type PickedPhoto = { photo: KeptPhoto } | 'cancelled' | 'denied';
+
+/** The picker's own crop is not always square, and a browser has none. */
+async function squareJpeg(uri: string): Promise<string> {
+  // The decoded image is upright, whereas the picker can report the sensor's width and height.
+  const { width, height } = await ImageManipulator.manipulate(uri).renderAsync();
+  const side = Math.min(width, height);
+  const square = await ImageManipulator.manipulate(uri)
+    .crop({
+      originX: Math.floor((width - side) / 2),
+      originY: Math.floor((height - side) / 2),
+      width: side,
+      height: side,
+    })
+    .resize({ width: Math.min(side, PHOTO_PIXELS) })
+    .renderAsync();
+  return (await square.saveAsync({ format: SaveFormat.JPEG, compress: PHOTO_QUALITY })).uri;
+}
+
+/** Rejects when the chosen file cannot be read as a picture. The system's library picker needs no permission. */
+export function pickPhoto(source: PhotoSource): Promise<PickedPhoto> {
+  return runErrand(async () => {
+    if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) return 'denied';
+    const launch = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
+    const result = await launch({ mediaTypes: 'images', allowsEditing: true, aspect: [1, 1] });
+    const asset = result.assets?.[0];
+    return asset ? { photo: await keepPhoto(await squareJpeg(asset.uri)) } : 'cancelled';
+  });
+}
