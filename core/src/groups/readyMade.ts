@@ -1,0 +1,87 @@
+import type { Rule, RuleSet } from '../contract/groups';
+
+export interface ReadyMadeGroup extends RuleSet {
+  key: string;
+  name: string;
+  description: string;
+}
+
+const DRIFTING: Rule[] = [
+  { field: 'weeksMissed', op: 'gte', value: 3 },
+  { field: 'weeksMissed', op: 'lte', value: 12 },
+  { field: 'regularWeeks', op: 'gte', value: 4 },
+];
+
+/** Offered when a group is made, and never created unasked. */
+export const READY_MADE: readonly ReadyMadeGroup[] = [
+  {
+    key: 'drifting',
+    name: 'Drifting',
+    description: 'Used to come most weeks, and has now missed 3 or more',
+    match: 'all',
+    rules: DRIFTING,
+  },
+  {
+    key: 'followUp',
+    name: 'Needs a follow-up',
+    description: 'Drifting, and nobody has texted or called in 14 days',
+    match: 'all',
+    rules: [...DRIFTING, { field: 'contactedLastNDays', op: 'neq', value: 14 }],
+  },
+  {
+    key: 'newThisMonth',
+    name: 'New this month',
+    description: 'First seen in the last 30 days',
+    match: 'all',
+    rules: [{ field: 'firstSeenDaysAgo', op: 'lte', value: 30 }],
+  },
+  {
+    key: 'cameOnce',
+    name: 'Came once',
+    description: 'One visit, 14 to 90 days ago, and not back since',
+    match: 'all',
+    rules: [
+      { field: 'timesAttended', op: 'eq', value: 1 },
+      { field: 'lastAttendedDaysAgo', op: 'gte', value: 14 },
+      { field: 'lastAttendedDaysAgo', op: 'lte', value: 90 },
+    ],
+  },
+  {
+    key: 'regulars',
+    name: 'Regulars',
+    description: 'Comes most weeks, and has been here lately',
+    match: 'all',
+    rules: [
+      { field: 'regularWeeks', op: 'gte', value: 4 },
+      { field: 'weeksMissed', op: 'lte', value: 2 },
+    ],
+  },
+  {
+    key: 'nobodyKnowsThem',
+    name: 'Nobody knows them',
+    description: 'Came in the last 4 weeks, and has no leader',
+    match: 'all',
+    rules: [
+      { field: 'attendedLastNWeeks', op: 'eq', value: 4 },
+      { field: 'hasConnection', op: 'eq', value: false },
+    ],
+  },
+  {
+    key: 'birthdaysThisWeek',
+    name: 'Birthdays this week',
+    description: 'Today or in the next 6 days',
+    match: 'all',
+    rules: [{ field: 'birthdayInDays', op: 'lte', value: 6 }],
+  },
+  {
+    key: 'missingDetails',
+    name: 'Missing details',
+    description: 'No grade, no birth date or no parent phone',
+    match: 'any',
+    rules: [
+      { field: 'missing', op: 'eq', value: 'grade' },
+      { field: 'missing', op: 'eq', value: 'birthDate' },
+      { field: 'missing', op: 'eq', value: 'parentPhone' },
+    ],
+  },
+];
