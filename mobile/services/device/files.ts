@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { runErrand } from './away';
 
 export interface OutgoingFile {
   /** From `exportFileName`. */
@@ -18,7 +19,7 @@ export async function shareFile({ name, mimeType, content }: OutgoingFile): Prom
   const file = new File(exportsFolder(), name);
   file.create({ intermediates: true, overwrite: true });
   file.write(content);
-  await shareAsync(file.uri, { mimeType });
+  await runErrand(() => shareAsync(file.uri, { mimeType }));
 }
 
 /** Exports name minors and are not encrypted: call this at launch and at sign-out. */

@@ -1,6 +1,7 @@
 import { Orientation, printAsync, printToFileAsync } from 'expo-print';
 import { File } from 'expo-file-system';
 import type { PrintedPage } from '@/lib/printedPage';
+import { runErrand } from './away';
 import { shareFile } from './files';
 
 /** iOS takes margins from here, in points. Android takes them from the page's `@page` rule. */
@@ -13,7 +14,7 @@ const CLOSED = 'ERR_PRINT_INCOMPLETE';
 export async function printPage({ source, landscape }: PrintedPage): Promise<void> {
   try {
     const orientation = landscape ? Orientation.landscape : Orientation.portrait;
-    await printAsync({ html: source, orientation, margins });
+    await runErrand(() => printAsync({ html: source, orientation, margins }));
   } catch (error) {
     if ((error as { code?: string }).code !== CLOSED) throw error;
   }
