@@ -1,0 +1,24 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button } from './Button';
+import { Text } from './Text';
+
+interface Props {
+  title: string;
+  action?: { label: string; onPress: () => unknown };
+  children?: ReactNode;
+}
+
+export function Section({ title, action, children }: Props): ReactElement {
+  return (
+    <View className="mt-2 gap-3">
+      <View className="flex-row items-center pl-1">
+        <Text variant="label" role="heading" className="flex-1">
+          {title}
+        </Text>
+        {action && <Button small variant="link" className="-my-3 -mr-2" {...action} />}
+      </View>
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,118 @@
+import {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  BottomSheetModal,
+  BottomSheetView,
+} from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDismissKey } from '@/hooks/useDismissKey';
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
+import { IconButton } from './IconButton';
+import { ModalRegion } from './ModalRegion';
+import { Text } from './Text';
+
+export interface SheetProps {
+  open: boolean;
+  onClose: () => void;
+  title: string;
+  /** Stays in view below the content. */
+  footer?: ReactNode;
+  /** As high as a sheet goes, and unpadded, for children that scroll by themselves. */
+  tall?: boolean;
+  children: ReactNode;
+}
+
+const HANDLE_HEIGHT = 24;
+const MAX_WIDTH = 720;
+
+function Backdrop(props: BottomSheetBackdropProps): ReactElement {
+  return (
+    <View aria-hidden pointerEvents="box-none" className="absolute inset-0">
+      <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} opacity={0.45} />
+    </View>
+  );
+}
+
+function Handle(): ReactElement {
+  return (
+    <View className="h-6 items-center justify-center rounded-t-3xl border-t border-line bg-page dark:border-x">
+      <View className="h-1 w-10 rounded-full bg-outline" />
+    </View>
+  );
+}
+
+/**
+ * Its children are drawn at the app's root, outside the screen: they can use queries and `router`,
+ * but not the screen's own context, such as its route's parameters.
+ */
+export function Sheet({ open, onClose, title, footer, tall, children }: SheetProps): ReactElement {
+  const { t } = useTranslation();
+  const sheet = useRef<BottomSheetModal>(null);
+  const shown = useRef(false);
+  const { width, height } = useWindowDimensions();
+  const { bottom } = useSafeAreaInsets();
+  const keyboard = useKeyboardHeight();
+  useDismissKey(open, onClose);
+
+  useEffect(() => {
+    // Dismissing a sheet that is not showing stops it from ever being drawn.
+    if (open === shown.current) return;
+    shown.current = open;
+    Keyboard.dismiss();
+    if (open) sheet.current?.present();
+    else sheet.current?.dismiss();
+  }, [open]);
+
+  const onDismiss = (): void => {
+    if (!shown.current) return;
+    shown.current = false;
+    onClose();
+  };
+
+  const limit = height * 0.85 - HANDLE_HEIGHT;
+  return (
+    <BottomSheetModal
+      ref={sheet}
+      onDismiss={onDismiss}
+      stackBehavior="push"
+      // Only the handle drags, so ordinary lists and inputs work inside.
+      enableContentPanningGesture={false}
+      enableOverDrag={false}
+      animationConfigs={{ duration: 220 }}
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+      backdropComponent={Backdrop}
+      backgroundComponent={null}
+      handleComponent={Handle}
+      style={{ marginHorizontal: Math.max(0, (width - MAX_WIDTH) / 2) }}
+    >
+      <BottomSheetView>
+        <ModalRegion
+          aria-label={title}
+          className="border-line bg-page dark:border-x"
+          style={{ [tall ? 'height' : 'maxHeight']: limit, paddingBottom: Math.max(bottom, keyboard) }}
+        >
+          <View className="flex-row items-center gap-3 pb-3 pl-5 pr-4">
+            <Text variant="heading" role="heading" className="flex-1" numberOfLines={2}>
+              {title}
+            </Text>
+            <IconButton icon={X} variant="filled" label={t('common.close')} onPress={onClose} />
+          </View>
+          {tall ? (
+            <View className="flex-1">{children}</View>
+          ) : (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 px-4 pb-4">
+              {children}
+            </ScrollView>
+          )}
+          {footer ? <View className="gap-2 border-t border-line px-4 py-3">{footer}</View> : null}
+        </ModalRegion>
+      </BottomSheetView>
+    </BottomSheetModal>
+  );
+}

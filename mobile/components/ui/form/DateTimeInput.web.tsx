@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { fonts } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
+import type { DateTimeInputProps } from './DateTimeInput';
+
+/** The browser's own picker, which reads and writes the same plain dates and times. */
+export function DateTimeInput({ mode, label, value, onChange }: DateTimeInputProps): ReactElement {
+  const { colors, scheme } = useTheme();
+  return (
+    <input
+      type={mode}
+      aria-label={label}
+      // Without a limit the year takes six digits.
+      max={mode === 'date' ? '9999-12-31' : undefined}
+      value={value ?? ''}
+      onChange={(event) => onChange(event.target.value || null)}
+      style={{
+        alignSelf: 'flex-end',
+        minHeight: 44,
+        background: 'transparent',
+        color: value ? colors.strong : colors.muted,
+        colorScheme: scheme,
+        fontFamily: fonts.normal,
+        fontSize: 17,
+        outline: 'none',
+      }}
+    />
+  );
+}

@@ -1,0 +1,77 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { type ReactElement, useRef } from 'react';
+import { type FieldPath, type FieldValues, useFormState, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { confirm, toast } from '@/stores/overlays';
+import { Button } from '../Button';
+import { Screen, type ScreenProps } from '../Screen';
+
+interface Props<Values extends FieldValues, Output> extends Omit<ScreenProps, 'actions'> {
+  form: UseFormReturn<Values, unknown, Output>;
+  /** Gets the validated values, and leaves the screen itself. Return false to stay. What it throws is shown. */
+  onSave: (values: Output) => unknown;
+  saveLabel?: string;
+  /** Whether something outside the form's fields has changed. */
+  changed?: boolean;
+}
+
+/** Back, title and Save stay above the keyboard. Leaving with unsaved changes asks first. */
+export function FormScreen<Values extends FieldValues, Output>(props: Props<Values, Output>): ReactElement {
+  const { form, onSave, saveLabel, changed = false, ...screen } = props;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { isDirty, isSubmitting } = useFormState({ control: form.control });
+  const saving = useRef(false);
+  const saved = useRef(false);
+
+  usePreventRemove(isDirty || changed, async ({ data }) => {
+    const leave =
+      saved.current ||
+      (await confirm({
+        title: t('common.discard.title'),
+        message: t('common.discard.message'),
+        confirmLabel: t('common.discard.confirm'),
+        cancelLabel: t('common.discard.cancel'),
+        destructive: true,
+      }));
+    if (leave) navigation.dispatch(data.action);
+  });
+
+  const save = async (values: Output): Promise<void> => {
+    saved.current = true;
+    try {
+      if ((await onSave(values)) === false) saved.current = false;
+    } catch (error) {
+      saved.current = false;
+      const { message, field } = error as Error & { field?: FieldPath<Values> };
+      if (field && form.getValues(field) !== undefined)
+        form.setError(field, { message }, { shouldFocus: true });
+      else toast(message, { tone: 'error' });
+    }
+  };
+
+  const submit = async (): Promise<void> => {
+    // A second tap can arrive before the button is drawn as busy.
+    if (saving.current) return;
+    saving.current = true;
+    await form.handleSubmit(save, () => toast(t('common.checkForm'), { tone: 'error' }))();
+    saving.current = false;
+  };
+
+  return (
+    <Screen
+      {...screen}
+      actions={
+        <Button
+          small
+          variant="gold"
+          label={saveLabel ?? t('common.save')}
+          loading={isSubmitting}
+          onPress={submit}
+          className="px-4"
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,1 @@
+export const texting = {} as const;
