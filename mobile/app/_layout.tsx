@@ -1,14 +1,26 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
+import { AccountProvider } from '@/components/sync/AccountProvider';
+import { ScreenGuard } from '@/components/sync/ScreenGuard';
 import { AppFrame } from '@/components/ui/AppFrame';
 import { UiProviders } from '@/components/ui/UiProviders';
+import { startCrashReports } from '@/services/device/crashReports';
+import { deleteExports } from '@/services/device/files';
+
+startCrashReports();
+deleteExports();
 
 export default function RootLayout(): ReactElement {
   return (
-    <UiProviders>
-      <AppFrame>
-        <Stack screenOptions={{ headerShown: false }} />
-      </AppFrame>
-    </UiProviders>
+    <AccountProvider>
+      <UiProviders>
+        <AppFrame>
+          <Stack
+            screenOptions={{ headerShown: false }}
+            screenLayout={({ route, children }) => <ScreenGuard name={route.name}>{children}</ScreenGuard>}
+          />
+        </AppFrame>
+      </UiProviders>
+    </AccountProvider>
   );
 }

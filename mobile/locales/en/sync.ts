@@ -1,1 +1,31 @@
-export const sync = {} as const;
+export const sync = {
+  errors: {
+    unreachable: 'Can’t reach the server. Check your connection, then try again.',
+    notSaved: 'Not saved: this device’s storage is full. Free some space, then try again.',
+  },
+  labels: {
+    add: 'Add {{what}}',
+    change: 'Change {{what}}',
+    delete: 'Delete {{what}}',
+    unknown: 'a record',
+    someone: 'someone',
+    present: 'Mark {{name}} present at {{event}}',
+    absent: 'Mark {{name}} absent from {{event}}',
+    link: 'Link {{parent}} to {{student}}',
+    unlink: 'Unlink {{parent}} from {{student}}',
+    connect: 'Connect {{staff}} with {{student}}',
+    disconnect: 'Disconnect {{staff}} from {{student}}',
+  },
+  things: {
+    school: 'the school “{{name}}”',
+    series: 'the series “{{name}}”',
+    template: 'the template “{{name}}”',
+    event: 'the event “{{name}}”',
+    moment_one: 'a moment about {{name}}',
+    moment_other: 'a moment about {{count}} students',
+    text_one: 'the record of a text to {{name}}',
+    text_other: 'the record of a text to {{count}} students',
+    call_one: 'the record of a call to {{name}}',
+    call_other: 'the record of a call about {{count}} students',
+  },
+} as const;

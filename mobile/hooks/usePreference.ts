@@ -1,0 +1,14 @@
+import { useCallback, useMemo } from 'react';
+import { account } from '@/stores/session';
+import { useValueChanges, writeValue } from '@/stores/values';
+
+/** Like `useState`, but kept for this account across launches and shared by every hook with the same key. */
+export function usePreference<Value>(
+  key: string,
+  fallback: Value,
+): [Value, (value: Value | undefined) => void] {
+  const text = useValueChanges(() => account().values.get(key));
+  const stored = useMemo(() => (text === undefined ? undefined : (JSON.parse(text) as Value)), [text]);
+  const set = useCallback((value: Value | undefined) => writeValue(key, value), [key]);
+  return [stored === undefined ? fallback : stored, set];
+}

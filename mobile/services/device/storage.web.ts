@@ -1,0 +1,51 @@
+import { xchacha20poly1305 } from '@noble/ciphers/chacha.js';
+import { hexToBytes, managedNonce } from '@noble/ciphers/utils.js';
+import type { Shelf, Shelves } from '../sync/shelf';
+
+// Web storage holds text, so each encrypted byte is kept as one character.
+const CHUNK = 8192;
+
+function asText(bytes: Uint8Array): string {
+  let text = '';
+  for (let at = 0; at < bytes.length; at += CHUNK)
+    text += String.fromCharCode(...bytes.subarray(at, at + CHUNK));
+  return text;
+}
+
+function asBytes(text: string): Uint8Array {
+  return new Uint8Array(text.length).map((_, at) => text.charCodeAt(at));
+}
+
+function openShelf(storage: Storage, prefix: string, key: Uint8Array): Shelf {
+  const cipher = managedNonce(xchacha20poly1305)(key);
+  const keys = (): string[] =>
+    Object.keys(storage)
+      .filter((name) => name.startsWith(prefix))
+      .map((name) => name.slice(prefix.length));
+  const remove = (name: string): void => storage.removeItem(prefix + name);
+  return {
+    get(name) {
+      const sealed = storage.getItem(prefix + name);
+      try {
+        return sealed ? new TextDecoder().decode(cipher.decrypt(asBytes(sealed))) : undefined;
+      } catch {
+        return undefined;
+      }
+    },
+    set: (name, value) =>
+      storage.setItem(prefix + name, asText(cipher.encrypt(new TextEncoder().encode(value)))),
+    remove,
+    keys,
+    clear: () => keys().forEach(remove),
+  };
+}
+
+/** The cache ends with the tab. Writes and drafts outlast it, unreadable until the server gives the key again. */
+export function openShelves(account: string, serverKey: string): Shelves {
+  const key = hexToBytes(serverKey);
+  return {
+    cache: openShelf(sessionStorage, `cache.${account}/`, key),
+    queue: openShelf(localStorage, `queue.${account}/`, key),
+    values: openShelf(localStorage, `values.${account}/`, key),
+  };
+}
