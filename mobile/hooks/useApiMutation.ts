@@ -18,7 +18,7 @@ export function useApiMutation<Name extends RouteName>(
       await queue.flush();
       const reply = await api.send(name, args as AnyArgs, options);
       if (isWrite(routes[name])) {
-        refresher.after(name);
+        refresher.after();
         refresher.hurry();
       }
       return reply as Reply<Name>;

@@ -3,7 +3,6 @@ import { notFound } from '@ymd/core/contract/refusal';
 import { type RouteName, routes } from '@ymd/core/contract/routes';
 import { byId } from '@ymd/core/memo';
 import { useShallow } from 'zustand/react/shallow';
-import { shallow } from 'zustand/shallow';
 import { listKey } from '@/lib/queryKeys';
 import type { CachedList } from '@/lib/takenWrites';
 import type { Reply } from '@/services/api/requests';
@@ -51,8 +50,11 @@ function overlaid<Item>(base: readonly Item[], commands: Command[]): readonly It
   const [first] = commands;
   if (!first) return base;
   const known = overlays.get(first);
-  if (known?.base === base && shallow(known.commands, commands)) return known.items as readonly Item[];
-  const items = withWrites(base, commands);
+  // A tap only adds to the end of the queue, so the writes before it need not be made again.
+  const builtOn = known?.base === base && known.commands.every((each, at) => each === commands[at]);
+  const items = builtOn
+    ? withWrites(known.items as readonly Item[], commands.slice(known.commands.length))
+    : withWrites(base, commands);
   overlays.set(first, { base, commands, items });
   return items;
 }

@@ -22,6 +22,11 @@ const UNMOVED_BY_TAPS: readonly RouteName[] = [
   'layouts.list',
 ];
 
+/** Marks, ticks and the count of guests come in quick runs. */
+function isTap({ route, body = {} }: Command): boolean {
+  return route in BATCHES || Object.keys(body).join() === 'guests';
+}
+
 export interface CachedList<Item> {
   items: readonly Item[];
   /** The list was never fetched, and holds only this phone's own writes. */
@@ -43,7 +48,7 @@ export async function cacheTaken(client: QueryClient, commands: Command[], reply
 
 export interface Refresher {
   /** Notes that a write has outdated what the phone holds, and refetches what is in use once writing pauses. */
-  after(route: RouteName): void;
+  after(taken?: Command): void;
   /** Refetches without waiting for the pause, as when the person leaves the roll for its stats. */
   hurry(): void;
   close(): void;
@@ -61,8 +66,8 @@ export function createRefresher(client: QueryClient): Refresher {
 
   return {
     hurry,
-    after(route) {
-      const tap = route in BATCHES;
+    after(taken) {
+      const tap = taken !== undefined && isTap(taken);
       for (const query of client.getQueryCache().getAll()) {
         if (tap && UNMOVED_BY_TAPS.includes(query.queryKey[0] as RouteName)) continue;
         query.invalidate();

@@ -56,7 +56,7 @@ export function openAccount(identity: Identity, credentials: Credentials): Accou
     async onTaken(commands, reply) {
       await cache.restored;
       await cacheTaken(queryClient, commands, reply);
-      if (commands[0]) refresher.after(commands[0].route);
+      refresher.after(commands[0]);
       await cache.saved();
     },
   });
