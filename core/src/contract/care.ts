@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { message } from '../texting/mergeFields';
 import { LIMITS } from './limits';
 import { defineRoutes, resource } from './route';
 import { id, ownIdentity, plainDate, requiredText, stamped, stored } from './values';
@@ -30,7 +31,7 @@ export type Contact = z.infer<typeof contact>;
 
 export const templateFields = z.object({
   name: requiredText('Enter a name'),
-  body: requiredText('Write the message', LIMITS.longTextLength),
+  body: message.min(1, 'Write the message'),
 });
 export const template = templateFields.extend(stored);
 export type Template = z.infer<typeof template>;

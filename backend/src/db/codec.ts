@@ -1,0 +1,50 @@
+import type { Cell, Row } from './database';
+
+export type ColumnType = 'plain' | 'flag' | 'instant' | 'json';
+
+export const columnName = (field: string): string =>
+  field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
+export const isoInstant = (milliseconds: number): string => new Date(milliseconds).toISOString();
+
+const WRITE: Record<ColumnType, (value: unknown) => Cell> = {
+  plain: (value) => value as Cell,
+  flag: (value) => (value ? 1 : 0),
+  instant: (value) => Date.parse(value as string),
+  json: (value) => JSON.stringify(value),
+};
+const READ: Record<ColumnType, (cell: Cell) => unknown> = {
+  plain: (cell) => cell,
+  flag: (cell) => cell === 1,
+  instant: (cell) => isoInstant(cell as number),
+  json: (cell) => JSON.parse(cell as string),
+};
+
+/** Turns a record's fields into a row's columns and back, the same way on both engines. */
+export class Codec<Shape> {
+  private readonly columns: { field: string; column: string; type: ColumnType }[];
+
+  constructor(types: Record<keyof Shape & string, ColumnType>) {
+    this.columns = Object.entries<ColumnType>(types).map(([field, type]) => ({
+      field,
+      column: columnName(field),
+      type,
+    }));
+  }
+
+  /** Fields that are undefined, or not this record's, are left out. */
+  toRow(fields: Partial<Shape>): Row {
+    const row: Row = {};
+    for (const { field, column, type } of this.columns) {
+      const value = (fields as Record<string, unknown>)[field];
+      if (value !== undefined) row[column] = WRITE[type](value);
+    }
+    return row;
+  }
+
+  fromRow(row: Row): Shape {
+    // Adding this many keys one by one would leave a slow dictionary object; fromEntries does not.
+    return Object.fromEntries(
+      this.columns.map(({ field, column, type }) => [field, READ[type](row[column] as Cell)]),
+    ) as Shape;
+  }
+}

@@ -1,0 +1,45 @@
+import { sql } from 'kysely';
+import type { Database } from './database';
+import { firstRelease } from './migrations/001-first-release';
+
+/** The words in which the two engines' schemas differ. */
+export interface Dialect {
+  id: string;
+  bytes: string;
+  /** Ends a table that is stored in the order of its primary key. */
+  clustered: string;
+}
+
+const DIALECTS: Record<Database['engine'], Dialect> = {
+  sqlite: { id: 'text', bytes: 'blob', clustered: 'without rowid' },
+  postgres: { id: 'text collate "C"', bytes: 'bytea', clustered: '' },
+};
+
+/** Add to the end only. A released migration never changes. */
+const MIGRATIONS: readonly ((dialect: Dialect) => string[])[] = [firstRelease];
+
+/** Any number that other programs on the same PostgreSQL database are unlikely to lock. */
+const MIGRATION_LOCK = 7_961_002;
+
+/** Brings the schema up to date in one transaction. Servers that start together take turns, so only one migrates. */
+export async function migrate(database: Database): Promise<void> {
+  await database.write(async (queries) => {
+    if (database.engine === 'postgres')
+      await sql`select pg_advisory_xact_lock(${MIGRATION_LOCK})`.execute(queries);
+    await sql`create table if not exists migrations (version integer primary key)`.execute(queries);
+    const applied = (await queries.selectFrom('migrations').select('version').execute()).length;
+    if (applied > MIGRATIONS.length) {
+      throw new Error(
+        'This database was made by a newer version of Youth Ministry Database. Upgrade the server to open it.',
+      );
+    }
+    for (const [index, migration] of MIGRATIONS.entries()) {
+      if (index < applied) continue;
+      for (const statement of migration(DIALECTS[database.engine])) await sql.raw(statement).execute(queries);
+      await queries
+        .insertInto('migrations')
+        .values({ version: index + 1 })
+        .execute();
+    }
+  });
+}

@@ -1,0 +1,125 @@
+import type { Snapshot } from '@ymd/core/attendance/snapshot';
+import type { Codec } from './codec';
+import type { Row } from './database';
+import { KINDS } from './kinds';
+import type { MinistryState } from './ministries';
+import { unpackRoll } from './rolls';
+import type { Scope } from './scope';
+import { type Element, type SetKind, SETS } from './sets';
+import { buildSnapshot } from './snapshot';
+
+interface Source<Item> {
+  table: string;
+  entry: (row: Row) => [key: string, item: Item];
+}
+
+const records = <Item>({ table, codec }: { table: string; codec: Codec<Item> }): Source<Item> => ({
+  table,
+  entry: (row) => [row.id as string, codec.fromRow(row)],
+});
+
+const elements = <Fields>({ table, codec, owner, member }: SetKind<Fields>): Source<Element<Fields>> => ({
+  table,
+  entry: (row) => {
+    const element = codec.fromRow(row);
+    return [[...owner, member].map((field) => element[field]).join(), element];
+  },
+});
+
+const SOURCES = {
+  staff: records(KINDS.staff),
+  schools: records(KINDS.schools),
+  students: records(KINDS.students),
+  parents: records(KINDS.parents),
+  series: records(KINDS.series),
+  events: records(KINDS.events),
+  groups: records(KINDS.groups),
+  checklists: records(KINDS.checklists),
+  contacts: records(KINDS.contacts),
+  parentLinks: elements(SETS.parentLinks),
+  groupMembers: elements(SETS.groupMembers),
+  connections: elements(SETS.connections),
+  ticks: elements(SETS.ticks),
+  rolls: {
+    table: 'rolls',
+    entry: (row: Row): [string, ReturnType<typeof unpackRoll>] => [row.event_id as string, unpackRoll(row)],
+  },
+};
+
+type SourceName = keyof typeof SOURCES;
+export type Tables = {
+  [Name in SourceName]: ReadonlyMap<string, ReturnType<(typeof SOURCES)[Name]['entry']>[1]>;
+};
+
+/** The tables that lose rows, by a foreign key, when a record is deleted. */
+const CASCADES: Partial<Record<string, readonly SourceName[]>> = {
+  staff: ['connections'],
+  students: ['parentLinks', 'groupMembers', 'connections', 'ticks'],
+  parents: ['parentLinks'],
+  groups: ['groupMembers', 'checklists', 'ticks'],
+  checklists: ['ticks'],
+};
+
+/** A ministry's rows at one revision, and the snapshot made of them. Nothing in it ever changes. */
+export interface Mirror {
+  revision: number;
+  epoch: string;
+  tables: Tables;
+  snapshot: Snapshot;
+}
+
+/** Makes the mirror of `state` from an older one, reading only the rows written since. `scope` must see exactly that state. */
+export async function advance(
+  older: Mirror | undefined,
+  scope: Scope,
+  state: MinistryState,
+): Promise<Mirror> {
+  const usable =
+    older?.epoch === state.epoch &&
+    older.revision <= state.revision &&
+    older.snapshot.ministry.timeZone === state.ministry.timeZone;
+  const base = usable ? older : undefined;
+  const since = base?.revision ?? 0;
+  const deleted = base
+    ? ((await scope.select('tombstones').select(['kind', 'id']).where('rev', '>', since).execute()) as Row[])
+    : [];
+  const reread = new Set(deleted.flatMap(({ kind }) => CASCADES[kind as string] ?? []));
+  const changed = base && (await changedTables(scope, since));
+
+  const tables: Record<string, ReadonlyMap<string, unknown>> = {};
+  for (const name of Object.keys(SOURCES) as SourceName[]) {
+    const { table, entry } = SOURCES[name];
+    const held = reread.has(name) ? undefined : base?.tables[name];
+    const gone = deleted.filter(({ kind }) => kind === (name === 'rolls' ? 'events' : table));
+    if (held && gone.length === 0 && !changed?.has(table)) {
+      tables[name] = held;
+      continue;
+    }
+    const next = new Map<string, unknown>(held);
+    for (const { id } of gone) next.delete(id as string);
+    const rows = (await scope
+      .select(table)
+      .selectAll()
+      .where('rev', '>', held ? since : 0)
+      .execute()) as Row[];
+    for (const row of rows) next.set(...(entry(row) as [string, unknown]));
+    tables[name] = next;
+  }
+  return {
+    revision: state.revision,
+    epoch: state.epoch,
+    tables: tables as Tables,
+    snapshot: buildSnapshot(state, tables as Tables, base),
+  };
+}
+
+/** One round trip, in place of one for each table. */
+async function changedTables(scope: Scope, since: number): Promise<Set<string>> {
+  const names = Object.values(SOURCES).map(({ table }) => table);
+  const row = (await scope.queries
+    .selectNoFrom((eb) =>
+      names.map((table) => eb.exists(scope.select(table).select('rev').where('rev', '>', since)).as(table)),
+    )
+    .executeTakeFirstOrThrow()) as Record<string, unknown>;
+  return new Set(names.filter((table) => row[table]));
+}

@@ -1,0 +1,59 @@
+import Sqlite from 'better-sqlite3';
+import { type DatabaseConnection, Kysely, SqliteDialect, SqliteDriver } from 'kysely';
+import { LRUCache } from 'lru-cache';
+import type { Database, Queries } from './database';
+
+export const IN_MEMORY = ':memory:';
+
+function connect(file: string, begin: 'begin' | 'begin immediate'): Queries {
+  const connection = new Sqlite(file, { timeout: 5000 });
+  connection.pragma('journal_mode = WAL');
+  // With WAL the default is NORMAL, which loses acknowledged writes in a power cut.
+  connection.pragma('synchronous = FULL');
+  connection.pragma('fullfsync = ON');
+  connection.pragma('foreign_keys = ON');
+  // An erased student must not linger in the file's free pages.
+  connection.pragma('secure_delete = ON');
+  connection.pragma('wal_autocheckpoint = 10000');
+
+  const statements = new LRUCache<string, Sqlite.Statement>({
+    max: 300,
+    memoMethod: (sql) => connection.prepare(sql),
+  });
+  const config = {
+    database: { prepare: (sql: string) => statements.memo(sql), close: () => connection.close() },
+  };
+
+  class Driver extends SqliteDriver {
+    override async beginTransaction(): Promise<void> {
+      statements.memo(begin).run();
+    }
+
+    // SQLite rolls back by itself when the disk is full. A second rollback would fail and hide that error.
+    override async rollbackTransaction(current: DatabaseConnection): Promise<void> {
+      if (connection.inTransaction) await super.rollbackTransaction(current);
+    }
+  }
+  class Dialect extends SqliteDialect {
+    override createDriver(): SqliteDriver {
+      return new Driver(config);
+    }
+  }
+  return new Kysely({ dialect: new Dialect(config) });
+}
+
+/** Reads have a connection of their own, so that a long import does not hold them up. */
+export function openSqlite(file: string): Database {
+  const writer = connect(file, 'begin immediate');
+  const reader = file === IN_MEMORY ? writer : connect(file, 'begin');
+  return {
+    engine: 'sqlite',
+    reader,
+    read: (work) => reader.transaction().execute(work),
+    write: (work) => writer.transaction().execute(work),
+    close: async () => {
+      if (reader !== writer) await reader.destroy();
+      await writer.destroy();
+    },
+  };
+}

@@ -1,0 +1,47 @@
+import { invalid, parseOrRefuse } from '@ymd/core/contract/refusal';
+import type { Route } from '@ymd/core/contract/route';
+import { requiredText } from '@ymd/core/contract/values';
+import type { FastifyRequest } from 'fastify';
+import type { AnyCall, AnyHandle, AnyHandler } from '../routes/handler';
+import type { Actor } from '../services/context';
+
+const idempotencyKey = requiredText('Send a key, or leave the header out', 200).optional();
+
+/** Runs a write in its one transaction, with its receipt. A key that was seen before changes nothing. */
+export async function runWrite(
+  route: Route,
+  request: FastifyRequest,
+  call: AnyCall & { actor: Actor },
+  handle: AnyHandle,
+  handlers: Record<string, AnyHandler>,
+): Promise<unknown> {
+  const { onRepeat } = route;
+  const { server, actor } = call;
+  const key =
+    onRepeat === 'runAgain'
+      ? undefined
+      : parseOrRefuse(idempotencyKey, request.headers['idempotency-key'], 'Idempotency-Key');
+  const asked = `${request.method} ${request.url}`;
+  const later: (() => Promise<void>)[] = [];
+
+  const answer = await server.stores.write(actor.ministryId, async (store) => {
+    const inside = { ...call, store, afterCommit: (work: () => Promise<void>) => void later.push(work) };
+    if (key === undefined) return handle(inside);
+    const receipt = await store.receipts.find(actor.id, key);
+    if (receipt && receipt.request !== asked)
+      throw invalid('That key was already used for another request', 'Idempotency-Key');
+    if (receipt) {
+      return typeof onRepeat === 'object'
+        ? (handlers[onRepeat.read] as AnyHandle)({ ...inside, params: { id: receipt.outcome } })
+        : receipt.outcome;
+    }
+    const result = await handle(inside);
+    await store.receipts.add(actor.id, key, {
+      request: asked,
+      outcome: typeof onRepeat === 'object' ? (result as { id: string }).id : result,
+    });
+    return result;
+  });
+  for (const work of later) await work();
+  return answer;
+}

@@ -1,0 +1,70 @@
+import { conflict } from '@ymd/core/contract/refusal';
+import { byId } from '@ymd/core/memo';
+import { LAST_GRADE } from '@ymd/core/people/grades';
+import type { PromotionRecord } from '../db/kinds';
+import type { Store } from '../db/store';
+import type { Actor } from './context';
+
+interface Counts {
+  promoted: number;
+  archived: number;
+}
+
+function countsOf(moved: PromotionRecord['moved']): Counts {
+  const archived = Object.values(moved).filter((grade) => grade === LAST_GRADE).length;
+  return { promoted: Object.keys(moved).length - archived, archived };
+}
+
+export async function listPromotions(
+  store: Store,
+): Promise<{ items: (Counts & { id: string; createdAt: string })[] }> {
+  return {
+    items: (await store.promotions.all())
+      .reverse()
+      .map(({ id, createdAt, moved }) => ({ id, createdAt, ...countsOf(moved) })),
+  };
+}
+
+/** Moves each active student up a grade and archives grade 12. It changes no mark: the past keeps its grades. */
+export async function promote(
+  actor: Actor,
+  store: Store,
+  dryRun: boolean,
+): Promise<Counts & { id: string | null }> {
+  const halfYearAgo = new Date(store.now);
+  halfYearAgo.setUTCMonth(halfYearAgo.getUTCMonth() - 6);
+  if ((await store.promotions.all()).some(({ createdAt }) => new Date(createdAt) > halfYearAgo)) {
+    throw conflict(
+      'promoted_recently',
+      'A new school year was started less than 6 months ago. Undo that first to start it again',
+    );
+  }
+  const { students } = await store.snapshot();
+  const moved = Object.fromEntries(
+    students.flatMap(({ id, active, grade }) => (active && grade !== null ? [[id, grade] as const] : [])),
+  );
+  if (dryRun) return { id: null, ...countsOf(moved) };
+
+  for (const [id, grade] of Object.entries(moved)) {
+    await store.students.update(id, grade === LAST_GRADE ? { active: false } : { grade: grade + 1 });
+  }
+  const { id } = await store.promotions.create({ moved });
+  await store.audit(actor.id, 'promotion', id, { ...countsOf(moved) });
+  return { id, ...countsOf(moved) };
+}
+
+/** Puts back each student who still stands where the promotion left them; a grade corrected since then stays. */
+export async function undoPromotion(actor: Actor, store: Store, id: string): Promise<void> {
+  const { moved } = await store.promotions.get(id);
+  if ((await store.promotions.all()).at(-1)?.id !== id)
+    throw conflict('not_latest', 'Only the latest school year can be undone');
+  const students = byId((await store.snapshot()).students);
+  for (const [studentId, grade] of Object.entries(moved)) {
+    const student = students.get(studentId);
+    if (grade === LAST_GRADE && student?.grade === grade)
+      await store.students.update(studentId, { active: true });
+    else if (student?.grade === grade + 1) await store.students.update(studentId, { grade });
+  }
+  await store.promotions.remove(id);
+  await store.audit(actor.id, 'promotionUndone', id);
+}
