@@ -30,7 +30,6 @@ export const sync = {
     discardHeld_other:
       'The {{count, number}} changes that depend on it are discarded too. This can’t be undone.',
     held: 'Waiting for this',
-    more: 'and {{count, number}} more',
     empty: 'Everything is sent',
     emptyHint: 'Changes that you make without a signal wait here.',
     blank: 'Blank',

@@ -1,0 +1,104 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { MinistryEvent } from '@ymd/core/contract/events';
+import { LIMITS } from '@ymd/core/contract/limits';
+import { router } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { NotAllowed } from '@/components/ui/EmptyState';
+import { FormScreen } from '@/components/ui/form/FormScreen';
+import { SelectField } from '@/components/ui/form/SelectField';
+import { TextField } from '@/components/ui/form/TextField';
+import { MenuGroup } from '@/components/ui/Menu';
+import { Screen } from '@/components/ui/Screen';
+import { changedFields } from '@/hooks/recordWrites';
+import { eventWrites } from '@/hooks/useEvents';
+import { useCan, useMinistry } from '@/hooks/useMe';
+import { seriesWrites, useSeries } from '@/hooks/useSeries';
+import { useToday } from '@/hooks/useToday';
+import { goBack } from '@/lib/navigation';
+import { attempt } from '@/stores/attempt';
+import { confirm, toast } from '@/stores/overlays';
+import { save } from '@/stores/writes';
+import { EventTimeFields } from './EventTimeFields';
+import { type EventDraft, eventSchema, newValues, valuesOf } from './eventValues';
+
+export function EventForm({ event }: { event?: MinistryEvent }): ReactElement {
+  const { t } = useTranslation();
+  const { timeZone } = useMinistry();
+  const today = useToday();
+  const canManage = useCan('manageEvents');
+  const series = useSeries().items;
+  // Changes are measured from the event as it was opened, so that another phone's edits meanwhile are kept.
+  const [opened] = useState(event);
+  const form = useForm({
+    resolver: zodResolver(eventSchema(timeZone)),
+    defaultValues: opened ? valuesOf(opened, timeZone) : newValues(today),
+  });
+  const { control } = form;
+
+  function onSave({ repeats, ...fields }: EventDraft): void {
+    if (opened) {
+      const changes = changedFields(opened, fields);
+      const moved = (changes.startAt ?? changes.endAt) && { startAt: fields.startAt, endAt: fields.endAt };
+      eventWrites.update(opened.id, { ...changes, ...moved });
+    } else {
+      const later = repeats.map((span) => ({ ...fields, ...span, guests: 0 }));
+      save(...[fields, ...later].map((each) => eventWrites.creating(each)));
+    }
+    toast(opened ? t('common.saved') : t('events.form.added', { count: repeats.length + 1 }));
+    goBack();
+  }
+
+  async function remove({ id, name }: MinistryEvent): Promise<void> {
+    const sure = await confirm({
+      title: t('events.delete.title', { name }),
+      message: t('events.delete.message'),
+      confirmLabel: t('common.delete'),
+      destructive: true,
+    });
+    if (!sure || !attempt(() => eventWrites.remove(id))) return;
+    toast(t('events.delete.done'));
+    // The form is gone with its event by the next tick, and with it the question about unsaved changes.
+    setTimeout(() => router.dismissTo('/events'));
+  }
+
+  function addSeries(name: string): string | null {
+    let id: string | null = null;
+    attempt(() => (id = seriesWrites.create({ name: name.slice(0, LIMITS.nameLength) })));
+    return id;
+  }
+
+  const title = t(opened ? 'events.edit' : 'events.new');
+  if (!canManage)
+    return (
+      <Screen title={title}>
+        <NotAllowed />
+      </Screen>
+    );
+  return (
+    <FormScreen form={form} title={title} onSave={onSave}>
+      <MenuGroup footer={t('events.form.seriesHint')}>
+        <TextField control={control} name="name" label={t('events.form.name')} />
+        <SelectField
+          control={control}
+          name="seriesId"
+          label={t('events.form.series')}
+          options={[
+            { value: null, label: t('events.form.noSeries') },
+            ...series.map(({ id, name }) => ({ value: id, label: name })),
+          ]}
+          onAdd={addSeries}
+        />
+      </MenuGroup>
+      <EventTimeFields form={form} canRepeat={!opened} />
+      <MenuGroup>
+        <TextField control={control} name="location" label={t('events.form.location')} />
+        <TextField control={control} name="guests" kind="number" label={t('events.form.guests')} hint={t('events.form.guestsHint')} />
+        <TextField control={control} name="note" kind="long" label={t('events.form.note')} />
+      </MenuGroup>
+      {event && <Button variant="destructive" label={t('events.delete.action')} onPress={() => remove(event)} />}
+    </FormScreen>
+  );
+}

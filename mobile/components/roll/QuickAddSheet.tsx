@@ -1,0 +1,137 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { MinistryEvent } from '@ymd/core/contract/events';
+import { type Student, studentFields } from '@ymd/core/contract/roster';
+import { GENDERS } from '@ymd/core/contract/values';
+import { GRADES } from '@ymd/core/people/grades';
+import { displayName, foldName, type Named } from '@ymd/core/people/names';
+import { type ReactElement, useEffect } from 'react';
+import { Controller, useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { SelectField } from '@/components/ui/form/SelectField';
+import { TextField } from '@/components/ui/form/TextField';
+import { MenuGroup } from '@/components/ui/Menu';
+import { Notice } from '@/components/ui/Notice';
+import { Segmented } from '@/components/ui/Segmented';
+import { Sheet } from '@/components/ui/Sheet';
+import { marking } from '@/hooks/useAttendance';
+import { useSchools } from '@/hooks/useSchools';
+import { studentWrites, useStudents } from '@/hooks/useStudents';
+import type { Write } from '@/services/sync/command';
+import { attempt } from '@/stores/attempt';
+import { toast } from '@/stores/overlays';
+import { save } from '@/stores/writes';
+import { describePerson } from './describePerson';
+
+/** All that a volunteer without `editStudents` may set. */
+const schema = studentFields.pick({ firstName: true, lastName: true, gender: true, grade: true, schoolId: true });
+const BLANK = { firstName: '', lastName: '', gender: 'unspecified', grade: null, schoolId: null } as const;
+
+function namesakes(students: readonly Student[], firstName: string, lastName: string): Student[] {
+  const [first, last] = [foldName(firstName), foldName(lastName)];
+  if (!first || !last) return [];
+  return students.filter(
+    (each) =>
+      foldName(each.lastName) === last &&
+      [each.firstName, each.preferredName ?? ''].some((name) => foldName(name) === first),
+  );
+}
+
+interface Props {
+  event: MinistryEvent;
+  open: boolean;
+  /** What was searched for without success, to start the name from. */
+  typed: string;
+  onClose: () => void;
+  onMarked: () => void;
+}
+
+/** Adds a student and marks them present. Closing it keeps what was typed. */
+export function QuickAddSheet({ event, open, typed, onClose, onMarked }: Props): ReactElement {
+  const { t } = useTranslation();
+  const schools = useSchools().items;
+  const students = useStudents().items;
+  const { control, handleSubmit, reset } = useForm({ resolver: zodResolver(schema), defaultValues: BLANK });
+  const same = namesakes(students, ...useWatch({ control, name: ['firstName', 'lastName'] }));
+
+  useEffect(() => {
+    const [firstName = '', ...rest] = typed.trim().split(/\s+/).map((word) => word.charAt(0).toUpperCase() + word.slice(1));
+    reset({ ...BLANK, firstName, lastName: rest.join(' ') });
+  }, [typed, reset]);
+
+  function mark(student: Named & { id: string }, ...before: Write[]): void {
+    if (!attempt(() => save(...before, marking(event, student, 'student', true)))) return;
+    toast(t('events.quickAdd.added', { name: displayName(student) }));
+    reset(BLANK);
+    onClose();
+    onMarked();
+  }
+
+  const add = handleSubmit((fields) => {
+    const create = studentWrites.creating(fields);
+    mark({ ...fields, id: create.body.id }, create);
+  });
+
+  return (
+    <Sheet
+      open={open}
+      onClose={onClose}
+      title={t('events.quickAdd.title')}
+      footer={
+        <Button
+          variant={same.length > 0 ? 'secondary' : 'primary'}
+          label={t(same.length > 0 ? 'events.quickAdd.saveAnyway' : 'events.quickAdd.save')}
+          onPress={add}
+        />
+      }
+    >
+      <MenuGroup>
+        <TextField control={control} name="firstName" kind="name" label={t('events.quickAdd.firstName')} />
+        <TextField control={control} name="lastName" kind="name" label={t('events.quickAdd.lastName')} />
+      </MenuGroup>
+      {same[0] && (
+        <Notice tone="warning" message={t('events.quickAdd.exists', { name: displayName(same[0]) })}>
+          {same.map((student) => (
+            <Button
+              small
+              key={student.id}
+              label={t('events.quickAdd.markExisting', { who: describePerson(student, schools) })}
+              onPress={() => mark(student)}
+            />
+          ))}
+        </Notice>
+      )}
+      <Controller
+        control={control}
+        name="gender"
+        render={({ field: { value, onChange } }) => (
+          <Segmented
+            label={t('events.quickAdd.gender')}
+            options={GENDERS.map((gender) => ({ value: gender, label: t(`common.gender.${gender}`) }))}
+            {...{ value, onChange }}
+          />
+        )}
+      />
+      <MenuGroup>
+        <SelectField
+          control={control}
+          name="grade"
+          label={t('events.quickAdd.grade')}
+          options={[
+            { value: null, label: t('common.noGrade') },
+            ...GRADES.map((grade) => ({ value: grade, label: t('common.grade', { grade }) })),
+          ]}
+        />
+        <SelectField
+          control={control}
+          name="schoolId"
+          label={t('events.quickAdd.school')}
+          options={[
+            { value: null, label: t('common.noSchool') },
+            ...schools.map(({ id, name }) => ({ value: id, label: name })),
+          ]}
+        />
+      </MenuGroup>
+    </Sheet>
+  );
+}

@@ -1,0 +1,39 @@
+import type { MinistryEvent } from '@ymd/core/contract/events';
+import { LIMITS } from '@ymd/core/contract/limits';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { BottomBar } from '@/components/ui/BottomBar';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { eventWrites } from '@/hooks/useEvents';
+import { attempt } from '@/stores/attempt';
+
+interface Props {
+  event: MinistryEvent;
+  students: number;
+  staff: number;
+}
+
+/** The running count, and the stepper for students who are counted without a name. */
+export function RollCount({ event: { id, guests }, students, staff }: Props): ReactElement {
+  const { t } = useTranslation();
+  const step = (by: number) => () => attempt(() => eventWrites.update(id, { guests: guests + by }));
+  return (
+    <BottomBar>
+      <View role="status" aria-live="polite" className="grow">
+        <Text variant="cardTitle">{t('events.roll.count', { count: students + guests })}</Text>
+        <Text variant="meta">{t('events.roll.staffCount', { count: staff })}</Text>
+      </View>
+      <View className="flex-row items-center gap-1">
+        <IconButton icon={Minus} variant="filled" label={t('events.roll.fewerGuests')} disabled={guests === 0} onPress={step(-1)} />
+        <Text variant="meta" weight="semibold" tone="strong" className="min-w-16 text-center">
+          {t('events.roll.guests', { count: guests })}
+        </Text>
+        <IconButton icon={Plus} variant="filled" label={t('events.roll.moreGuests')} disabled={guests >= LIMITS.guests} onPress={step(1)} />
+      </View>
+    </BottomBar>
+  );
+}

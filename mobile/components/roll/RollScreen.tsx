@@ -1,0 +1,120 @@
+import { dayOf } from '@ymd/core/calendar/zones';
+import type { MinistryEvent } from '@ymd/core/contract/events';
+import { router } from 'expo-router';
+import ChartPie from 'lucide-react-native/icons/chart-pie';
+import Pencil from 'lucide-react-native/icons/pencil';
+import SearchX from 'lucide-react-native/icons/search-x';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { type ReactElement, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Chip, ChipRow } from '@/components/ui/Chip';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
+import { Notice } from '@/components/ui/Notice';
+import { QueryState } from '@/components/ui/QueryState';
+import { ListScreen } from '@/components/ui/Screen';
+import { SearchField } from '@/components/ui/SearchField';
+import { useCan, useMinistry } from '@/hooks/useMe';
+import { type RollPerson, typeOf, useRoll } from '@/hooks/useRoll';
+import { useSchools } from '@/hooks/useSchools';
+import { useSearch } from '@/hooks/useSearch';
+import { useToday } from '@/hooks/useToday';
+import { formatDayAndTime } from '@/lib/dates';
+import { describePerson } from './describePerson';
+import { QuickAddSheet } from './QuickAddSheet';
+import { RollCount } from './RollCount';
+import { RollRow } from './RollRow';
+
+const namesOf = (person: RollPerson): string =>
+  [person.firstName, 'preferredName' in person && person.preferredName, person.lastName].filter(Boolean).join(' ');
+const idOf = ({ id }: RollPerson): string => id;
+
+export function RollScreen({ event }: { event: MinistryEvent }): ReactElement {
+  const { t } = useTranslation();
+  const { timeZone } = useMinistry();
+  const canEdit = useCan('manageEvents');
+  const isAhead = dayOf(event.startAt, timeZone) > useToday();
+  const schools = useSchools().items;
+  const roll = useRoll(event.id);
+  const [query, setQuery] = useState('');
+  const [hereOnly, setHereOnly] = useState(false);
+  const [staffOnly, setStaffOnly] = useState(false);
+  const [adding, setAdding] = useState({ open: false, typed: '' });
+
+  const found = useSearch(roll.people, query, namesOf);
+  const here = hereOnly ? roll.present : undefined;
+  const shown = useMemo(
+    () => found.filter((each) => (!staffOnly || typeOf(each) === 'staff') && (here?.has(each.id) ?? true)),
+    [found, staffOnly, here],
+  );
+
+  const when = formatDayAndTime(event.startAt, timeZone);
+  const add = (): void => setAdding({ open: true, typed: query });
+  const addLabel = query.trim() ? t('events.roll.addNamed', { name: query.trim() }) : t('events.quickAdd.title');
+  return (
+    <>
+      <ListScreen
+        title={event.name}
+        subtitle={when}
+        actions={
+          <>
+            <IconButton icon={ChartPie} label={t('events.stats')} onPress={() => router.push(`/events/${event.id}/stats`)} />
+            {canEdit && <IconButton icon={Pencil} label={t('events.edit')} onPress={() => router.push(`/events/${event.id}/edit`)} />}
+          </>
+        }
+        pinned={
+          <>
+            <View className="flex-row items-center gap-2">
+              <View className="flex-1">
+                <SearchField value={query} onChange={setQuery} label={t('events.roll.search')} />
+              </View>
+              <IconButton icon={UserPlus} variant="gold" label={t('events.quickAdd.title')} onPress={add} />
+            </View>
+            <ChipRow>
+              <Chip label={t('events.roll.hereOnly')} selected={hereOnly} onPress={() => setHereOnly(!hereOnly)} />
+              <Chip label={t('events.roll.staffOnly')} selected={staffOnly} onPress={() => setStaffOnly(!staffOnly)} />
+            </ChipRow>
+          </>
+        }
+        header={
+          (isAhead || roll.alone) && (
+            <Notice
+              tone={isAhead ? 'warning' : 'info'}
+              message={isAhead ? t('events.roll.notYet', { day: when }) : t('events.roll.onlyThisPhone')}
+            />
+          )
+        }
+        data={shown}
+        keyExtractor={idOf}
+        renderItem={({ item, last }) => (
+          <RollRow
+            eventId={event.id}
+            eventName={event.name}
+            person={item}
+            detail={describePerson(item, schools)}
+            present={roll.present.has(item.id)}
+            last={last}
+          />
+        )}
+        empty={
+          <QueryState query={roll.students}>
+            {() => <EmptyState compact icon={SearchX} title={t('events.roll.nobody')} message={t('events.roll.nobodyHint')} />}
+          </QueryState>
+        }
+        footer={<Button variant="secondary" icon={UserPlus} label={addLabel} onPress={add} />}
+        bottomBar={<RollCount event={event} students={roll.studentsHere} staff={roll.staffHere} />}
+      />
+      <QuickAddSheet
+        event={event}
+        {...adding}
+        onClose={() => setAdding((before) => ({ ...before, open: false }))}
+        onMarked={() => {
+          setQuery('');
+          setAdding({ open: false, typed: '' });
+        }}
+      />
+    </>
+  );
+}
