@@ -1,7 +1,8 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
-import { AccountProvider } from '@/components/sync/AccountProvider';
+import { AccountProvider, WithAccount } from '@/components/sync/AccountProvider';
 import { ScreenGuard } from '@/components/sync/ScreenGuard';
+import { SyncBanner } from '@/components/sync/SyncBanner';
 import { AppFrame } from '@/components/ui/AppFrame';
 import { UiProviders } from '@/components/ui/UiProviders';
 import { startCrashReports } from '@/services/device/crashReports';
@@ -14,7 +15,13 @@ export default function RootLayout(): ReactElement {
   return (
     <AccountProvider>
       <UiProviders>
-        <AppFrame>
+        <AppFrame
+          banner={
+            <WithAccount>
+              <SyncBanner />
+            </WithAccount>
+          }
+        >
           <Stack
             screenOptions={{ headerShown: false }}
             screenLayout={({ route, children }) => <ScreenGuard name={route.name}>{children}</ScreenGuard>}

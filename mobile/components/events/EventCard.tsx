@@ -19,7 +19,9 @@ import { formatDay, formatTimeRange } from '@/lib/dates';
 function DateTile({ date, isToday }: { date: string; isToday: boolean }): ReactElement {
   const tone = isToday ? 'on-gold' : 'on-chosen';
   return (
-    <View className={`min-h-14 min-w-14 items-center justify-center rounded-2xl p-1 ${isToday ? 'bg-gold' : 'bg-chosen'}`}>
+    <View
+      className={`min-h-14 min-w-14 items-center justify-center rounded-2xl p-1 ${isToday ? 'bg-gold' : 'bg-chosen'}`}
+    >
       <Text variant="tiny" weight="bold" tone={tone} className="uppercase">
         {formatDay(date, 'month')}
       </Text>
@@ -42,7 +44,8 @@ export function EventCard({ event }: { event: MinistryEvent }): ReactElement {
   const dayText = day === today ? t('common.today') : formatDay(date, thisYear ? 'weekday' : 'full');
   const time = formatTimeRange(startAt, endAt, timeZone);
   const count = event.studentsPresent + event.guests;
-  const turnout = count > 0 ? t(day < today ? 'events.came' : 'events.here', { count }) : day < today && t('events.noRoll');
+  const turnout =
+    count > 0 ? t(day < today ? 'events.came' : 'events.here', { count }) : day < today && t('events.noRoll');
   return (
     <Card flush className="flex-row items-center">
       <Touchable
@@ -58,7 +61,12 @@ export function EventCard({ event }: { event: MinistryEvent }): ReactElement {
           <Text variant="meta">{[dayText, time].join(' · ')}</Text>
           {location ? <Text variant="meta">{location}</Text> : null}
           {turnout ? (
-            <Badge className="mt-1" label={turnout} tint={count > 0 ? 'green' : 'grey'} icon={count > 0 ? Users : undefined} />
+            <Badge
+              className="mt-1"
+              label={turnout}
+              tint={count > 0 ? 'green' : 'grey'}
+              icon={count > 0 ? Users : undefined}
+            />
           ) : null}
         </View>
       </Touchable>

@@ -95,10 +95,18 @@ export function EventForm({ event }: { event?: MinistryEvent }): ReactElement {
       <EventTimeFields form={form} canRepeat={!opened} />
       <MenuGroup>
         <TextField control={control} name="location" label={t('events.form.location')} />
-        <TextField control={control} name="guests" kind="number" label={t('events.form.guests')} hint={t('events.form.guestsHint')} />
+        <TextField
+          control={control}
+          name="guests"
+          kind="number"
+          label={t('events.form.guests')}
+          hint={t('events.form.guestsHint')}
+        />
         <TextField control={control} name="note" kind="long" label={t('events.form.note')} />
       </MenuGroup>
-      {event && <Button variant="destructive" label={t('events.delete.action')} onPress={() => remove(event)} />}
+      {event && (
+        <Button variant="destructive" label={t('events.delete.action')} onPress={() => remove(event)} />
+      )}
     </FormScreen>
   );
 }

@@ -46,7 +46,11 @@ export function EventsScreen(): ReactElement {
       actions={
         canManage && (
           <>
-            <IconButton icon={Repeat} label={t('events.series.title')} onPress={() => router.push('/series')} />
+            <IconButton
+              icon={Repeat}
+              label={t('events.series.title')}
+              onPress={() => router.push('/series')}
+            />
             <IconButton icon={Plus} variant="gold" label={t('events.add')} onPress={addEvent} />
           </>
         )
@@ -69,8 +73,12 @@ export function EventsScreen(): ReactElement {
             <EmptyState
               icon={ICONS[tense]}
               title={t(`events.empty.${tense}`)}
-              message={t(tense === 'upcoming' && !canManage ? 'events.empty.askHint' : `events.empty.${tense}Hint`)}
-              action={canManage && tense === 'upcoming' ? { label: t('events.add'), onPress: addEvent } : undefined}
+              message={t(
+                tense === 'upcoming' && !canManage ? 'events.empty.askHint' : `events.empty.${tense}Hint`,
+              )}
+              action={
+                canManage && tense === 'upcoming' ? { label: t('events.add'), onPress: addEvent } : undefined
+              }
             />
           )}
         </QueryState>

@@ -36,7 +36,10 @@ export function SeriesScreen(): ReactElement {
       maxLength: LIMITS.nameLength,
       validate: (text) => (isTaken(text) ? t('events.series.taken') : undefined),
     });
-    if (typed) attempt(() => (one ? seriesWrites.update(one.id, { name: typed }) : seriesWrites.create({ name: typed })));
+    if (typed)
+      attempt(() =>
+        one ? seriesWrites.update(one.id, { name: typed }) : seriesWrites.create({ name: typed }),
+      );
   }
 
   async function remove(one: Series): Promise<void> {
@@ -54,24 +57,44 @@ export function SeriesScreen(): ReactElement {
     <MenuRow
       key={one.id}
       label={one.name}
-      detail={t('events.series.events', { count: events.filter(({ seriesId }) => seriesId === one.id).length })}
+      detail={t('events.series.events', {
+        count: events.filter(({ seriesId }) => seriesId === one.id).length,
+      })}
       trailing={
         <View className="-mr-2 flex-row">
-          <IconButton icon={Pencil} variant="plain" label={t('events.series.renameNamed', { name: one.name })} onPress={() => name(one)} />
-          <IconButton icon={Trash} variant="destructive" label={t('events.series.deleteNamed', { name: one.name })} onPress={() => remove(one)} />
+          <IconButton
+            icon={Pencil}
+            variant="plain"
+            label={t('events.series.renameNamed', { name: one.name })}
+            onPress={() => name(one)}
+          />
+          <IconButton
+            icon={Trash}
+            variant="destructive"
+            label={t('events.series.deleteNamed', { name: one.name })}
+            onPress={() => remove(one)}
+          />
         </View>
       }
     />
   );
   return (
-    <Screen title={t('events.series.title')} actions={canManage && <IconButton icon={Plus} variant="gold" {...add} />}>
+    <Screen
+      title={t('events.series.title')}
+      actions={canManage && <IconButton icon={Plus} variant="gold" {...add} />}
+    >
       {canManage ? (
         <QueryState query={series}>
           {(all) =>
             all.length > 0 ? (
               <MenuGroup footer={t('events.form.seriesHint')}>{all.map(row)}</MenuGroup>
             ) : (
-              <EmptyState icon={Repeat} title={t('events.series.empty')} message={t('events.series.emptyHint')} action={add} />
+              <EmptyState
+                icon={Repeat}
+                title={t('events.series.empty')}
+                message={t('events.series.emptyHint')}
+                action={add}
+              />
             )
           }
         </QueryState>

@@ -23,7 +23,8 @@ export type EventValues = z.input<typeof wallValues>;
 export type EventDraft = z.output<typeof eventFields> & { repeats: Span[] };
 
 export function eventSchema(timeZone: string): z.ZodType<EventDraft, EventValues> {
-  const instant = (day: string, at: string): string => new Date(instantAt(parseDay(day), at, timeZone)).toISOString();
+  const instant = (day: string, at: string): string =>
+    new Date(instantAt(parseDay(day), at, timeZone)).toISOString();
   return wallValues
     .transform(({ startDate, endDate, repeatUntil, ...fields }, context) => {
       const span = { startAt: instant(startDate, fields.startAt), endAt: instant(endDate, fields.endAt) };
@@ -34,7 +35,12 @@ export function eventSchema(timeZone: string): z.ZodType<EventDraft, EventValues
         context.addIssue({ code: 'custom', path: ['repeatUntil'], message });
         return z.NEVER;
       }
-      return { ...fields, ...span, guests: fields.guests ?? 0, repeats: repeatWeekly(span, until, timeZone).slice(1) };
+      return {
+        ...fields,
+        ...span,
+        guests: fields.guests ?? 0,
+        repeats: repeatWeekly(span, until, timeZone).slice(1),
+      };
     })
     .check(endsAfterStart);
 }

@@ -24,7 +24,13 @@ import { save } from '@/stores/writes';
 import { describePerson } from './describePerson';
 
 /** All that a volunteer without `editStudents` may set. */
-const schema = studentFields.pick({ firstName: true, lastName: true, gender: true, grade: true, schoolId: true });
+const schema = studentFields.pick({
+  firstName: true,
+  lastName: true,
+  gender: true,
+  grade: true,
+  schoolId: true,
+});
 const BLANK = { firstName: '', lastName: '', gender: 'unspecified', grade: null, schoolId: null } as const;
 
 function namesakes(students: readonly Student[], firstName: string, lastName: string): Student[] {
@@ -55,7 +61,10 @@ export function QuickAddSheet({ event, open, typed, onClose, onMarked }: Props):
   const same = namesakes(students, ...useWatch({ control, name: ['firstName', 'lastName'] }));
 
   useEffect(() => {
-    const [firstName = '', ...rest] = typed.trim().split(/\s+/).map((word) => word.charAt(0).toUpperCase() + word.slice(1));
+    const [firstName = '', ...rest] = typed
+      .trim()
+      .split(/\s+/)
+      .map((word) => word.charAt(0).toUpperCase() + word.slice(1));
     reset({ ...BLANK, firstName, lastName: rest.join(' ') });
   }, [typed, reset]);
 

@@ -28,11 +28,23 @@ export function RollCount({ event: { id, guests }, students, staff }: Props): Re
         <Text variant="meta">{t('events.roll.staffCount', { count: staff })}</Text>
       </View>
       <View className="flex-row items-center gap-1">
-        <IconButton icon={Minus} variant="filled" label={t('events.roll.fewerGuests')} disabled={guests === 0} onPress={step(-1)} />
+        <IconButton
+          icon={Minus}
+          variant="filled"
+          label={t('events.roll.fewerGuests')}
+          disabled={guests === 0}
+          onPress={step(-1)}
+        />
         <Text variant="meta" weight="semibold" tone="strong" className="min-w-16 text-center">
           {t('events.roll.guests', { count: guests })}
         </Text>
-        <IconButton icon={Plus} variant="filled" label={t('events.roll.moreGuests')} disabled={guests >= LIMITS.guests} onPress={step(1)} />
+        <IconButton
+          icon={Plus}
+          variant="filled"
+          label={t('events.roll.moreGuests')}
+          disabled={guests >= LIMITS.guests}
+          onPress={step(1)}
+        />
       </View>
     </BottomBar>
   );

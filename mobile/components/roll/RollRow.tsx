@@ -17,7 +17,14 @@ interface Props {
 }
 
 /** Every prop is a plain value or a cached record, so a tap redraws only the row that it changes. */
-export const RollRow = memo(function RollRow({ eventId, eventName, person, detail, present, last }: Props): ReactElement {
+export const RollRow = memo(function RollRow({
+  eventId,
+  eventName,
+  person,
+  detail,
+  present,
+  last,
+}: Props): ReactElement {
   const event = { id: eventId, name: eventName };
   return (
     <PersonRow

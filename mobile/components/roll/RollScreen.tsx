@@ -28,7 +28,9 @@ import { RollCount } from './RollCount';
 import { RollRow } from './RollRow';
 
 const namesOf = (person: RollPerson): string =>
-  [person.firstName, 'preferredName' in person && person.preferredName, person.lastName].filter(Boolean).join(' ');
+  [person.firstName, 'preferredName' in person && person.preferredName, person.lastName]
+    .filter(Boolean)
+    .join(' ');
 const idOf = ({ id }: RollPerson): string => id;
 
 export function RollScreen({ event }: { event: MinistryEvent }): ReactElement {
@@ -52,7 +54,9 @@ export function RollScreen({ event }: { event: MinistryEvent }): ReactElement {
 
   const when = formatDayAndTime(event.startAt, timeZone);
   const add = (): void => setAdding({ open: true, typed: query });
-  const addLabel = query.trim() ? t('events.roll.addNamed', { name: query.trim() }) : t('events.quickAdd.title');
+  const addLabel = query.trim()
+    ? t('events.roll.addNamed', { name: query.trim() })
+    : t('events.quickAdd.title');
   return (
     <>
       <ListScreen
@@ -60,8 +64,18 @@ export function RollScreen({ event }: { event: MinistryEvent }): ReactElement {
         subtitle={when}
         actions={
           <>
-            <IconButton icon={ChartPie} label={t('events.stats')} onPress={() => router.push(`/events/${event.id}/stats`)} />
-            {canEdit && <IconButton icon={Pencil} label={t('events.edit')} onPress={() => router.push(`/events/${event.id}/edit`)} />}
+            <IconButton
+              icon={ChartPie}
+              label={t('events.stats')}
+              onPress={() => router.push(`/events/${event.id}/stats`)}
+            />
+            {canEdit && (
+              <IconButton
+                icon={Pencil}
+                label={t('events.edit')}
+                onPress={() => router.push(`/events/${event.id}/edit`)}
+              />
+            )}
           </>
         }
         pinned={
@@ -73,8 +87,16 @@ export function RollScreen({ event }: { event: MinistryEvent }): ReactElement {
               <IconButton icon={UserPlus} variant="gold" label={t('events.quickAdd.title')} onPress={add} />
             </View>
             <ChipRow>
-              <Chip label={t('events.roll.hereOnly')} selected={hereOnly} onPress={() => setHereOnly(!hereOnly)} />
-              <Chip label={t('events.roll.staffOnly')} selected={staffOnly} onPress={() => setStaffOnly(!staffOnly)} />
+              <Chip
+                label={t('events.roll.hereOnly')}
+                selected={hereOnly}
+                onPress={() => setHereOnly(!hereOnly)}
+              />
+              <Chip
+                label={t('events.roll.staffOnly')}
+                selected={staffOnly}
+                onPress={() => setStaffOnly(!staffOnly)}
+              />
             </ChipRow>
           </>
         }
@@ -100,7 +122,14 @@ export function RollScreen({ event }: { event: MinistryEvent }): ReactElement {
         )}
         empty={
           <QueryState query={roll.students}>
-            {() => <EmptyState compact icon={SearchX} title={t('events.roll.nobody')} message={t('events.roll.nobodyHint')} />}
+            {() => (
+              <EmptyState
+                compact
+                icon={SearchX}
+                title={t('events.roll.nobody')}
+                message={t('events.roll.nobodyHint')}
+              />
+            )}
           </QueryState>
         }
         footer={<Button variant="secondary" icon={UserPlus} label={addLabel} onPress={add} />}

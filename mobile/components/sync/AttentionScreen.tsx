@@ -87,7 +87,11 @@ export function AttentionScreen(): ReactElement {
       )}
       empty={
         refused.length === 0 && (
-          <EmptyState icon={CloudCheck} title={t('sync.attention.empty')} message={t('sync.attention.emptyHint')} />
+          <EmptyState
+            icon={CloudCheck}
+            title={t('sync.attention.empty')}
+            message={t('sync.attention.emptyHint')}
+          />
         )
       }
       bottomBar={pending.length > 0 && <SendNow />}

@@ -36,7 +36,10 @@ export function RefusedCard({ commands }: { commands: [Command, ...Command[]] })
         <Text variant="meta">{formatDayAndTime(stamp, timeZone)}</Text>
       </View>
       {others.length > 0 && <Labels commands={others} />}
-      <Notice tone="error" message={refusal?.status === 403 ? t('sync.attention.notAllowed') : (refusal?.message ?? '')} />
+      <Notice
+        tone="error"
+        message={refusal?.status === 403 ? t('sync.attention.notAllowed') : (refusal?.message ?? '')}
+      />
       {writeContent(first).map((field) => (
         <View key={field.label} className="flex-row flex-wrap gap-x-3">
           <Text tone="muted" className="min-w-24">

@@ -35,6 +35,15 @@ export function SyncBanner(): ReactElement | null {
     return <Banner icon={CloudOff} message={message} urgent={refused > 0} onPress={open} />;
   }
   if (refused > 0)
-    return <Banner urgent icon={TriangleAlert} message={t('sync.banner.refused', { count: refused })} onPress={open} />;
-  return stuck ? <Banner icon={CloudUpload} message={t('sync.banner.unsent', { count })} onPress={open} /> : null;
+    return (
+      <Banner
+        urgent
+        icon={TriangleAlert}
+        message={t('sync.banner.refused', { count: refused })}
+        onPress={open}
+      />
+    );
+  return stuck ? (
+    <Banner icon={CloudUpload} message={t('sync.banner.unsent', { count })} onPress={open} />
+  ) : null;
 }

@@ -10,7 +10,8 @@ import type { Command } from '@/services/sync/command';
 type Field = keyof typeof sync.fields;
 
 const student = (id: string): string => nameOf('students.list', id);
-const moment = (instant: string): string => formatDayAndTime(instant, currentProfile().ministry.timeZone, 'full');
+const moment = (instant: string): string =>
+  formatDayAndTime(instant, currentProfile().ministry.timeZone, 'full');
 
 const READABLE: Partial<Record<Field, (value: string) => string>> = {
   schoolId: (id) => currentRecord('schools.list', id)?.name ?? t('sync.labels.unknown'),
