@@ -1,15 +1,13 @@
 import { type Clock, createClock } from '@/services/api/clock';
 import { readSecret, writeSecret } from '@/services/device/secrets';
 
-const OFFSET_KEY = 'clockOffset';
-
 /** The device's clock, corrected by the server's. The correction is kept for launches without a signal. */
 export const clock: Clock = createClock({
   deviceNow: () => Date.now(),
-  offset: Number(readSecret(OFFSET_KEY)),
-  onCorrected(offset) {
+  saved: JSON.parse(readSecret('clock') ?? 'null'),
+  save(correction) {
     try {
-      writeSecret(OFFSET_KEY, String(offset));
+      writeSecret('clock', JSON.stringify(correction));
     } catch {
       // Full storage must not fail the reply that brought the time. The correction holds until the app closes.
     }

@@ -37,11 +37,13 @@ const WIPED: Record<Leaving, (keyof Shelves)[]> = {
 
 const read = <Value>(key: string): Value | null => JSON.parse(readSecret(key) ?? 'null');
 
-let tokens = read<Tokens>('tokens');
+let tokens: Tokens | null;
 let opened: Account | undefined;
 const wipes = new Set<(why: Leaving) => unknown>([deleteExports]);
 
 export const useSession = create<SessionState>(() => {
+  opened = undefined;
+  tokens = read<Tokens>('tokens');
   const profile = read<Profile>('profile');
   const serverUrl = readSecret('server') ?? homeServer();
   return { signedIn: Boolean(tokens && profile && serverUrl), signIns: 0, serverUrl, profile, left: null };

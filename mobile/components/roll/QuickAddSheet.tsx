@@ -128,7 +128,7 @@ export function QuickAddSheet({ event, open, typed, onClose, onMarked }: Props):
           label={t('events.quickAdd.grade')}
           options={[
             { value: null, label: t('common.noGrade') },
-            ...GRADES.map((grade) => ({ value: grade, label: t('common.grade', { grade }) })),
+            ...GRADES.map((grade) => ({ value: grade, label: t('common.grade', { grade: String(grade) }) })),
           ]}
         />
         <SelectField

@@ -9,7 +9,7 @@ export function describePerson(person: RollPerson, schools: readonly School[]): 
   const { active, grade, schoolId } = person;
   return [
     !active && t('events.roll.archived'),
-    grade ? t('common.grade', { grade }) : t('common.noGrade'),
+    grade ? t('common.grade', { grade: String(grade) }) : t('common.noGrade'),
     schoolId && byId(schools).get(schoolId)?.name,
   ]
     .filter(Boolean)

@@ -1,3 +1,10 @@
+/** What a device has learned of the server's time. */
+export interface Correction {
+  offset: number;
+  /** A time that the server has already reached. */
+  floor: number;
+}
+
 export interface Clock {
   /** The server's time, as well as this device can tell it. */
   now(): number;
@@ -7,22 +14,30 @@ export interface Clock {
 
 interface ClockParts {
   deviceNow: () => number;
-  offset: number;
-  onCorrected: (offset: number) => void;
+  saved: Correction | null;
+  save: (correction: Correction) => void;
 }
 
-export function createClock({ deviceNow, offset, onCorrected }: ClockParts): Clock {
+const SAVE_EVERY_MS = 60_000;
+
+export function createClock({ deviceNow, saved, save }: ClockParts): Clock {
+  let { offset, floor } = saved ?? { offset: 0, floor: 0 };
+  let savedFloor = floor;
   return {
-    now: () => deviceNow() + offset,
+    // A device's clock that is set back without a signal must not make an edit lose to what it edits.
+    now: () => Math.max(deviceNow() + offset, floor),
     measure() {
       const sent = deviceNow();
       return (serverTime) => {
         const received = deviceNow();
         // The server read its clock at some point of the round trip. An offset that allows for that is
         // kept, so that one slow reply cannot drag the clock backwards.
-        if (serverTime >= sent + offset && serverTime <= received + offset) return;
-        offset = serverTime - received;
-        onCorrected(offset);
+        const wrong = serverTime < sent + offset || serverTime > received + offset;
+        if (wrong) offset = serverTime - received;
+        floor = serverTime;
+        if (!wrong && floor - savedFloor < SAVE_EVERY_MS) return;
+        savedFloor = floor;
+        save({ offset, floor });
       };
     },
   };
