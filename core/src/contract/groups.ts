@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from './limits';
 import { defineRoutes, membership, resource } from './route';
-import { id, ownIdentity, requiredText, stamped, stored } from './values';
+import { id, itemsOf, ownIdentity, requiredText, stamped, stored } from './values';
 
 export const RULE_FIELDS = [
   'attendedLastNWeeks',
@@ -70,6 +70,62 @@ export const groupFields = z.object({
 export const group = groupFields.extend({ ...stored, memberIds: z.array(id), memberCount: z.int() });
 export type Group = z.infer<typeof group>;
 
+const actual = scalar.nullable().describe('The student’s own value; null where it is unknown');
+
+const member = z.object({
+  id,
+  firstName: z.string(),
+  lastName: z.string(),
+  preferredName: z.string().nullable(),
+  reason: z.string().nullable().describe('Why they are in a smart group, in words'),
+  matched: z.array(z.object({ field: z.enum(RULE_FIELDS), actual })),
+});
+export type Member = z.infer<typeof member>;
+
+const preview = z.object({
+  count: z.int(),
+  total: z.int().describe('All active students'),
+  items: z.array(member),
+  rules: z.array(z.object({ count: z.int() })).describe('How many students each rule lets through alone'),
+  leftOut: z
+    .array(z.object({ reason: z.string(), studentIds: z.array(id) }))
+    .describe('Students who are out only because a value is unknown'),
+  joining: z.array(id).describe('With `groupId`: who is not in that group today'),
+  leaving: z.array(id).describe('With `groupId`: who is in that group today, and would not be'),
+});
+export type Preview = z.infer<typeof preview>;
+
+const verdict = groupFields.omit({ rules: true }).extend({
+  groupId: id,
+  member: z.boolean(),
+  rules: z.array(
+    z.object({
+      passed: z.boolean(),
+      actual,
+      sentence: z.string(),
+      detail: z.string(),
+      groupIds: z.array(id).describe('The groups that the rule names. Their verdicts are in `nested`'),
+    }),
+  ),
+});
+export type Verdict = z.infer<typeof verdict>;
+
+const explanation = verdict.extend({ archived: z.boolean(), nested: z.array(verdict) });
+export type Explanation = z.infer<typeof explanation>;
+
+const readyMade = z.object({
+  key: z.string(),
+  name: z.string(),
+  description: z.string(),
+  match,
+  rules,
+  memberCount: z.int(),
+});
+export type ReadyMadeCount = z.infer<typeof readyMade>;
+
+const studentGroup = groupFields.pick({ name: true, type: true }).extend({ id, reason: member.shape.reason });
+export type StudentGroup = z.infer<typeof studentGroup>;
+
 export const groupRoutes = defineRoutes({
   ...resource('groups', {
     one: 'group',
@@ -85,4 +141,49 @@ export const groupRoutes = defineRoutes({
     add: 'Add a student to a managed group',
     remove: 'Take a student out of a managed group',
   }),
+  'groupMembers.list': {
+    method: 'GET',
+    path: '/groups/:id/members',
+    summary: 'List a group’s members as of now, with the values that matched',
+    access: 'staff',
+    reply: itemsOf(member),
+  },
+  'groups.preview': {
+    method: 'POST',
+    path: '/groups/preview',
+    summary: 'Try rules without saving them',
+    access: 'staff',
+    readOnly: true,
+    body: z.object({ match: match.optional(), rules, groupId: id.optional() }),
+    reply: preview,
+  },
+  'groups.explain': {
+    method: 'GET',
+    path: '/groups/:id/explain/:studentId',
+    summary: 'Show which of a group’s rules a student passes, through nested groups',
+    access: 'staff',
+    reply: explanation,
+  },
+  'groups.ofStudent': {
+    method: 'GET',
+    path: '/students/:id/groups',
+    summary: 'List the groups that a student is in, and why',
+    access: 'staff',
+    reply: itemsOf(studentGroup),
+  },
+  'readyMadeGroups.list': {
+    method: 'GET',
+    path: '/groups/ready-made',
+    summary: 'List the ready-made groups with today’s counts',
+    access: 'staff',
+    reply: itemsOf(readyMade),
+  },
+  'readyMadeGroups.members': {
+    method: 'GET',
+    path: '/groups/ready-made/:key',
+    params: z.object({ key: z.string() }),
+    summary: 'List who a ready-made group would hold, without making it',
+    access: 'staff',
+    reply: itemsOf(member),
+  },
 });

@@ -12,7 +12,7 @@ export interface Catalog {
   gatherings: Listed<{ name: string; day: Day }>;
   staff: Listed<Named>;
   groups: Listed<Pick<StoredGroup, 'name' | 'rules'>>;
-  checklists: readonly Pick<StoredChecklist, 'title' | 'items'>[];
+  checklists: readonly Pick<StoredChecklist, 'groupId' | 'title' | 'items'>[];
 }
 
 export type RecordKind = 'school' | 'series' | 'event' | 'staff member' | 'group' | 'checklist item';

@@ -10,6 +10,17 @@ import { valuesOf } from './values';
 const activeOf = memo((students: readonly SeatedStudent[]) => students.filter(({ active }) => active));
 const seatsOf = memo((students: readonly SeatedStudent[]) => Uint32Array.from(students, ({ seat }) => seat));
 
+/** Whether a student's own value passes a rule. Unknown fails every comparison, `neq` too. */
+export function judge(rule: Rule): (actual: Actual) => boolean {
+  const { op, value } = rule;
+  if (FIELDS[rule.field].asks) return (actual) => actual === (op !== 'neq');
+  if (op === 'gte') return (actual) => actual !== null && actual >= value;
+  if (op === 'lte') return (actual) => actual !== null && actual <= value;
+  if (op === 'neq') return (actual) => actual !== null && actual !== value;
+  const among = new Set<Actual>(valuesOf(rule));
+  return (actual) => among.has(actual);
+}
+
 /**
  * Judges rules against one snapshot on one day. A field is read once for all students however many rules
  * use it, and a group is judged once however many groups name it. A set of students is one byte a seat.
@@ -57,21 +68,11 @@ export class Evaluation implements Scene {
   passing(rule: Rule): Uint8Array {
     const { seats } = this;
     const actuals = this.actuals(rule);
-    const asks = FIELDS[rule.field].asks;
-    const op = asks && rule.op === 'in' ? 'eq' : rule.op;
-    const value = asks ?? rule.value;
-    const among = new Set(valuesOf(rule));
+    const passes = judge(rule);
     const result = this.nobody();
     for (let i = 0; i < seats.length; i++) {
       const seat = seats[i] as number;
-      const actual = actuals[seat] as Actual;
-      if (actual === null) continue;
-      let passed: boolean;
-      if (op === 'gte') passed = actual >= value;
-      else if (op === 'lte') passed = actual <= value;
-      else if (op === 'in') passed = among.has(actual);
-      else passed = (actual === value) === (op === 'eq');
-      if (passed) result[seat] = 1;
+      if (passes(actuals[seat] as Actual)) result[seat] = 1;
     }
     return result;
   }

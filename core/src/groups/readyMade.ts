@@ -1,4 +1,9 @@
-import type { Rule, RuleSet } from '../contract/groups';
+import type { Snapshot } from '../attendance/snapshot';
+import type { Day } from '../calendar/days';
+import type { Member, ReadyMadeCount, Rule, RuleSet } from '../contract/groups';
+import { notFound } from '../contract/refusal';
+import { countSeats, evaluationOf } from './evaluation';
+import { withReasons } from './reasons';
 
 export interface ReadyMadeGroup extends RuleSet {
   key: string;
@@ -85,3 +90,15 @@ export const READY_MADE: readonly ReadyMadeGroup[] = [
     ],
   },
 ];
+
+export function readyMadeCounts(snapshot: Snapshot, today: Day): ReadyMadeCount[] {
+  const evaluation = evaluationOf(snapshot, today);
+  return READY_MADE.map((group) => ({ ...group, memberCount: countSeats(evaluation.matching(group)) }));
+}
+
+export function readyMadeMembers(snapshot: Snapshot, key: string, today: Day): Member[] {
+  const group = READY_MADE.find((candidate) => candidate.key === key);
+  if (!group) throw notFound('ready-made group');
+  const evaluation = evaluationOf(snapshot, today);
+  return withReasons(evaluation, group.rules, evaluation.studentsAt(evaluation.matching(group)));
+}

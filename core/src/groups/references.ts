@@ -1,5 +1,6 @@
 import type { Rule } from '../contract/groups';
 import { conflict } from '../contract/refusal';
+import type { Catalog } from './catalog';
 import { valuesOf } from './values';
 import { listed } from './words';
 
@@ -21,4 +22,14 @@ export function refuseIfNamed(groups: readonly RuledGroup[], ids: readonly strin
   if (naming.size === 0) return;
   const names = [...naming].map(({ name }) => `“${name}”`);
   throw conflict('in_use', `The rules of ${listed(names, 'and')} use this ${thing}. Change them first`);
+}
+
+/** A group's checklists are deleted with it, so no other group's rules may name their items either. */
+export function refuseIfGroupNamed({ groups, checklists }: Catalog, groupId: string): void {
+  const others = groups.filter(({ id }) => id !== groupId);
+  const itemIds = checklists.flatMap((checklist) =>
+    checklist.groupId === groupId ? checklist.items.map(({ id }) => id) : [],
+  );
+  refuseIfNamed(others, [groupId], 'group');
+  refuseIfNamed(others, itemIds, 'group’s checklist');
 }

@@ -1,27 +1,12 @@
-import type { Snapshot } from '../../attendance/snapshot';
 import { dayOf, instantAt } from '../../calendar/zones';
-import type { Contact } from '../../contract/care';
-import { byId, memo } from '../../memo';
+import { tickedStudents } from '../../checklists/progress';
+import { byId } from '../../memo';
+import { staffByStudent } from '../../people/connections';
+import { lastContacts } from '../../texting/contactLog';
 import { recordLabel } from '../catalog';
 import { DAYS, valuesOf } from '../values';
 import { daysAgo, listed } from '../words';
 import { type FieldDefinition, reading, type Scene } from './definition';
-
-const lastContacts = memo((contacts: readonly Contact[]) => {
-  const latest = new Map<string, number>();
-  for (const { studentIds, createdAt } of contacts) {
-    const at = Date.parse(createdAt);
-    for (const studentId of studentIds) latest.set(studentId, at);
-  }
-  return latest;
-});
-
-const staffByStudent = memo((connections: Snapshot['connections']) => {
-  const found = new Map<string, string[]>();
-  for (const { studentId, staffId } of connections)
-    found.set(studentId, [...(found.get(studentId) ?? []), staffId]);
-  return found;
-});
 
 function leadersOf({ snapshot }: Scene, studentId: string): readonly string[] {
   return staffByStudent(snapshot.connections).get(studentId) ?? [];
@@ -48,15 +33,16 @@ export const CARE_FIELDS = {
     asks: true,
     read: ({ snapshot, today }, rule) => {
       const latest = lastContacts(snapshot.contacts);
-      const since = instantAt(today - Number(rule.value), '00:00', snapshot.ministry.timeZone);
-      return ({ id }) => (latest.get(id) ?? -Infinity) >= since;
+      const midnight = instantAt(today - Number(rule.value), '00:00', snapshot.ministry.timeZone);
+      const since = new Date(midnight).toISOString();
+      return ({ id }) => (latest.get(id)?.createdAt ?? '') >= since;
     },
     tell:
       ({ snapshot, today }) =>
       ({ id }) => {
-        const at = lastContacts(snapshot.contacts).get(id);
-        if (at === undefined) return 'Never contacted';
-        return `Contacted ${daysAgo(today - dayOf(at, snapshot.ministry.timeZone))}`;
+        const contact = lastContacts(snapshot.contacts).get(id);
+        if (!contact) return 'Never contacted';
+        return `Contacted ${daysAgo(today - dayOf(contact.createdAt, snapshot.ministry.timeZone))}`;
       },
   },
   hasConnection: {
@@ -126,8 +112,7 @@ export const CARE_FIELDS = {
     asks: true,
     ...reading(
       ({ snapshot }, rule) => {
-        const ticks = snapshot.ticks.filter(({ itemId, done }) => done && itemId === rule.value);
-        const ticked = new Set(ticks.map(({ studentId }) => studentId));
+        const ticked = tickedStudents(snapshot.ticks, String(rule.value));
         return ({ id }) => ticked.has(id);
       },
       (done, rule, { snapshot }) =>

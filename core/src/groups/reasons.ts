@@ -1,0 +1,53 @@
+import type { SeatedStudent, Snapshot } from '../attendance/snapshot';
+import type { Day } from '../calendar/days';
+import type { Member, Rule, StudentGroup } from '../contract/groups';
+import { notFound } from '../contract/refusal';
+import { byId } from '../memo';
+import { type Evaluation, evaluationOf, judge } from './evaluation';
+import { FIELDS } from './fields/table';
+
+/** Adds to each student the values that passed these rules, and the same in words. */
+export function withReasons(
+  evaluation: Evaluation,
+  rules: readonly Rule[],
+  students: readonly SeatedStudent[],
+): Member[] {
+  const checks = rules.map((rule) => ({
+    field: rule.field,
+    actuals: evaluation.actuals(rule),
+    passes: judge(rule),
+    tell: FIELDS[rule.field].tell(evaluation, rule),
+  }));
+  return students.map((student) => {
+    const matched: Member['matched'] = [];
+    const words = new Set<string>();
+    for (const { field, actuals, passes, tell } of checks) {
+      const actual = actuals[student.seat] ?? null;
+      if (!passes(actual)) continue;
+      matched.push({ field, actual });
+      words.add(tell(student));
+    }
+    const { id, firstName, lastName, preferredName } = student;
+    return { id, firstName, lastName, preferredName, reason: [...words].join(' · ') || null, matched };
+  });
+}
+
+export function membersWithReasons(snapshot: Snapshot, groupId: string, today: Day): Member[] {
+  const evaluation = evaluationOf(snapshot, today);
+  const members = evaluation.studentsAt(evaluation.seatsIn(groupId));
+  return withReasons(evaluation, evaluation.group(groupId).rules, members);
+}
+
+export function groupsOfStudent(snapshot: Snapshot, studentId: string, today: Day): StudentGroup[] {
+  const student = byId(snapshot.students).get(studentId);
+  if (!student) throw notFound('student');
+  const evaluation = evaluationOf(snapshot, today);
+  return snapshot.groups
+    .filter(({ id }) => evaluation.seatsIn(id)[student.seat] === 1)
+    .map(({ id, name, type, rules }) => ({
+      id,
+      name,
+      type,
+      reason: withReasons(evaluation, rules, [student])[0]?.reason ?? null,
+    }));
+}
