@@ -1,0 +1,119 @@
+import { type DayRange, isHeld } from '../attendance/history';
+import { lowerBound } from '../attendance/roll';
+import type { Gathering, SeatedStudent, Snapshot } from '../attendance/snapshot';
+import { type Day, isoDay } from '../calendar/days';
+import type { CountedEvent, NamedStudent, Names } from '../contract/trends';
+import { memo } from '../memo';
+import { studentsPerAdult } from './ratio';
+
+export interface Filters {
+  /** Only this series' events; null for only the events that are in no series. */
+  seriesId?: string | null;
+  /** Only these students, and no guests. */
+  members?: readonly { seat: number }[];
+}
+
+const daysOf = memo((gatherings: readonly Gathering[]) => Int32Array.from(gatherings, ({ day }) => day));
+
+export function named({ id, firstName, lastName, preferredName }: SeatedStudent): NamedStudent {
+  return { id, firstName, lastName, preferredName };
+}
+
+/** The events and students that a figure counts. Every figure and every list of names reads through one. */
+export class Scope {
+  /** 1 for each seat that counts. Adding it up, in place of testing it, keeps the loops free of branches. */
+  readonly counts: Uint8Array;
+  private readonly membersAt = new Map<Gathering, number>();
+
+  constructor(
+    readonly snapshot: Snapshot,
+    readonly today: Day,
+    readonly filters: Filters = {},
+  ) {
+    this.counts = new Uint8Array(snapshot.seatCount).fill(filters.members ? 0 : 1);
+    for (const { seat } of filters.members ?? []) this.counts[seat] = 1;
+  }
+
+  covers(event: Gathering): boolean {
+    return this.filters.seriesId === undefined || event.seriesId === this.filters.seriesId;
+  }
+
+  held(range: DayRange): Gathering[] {
+    return this.eventsIn(range).filter((event) => isHeld(event, this.today));
+  }
+
+  /** Tonight's event may still get its roll, so only earlier days are flagged. */
+  withoutRoll(range: DayRange): Gathering[] {
+    return this.eventsIn(range).filter((event) => event.day < this.today && !isHeld(event, this.today));
+  }
+
+  guestsAt(event: Gathering): number {
+    return this.filters.members ? 0 : event.guests;
+  }
+
+  /** The headcount: students marked present, and guests. */
+  studentsAt(event: Gathering): number {
+    const { seats } = event.roll;
+    if (!this.filters.members) return seats.length + event.guests;
+    let members = this.membersAt.get(event);
+    if (members === undefined) this.membersAt.set(event, (members = sumAt(this.counts, seats)));
+    return members;
+  }
+
+  visitsAt(events: readonly Gathering[]): number {
+    return events.reduce((sum, event) => sum + this.studentsAt(event), 0);
+  }
+
+  /** All visits over all events, never an average of averages. */
+  averageAt(events: readonly Gathering[]): number | null {
+    return events.length === 0 ? null : this.visitsAt(events) / events.length;
+  }
+
+  /** Pools the events that had staff: one where nobody marked the adults says nothing about the ratio. */
+  ratioAt(events: readonly Gathering[]): number | null {
+    const staffed = events.filter(({ roll }) => roll.staff > 0);
+    const staff = staffed.reduce((sum, { roll }) => sum + roll.staff, 0);
+    return studentsPerAdult(this.visitsAt(staffed), staff);
+  }
+
+  counted(event: Gathering): CountedEvent {
+    return {
+      id: event.id,
+      name: event.name,
+      date: isoDay(event.day),
+      note: event.note,
+      students: this.studentsAt(event),
+      guests: this.guestsAt(event),
+      staff: event.roll.staff,
+      ratio: this.ratioAt([event]),
+    };
+  }
+
+  /** The seats that count and pass a test, those of erased students included. */
+  seatsWhere(passes: (seat: number) => boolean): number[] {
+    const seats = [];
+    for (let seat = 0; seat < this.counts.length; seat++)
+      if (this.counts[seat] && passes(seat)) seats.push(seat);
+    return seats;
+  }
+
+  namesOf(seats: readonly number[]): Names {
+    const wanted = new Set(seats);
+    const items = this.snapshot.students.filter(({ seat }) => wanted.has(seat)).map(named);
+    return { items, unnamed: wanted.size - items.length };
+  }
+
+  private eventsIn({ from, to }: DayRange): Gathering[] {
+    const { gatherings } = this.snapshot;
+    const days = daysOf(gatherings);
+    return gatherings
+      .slice(lowerBound(days, from), lowerBound(days, to + 1))
+      .filter((event) => this.covers(event));
+  }
+}
+
+function sumAt(values: Uint8Array, seats: Uint32Array): number {
+  let sum = 0;
+  for (let i = 0; i < seats.length; i++) sum += values[seats[i] as number] as number;
+  return sum;
+}
