@@ -40,7 +40,7 @@ export const FIGURES = [
   'notReturned',
 ] as const;
 export type Figure = (typeof FIGURES)[number];
-const namesQuery = filteredQuery.extend({
+export const namesQuery = filteredQuery.extend({
   figure: z.enum(FIGURES, `Choose a figure: ${FIGURES.join(', ')}`),
   by: dimension.optional().describe('With `key`, narrows `came` or `stopped` to one row of a breakdown'),
   key: z.string().max(40).optional().describe('A breakdown row’s key; `none` stands for null'),
@@ -52,7 +52,7 @@ const average = z.number().nullable();
 const ratio = z.number().nullable().describe('Students for each staff member, to one decimal');
 const slice = z.object({ key: z.union([z.string(), z.int()]).nullable(), label: z.string() });
 export type Slice = z.infer<typeof slice>;
-const dateRange = z.object({ from: plainDate, to: plainDate });
+export const dateRange = z.object({ from: plainDate, to: plainDate });
 
 const namedStudent = z.object({
   id,

@@ -5,7 +5,7 @@ import { comparedRanges, isoRange } from './ranges';
 import type { Scope } from './scope';
 
 /** With fewer held weeks than this, one snowy night would read as a trend. */
-export const FEWEST_WEEKS = 3;
+const FEWEST_WEEKS = 3;
 
 export function compare(scope: Scope, range: DayRange): Comparison {
   const ranges = comparedRanges(range, scope.today);
@@ -38,18 +38,25 @@ export function fairChange(current: Period, earlier: Period): number | null {
 }
 
 export type Verdict =
-  | { kind: 'tooLittle' }
+  | { kind: 'tooLittle'; weeksNeeded: number }
   | { kind: 'alone'; average: number }
-  | { kind: 'yearAgo' | 'previous'; average: number; percent: number };
+  | { kind: 'yearAgo' | 'previous'; average: number; weeks: number; before: number | null; percent: number };
 
 /** What can honestly be said in one sentence. Last year comes first, since it has the same seasons. */
 export function verdictOf(comparison: Comparison): Verdict {
   const average = comparison?.current.average ?? null;
   if (!comparison || average === null || comparison.current.heldWeeks < FEWEST_WEEKS)
-    return { kind: 'tooLittle' };
+    return { kind: 'tooLittle', weeksNeeded: FEWEST_WEEKS };
   for (const kind of ['yearAgo', 'previous'] as const) {
     const percent = fairChange(comparison.current, comparison[kind]);
-    if (percent !== null) return { kind, average, percent };
+    if (percent !== null)
+      return {
+        kind,
+        average,
+        weeks: comparison.current.heldWeeks,
+        before: comparison[kind].average,
+        percent,
+      };
   }
   return { kind: 'alone', average };
 }

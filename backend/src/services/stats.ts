@@ -1,0 +1,69 @@
+import { notFound } from '@ymd/core/contract/refusal';
+import type {
+  EventStats,
+  LeadershipSummary,
+  Names,
+  Reach,
+  StudentAttendance,
+  Trend,
+  TrendQuery,
+  Week,
+} from '@ymd/core/contract/trends';
+import { parseDay } from '@ymd/core/calendar/days';
+import { groupMembers } from '@ymd/core/groups/members';
+import { byId } from '@ymd/core/memo';
+import { eventStats } from '@ymd/core/trends/eventStats';
+import { namesBehind } from '@ymd/core/trends/names';
+import { rangeOf } from '@ymd/core/trends/ranges';
+import { reachOf } from '@ymd/core/trends/reach';
+import { Scope } from '@ymd/core/trends/scope';
+import { studentAttendance } from '@ymd/core/trends/studentAttendance';
+import { leadershipSummary, trendOf } from '@ymd/core/trends/trend';
+import { weekBehind } from '@ymd/core/trends/week';
+import type { Store } from '../db/store';
+import type { Query } from './context';
+
+function found<Item extends { id: string }>(records: readonly Item[], id: string, thing: string): Item {
+  const record = byId(records).get(id);
+  if (!record) throw notFound(thing);
+  return record;
+}
+
+async function scopeOf(store: Store, { seriesId, groupId }: TrendQuery): Promise<Scope> {
+  const snapshot = await store.snapshot();
+  return new Scope(snapshot, store.today, {
+    seriesId: seriesId && found(snapshot.series, seriesId, 'series').id,
+    members: groupId === undefined ? undefined : groupMembers(snapshot, groupId, store.today),
+  });
+}
+
+export async function readTrend(store: Store, query: Query<'stats.trends'>): Promise<Trend> {
+  return trendOf(await scopeOf(store, query), rangeOf(query, store.today), query.by);
+}
+
+export async function readWeek(store: Store, weekStart: string, query: Query<'stats.week'>): Promise<Week> {
+  const range = (query.from ?? query.to) ? rangeOf(query, store.today) : undefined;
+  return weekBehind(await scopeOf(store, query), parseDay(weekStart), range);
+}
+
+export async function readReach(store: Store, query: Query<'stats.reach'>): Promise<Reach> {
+  return reachOf(await scopeOf(store, query), rangeOf(query, store.today));
+}
+
+export async function readNames(store: Store, query: Query<'stats.names'>): Promise<Names> {
+  return namesBehind(await scopeOf(store, query), rangeOf(query, store.today), query);
+}
+
+export async function readSummary(store: Store, query: Query<'stats.summary'>): Promise<LeadershipSummary> {
+  return leadershipSummary(await store.snapshot(), store.today, rangeOf(query, store.today));
+}
+
+export async function readEventStats(store: Store, eventId: string): Promise<EventStats> {
+  const snapshot = await store.snapshot();
+  return eventStats(snapshot, store.today, found(snapshot.gatherings, eventId, 'event'));
+}
+
+export async function readStudentAttendance(store: Store, studentId: string): Promise<StudentAttendance> {
+  const snapshot = await store.snapshot();
+  return studentAttendance(snapshot, store.today, found(snapshot.students, studentId, 'student'));
+}
