@@ -56,7 +56,37 @@ export type Report = z.infer<typeof report>;
 export type ReportColumn = Report['columns'][number];
 export type ReportRow = Report['rows'][number];
 
+const answers = { access: 'manageGroups', reply: report, download: 'text/csv' } as const;
+
 export const reportRoutes = defineRoutes({
+  'reports.ofGroup': {
+    ...answers,
+    method: 'GET',
+    path: '/groups/:id/report',
+    summary: 'Report on a group’s current members, as rows or as CSV',
+    query: reportOptions,
+  },
+  'reports.ofNames': {
+    ...answers,
+    method: 'POST',
+    path: '/reports',
+    summary: 'Report on any list of students, as rows or as CSV',
+    body: reportOptions.extend({ studentIds: z.array(id, 'List the students') }),
+    readOnly: true,
+  },
+  'reports.logExport': {
+    method: 'POST',
+    path: '/reports/exports',
+    summary: 'Note in the admins’ log that the app exported or printed a report',
+    access: 'manageGroups',
+    body: z.object({
+      groupId: id.optional(),
+      format: z.enum(['csv', 'print']),
+      rows: z.int().min(0),
+      columns: z.int().min(0),
+      ...stamped,
+    }),
+  },
   ...resource('layouts', {
     one: 'report layout',
     record: layout,

@@ -1,0 +1,77 @@
+import type { SeatedStudent, Snapshot } from '@ymd/core/attendance/snapshot';
+import type { Report, ReportOptions } from '@ymd/core/contract/reports';
+import { groupMembers } from '@ymd/core/groups/members';
+import { byId } from '@ymd/core/memo';
+import { CSV_TYPE } from '@ymd/core/reports/csv';
+import { exportFileName } from '@ymd/core/reports/fileName';
+import { buildReport } from '@ymd/core/reports/report';
+import { reportCsv } from '@ymd/core/reports/reportCsv';
+import type { Store } from '../db/store';
+import type { Actor, Body, Server } from './context';
+import { Download } from './download';
+
+interface Asking {
+  actor: Actor;
+  store: Store;
+  server: Server;
+}
+
+/** Tells the admins that names left the app. The app writes its own files, and reports each one here. */
+export async function logExport(
+  actor: Actor,
+  store: Store,
+  { groupId, format, rows, columns }: Body<'reports.logExport'>,
+): Promise<void> {
+  // The group may have been deleted since, but it must be one that this ministry had.
+  if (groupId) await store.groups.resolve([groupId], 'groupId');
+  await store.audit(actor.id, 'report', groupId, { rows, columns, printed: format === 'print' });
+}
+
+async function answer(
+  { actor, store, server }: Asking,
+  snapshot: Snapshot,
+  students: readonly SeatedStudent[],
+  options: ReportOptions,
+  groupId?: string,
+): Promise<Report | Download> {
+  const report = buildReport(snapshot, students, options, store.today);
+  if (options.format !== 'csv') return report;
+  const size = { rows: report.rows.length, columns: report.columns.length };
+  await server.stores.write(actor.ministryId, (writer) =>
+    logExport(actor, writer, { groupId, format: 'csv', ...size }),
+  );
+  const title = byId(snapshot.groups).get(groupId ?? '')?.name ?? 'report';
+  return new Download(
+    `${CSV_TYPE}; charset=utf-8`,
+    reportCsv(report, store.ministry.region),
+    exportFileName(title, store.today, 'csv'),
+  );
+}
+
+export async function reportOnGroup(
+  asking: Asking,
+  groupId: string,
+  options: ReportOptions,
+): Promise<Report | Download> {
+  const { store } = asking;
+  await store.groups.get(groupId);
+  const snapshot = await store.snapshot();
+  return answer(asking, snapshot, groupMembers(snapshot, groupId, store.today), options, groupId);
+}
+
+/** A list from the past may name archived students, who stay; merged ones, who become the survivor; and erased ones, who drop out. */
+export async function reportOnNames(
+  asking: Asking,
+  { studentIds, ...options }: Body<'reports.ofNames'>,
+): Promise<Report | Download> {
+  const { store } = asking;
+  const snapshot = await store.snapshot();
+  const missing = studentIds.filter((id) => !byId(snapshot.students).has(id));
+  const wanted = new Set([...studentIds, ...(await store.students.survivors(missing, 'studentIds'))]);
+  return answer(
+    asking,
+    snapshot,
+    snapshot.students.filter(({ id }) => wanted.has(id)),
+    options,
+  );
+}
