@@ -1,11 +1,8 @@
+import { foldName } from '@ymd/core/people/names';
 import Fuse from 'fuse.js';
 import { useDeferredValue, useMemo } from 'react';
 
-const plain = (text: string): string =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f'’]/g, '')
-    .toLowerCase();
+const plain = (text: string): string => foldName(text).replaceAll("'", '');
 
 /**
  * Text that holds every typed word wins, with names that start with the first word on top. Only when
@@ -19,7 +16,7 @@ function createSearch<Item>(
   let fuse: Fuse<string> | undefined;
   return (query) => {
     texts ??= items.map((item) => ` ${plain(textOf(item))}`);
-    const words = plain(query).split(/\s+/);
+    const words = plain(query).split(' ');
     const starts: Item[] = [];
     const contains: Item[] = [];
     texts.forEach((text, index) => {

@@ -3,6 +3,7 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import { type ReactElement, useRef } from 'react';
 import { type FieldPath, type FieldValues, useFormState, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { goBack } from '@/lib/navigation';
 import { confirm, toast } from '@/stores/overlays';
 import { Button } from '../Button';
 import { Screen, type ScreenProps } from '../Screen';
@@ -14,20 +15,22 @@ interface Props<Values extends FieldValues, Output> extends Omit<ScreenProps, 'a
   saveLabel?: string;
   /** Whether something outside the form's fields has changed. */
   changed?: boolean;
+  /** Adds a last button that asks, removes the record and goes back. */
+  onDelete?: { label: string; title: string; message?: string; remove: () => unknown };
 }
 
 /** Back, title and Save stay above the keyboard. Leaving with unsaved changes asks first. */
 export function FormScreen<Values extends FieldValues, Output>(props: Props<Values, Output>): ReactElement {
-  const { form, onSave, saveLabel, changed = false, ...screen } = props;
+  const { form, onSave, saveLabel, changed = false, onDelete, children, ...screen } = props;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
   const saving = useRef(false);
-  const saved = useRef(false);
+  const finished = useRef(false);
 
   usePreventRemove(isDirty || changed, async ({ data }) => {
     const leave =
-      saved.current ||
+      finished.current ||
       (await confirm({
         title: t('common.discard.title'),
         message: t('common.discard.message'),
@@ -38,12 +41,12 @@ export function FormScreen<Values extends FieldValues, Output>(props: Props<Valu
     if (leave) navigation.dispatch(data.action);
   });
 
-  const save = async (values: Output): Promise<void> => {
-    saved.current = true;
+  const finish = async (work: () => unknown): Promise<void> => {
+    finished.current = true;
     try {
-      if ((await onSave(values)) === false) saved.current = false;
+      if ((await work()) === false) finished.current = false;
     } catch (error) {
-      saved.current = false;
+      finished.current = false;
       const { message, field } = error as Error & { field?: FieldPath<Values> };
       if (field && form.getValues(field) !== undefined)
         form.setError(field, { message }, { shouldFocus: true });
@@ -51,11 +54,22 @@ export function FormScreen<Values extends FieldValues, Output>(props: Props<Valu
     }
   };
 
+  const askToDelete = async ({ title, message, remove }: NonNullable<typeof onDelete>): Promise<void> => {
+    if (!(await confirm({ title, message, confirmLabel: t('common.delete'), destructive: true }))) return;
+    await finish(async () => {
+      await remove();
+      goBack();
+    });
+  };
+
   const submit = async (): Promise<void> => {
     // A second tap can arrive before the button is drawn as busy.
     if (saving.current) return;
     saving.current = true;
-    await form.handleSubmit(save, () => toast(t('common.checkForm'), { tone: 'error' }))();
+    await form.handleSubmit(
+      (values) => finish(() => onSave(values)),
+      () => toast(t('common.checkForm'), { tone: 'error' }),
+    )();
     saving.current = false;
   };
 
@@ -72,6 +86,16 @@ export function FormScreen<Values extends FieldValues, Output>(props: Props<Valu
           className="px-4"
         />
       }
-    />
+    >
+      {children}
+      {onDelete && (
+        <Button
+          variant="destructive"
+          label={onDelete.label}
+          onPress={() => askToDelete(onDelete)}
+          className="mt-2"
+        />
+      )}
+    </Screen>
   );
 }

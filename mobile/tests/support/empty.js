@@ -1,0 +1,1 @@
+// Stands in for the style sheet: classes become styles only in Metro.
