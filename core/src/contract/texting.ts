@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { audience } from './care';
 import { defineRoutes } from './route';
 import { id } from './values';
 
@@ -9,4 +10,25 @@ const reach = z.object({
 export type Reach = z.infer<typeof reach>;
 export type Skipped = Reach['skipped'][number];
 
-export const textingRoutes = defineRoutes({});
+const options = z.object({ audience: audience.default('students') });
+
+export const textingRoutes = defineRoutes({
+  'recipients.ofGroup': {
+    method: 'GET',
+    path: '/groups/:id/recipients',
+    summary: 'List the numbers that reach a group, and the members whom none reaches',
+    access: 'sendTexts',
+    query: options,
+    reply: reach,
+  },
+  'recipients.ofStudents': {
+    method: 'POST',
+    path: '/recipients',
+    summary: 'List the numbers that reach any list of students, and those whom none reaches',
+    access: 'sendTexts',
+    readOnly: true,
+    query: options,
+    body: z.object({ studentIds: z.array(id, 'List the students'), audience: audience.optional() }),
+    reply: reach,
+  },
+});

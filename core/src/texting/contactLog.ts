@@ -17,12 +17,12 @@ export const lastContacts = memo((contacts: readonly Contact[]): ReadonlyMap<str
 });
 
 /** Those contacted today or in the 7 days before: on a Monday, Sunday's text still counts. */
-export function contactedInPastWeek(
+export function contactedInPastWeek<Student extends { id: string }>(
   contacts: readonly Contact[],
-  studentIds: readonly string[],
+  students: readonly Student[],
   { today, timeZone }: { today: Day; timeZone: string },
-): string[] {
+): Student[] {
   const since = new Date(instantAt(today - 7, '00:00', timeZone)).toISOString();
   const latest = lastContacts(contacts);
-  return studentIds.filter((studentId) => (latest.get(studentId)?.createdAt ?? '') >= since);
+  return students.filter(({ id }) => (latest.get(id)?.createdAt ?? '') >= since);
 }

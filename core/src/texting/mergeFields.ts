@@ -31,11 +31,15 @@ export const MERGE_FIELDS = Object.keys(SOURCES) as MergeField[];
 const FIELD = /( ?)(\{[^{}]+\})/g;
 const isMergeField = (field: string): field is MergeField => field in SOURCES;
 
+/** Whatever is written in braces, known or not, once each. */
+export function fieldsIn(body: string): string[] {
+  return [...new Set(Array.from(body.matchAll(FIELD), (match) => match[2] as string))];
+}
+
 /** The words of a text or a template. It may be empty, for those who would rather write in Messages. */
 export const message: z.ZodString = text(LIMITS.longTextLength, 'Write the message').superRefine(
   (body, context) => {
-    const fields = new Set(Array.from(body.matchAll(FIELD), (match) => match[2] as string));
-    const unknown = [...fields].filter((field) => !isMergeField(field));
+    const unknown = fieldsIn(body).filter((field) => !isMergeField(field));
     if (unknown.length === 0) return;
     const verb = unknown.length === 1 ? 'is not a merge field' : 'are not merge fields';
     context.addIssue(`${listNames(unknown)} ${verb}. Use ${MERGE_FIELDS.join(', ')}`);

@@ -28,14 +28,16 @@ export interface Line {
   student: Student;
 }
 
-const refusedNumbers = memo(
-  (people: readonly Person[]) => new Set(people.filter((one) => one.doNotText).map((one) => one.phone)),
+const refusalsByPhone = memo(
+  (people: readonly Person[]) =>
+    new Map(people.filter((one) => one.doNotText).map((one) => [one.phone, one])),
 );
 
-/** Consent belongs to the number: one record that says no speaks for every record that shares it. */
-export function refusesTexts({ students, parents }: Directory, { doNotText, phone }: Person): boolean {
-  if (doNotText) return true;
-  return phone !== null && (refusedNumbers(students).has(phone) || refusedNumbers(parents).has(phone));
+/** The record whose "Do not text" covers a person: their own, or any other that has the same number. */
+export function whoRefused({ students, parents }: Directory, person: Person): Person | undefined {
+  if (person.doNotText) return person;
+  if (person.phone === null) return undefined;
+  return refusalsByPhone(students).get(person.phone) ?? refusalsByPhone(parents).get(person.phone);
 }
 
 export function peopleFor(
@@ -62,7 +64,7 @@ export function findLines(directory: Directory, to: Addressing): { lines: Line[]
     const before = lines.length;
     let reason: Skipped['reason'] = 'noPhone';
     for (const person of peopleFor(directory, student, to)) {
-      if (refusesTexts(directory, person)) reason = 'doNotText';
+      if (whoRefused(directory, person)) reason = 'doNotText';
       else if (person.phone !== null) lines.push({ phone: person.phone, person, student });
     }
     if (lines.length === before) skipped.push({ studentId: student.id, reason });

@@ -50,7 +50,11 @@ test('one can go back to a skipped or unsent text, but not to a sent one', () =>
 test('a stopped run says who was reached and how many are left, and can go on', () => {
   const run = setStopped(skip(send(runOf('Ava', 'Ben', 'Cy'), 'sent')), true);
   expect(currentText(run)).toBeUndefined();
-  expect(tally(run)).toEqual({ texted: 1, skipped: 1, left: 1, studentIds: ['Ava'] });
+  expect(tally(run)).toMatchObject({
+    texted: [{ names: ['Ava'] }],
+    skipped: [{ names: ['Ben'] }],
+    left: [{ names: ['Cy'] }],
+  });
   expect(currentText(setStopped(run, false))?.names).toEqual(['Cy']);
 });
 
@@ -83,7 +87,7 @@ test('no order of taps, cancels and restarts hands anyone’s text over twice', 
           if (move === 'cancelled' && before.attempt) handedOver.pop();
         }
       }
-      expect(handedOver).toEqual(tally(endAttempt(run, 'unknown')).studentIds);
+      expect(handedOver).toEqual(tally(endAttempt(run, 'unknown')).texted.flatMap((text) => text.studentIds));
     }),
     { seed: 28, numRuns: 300 },
   );

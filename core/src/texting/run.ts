@@ -66,20 +66,12 @@ export function setStopped(run: Run, stopped: boolean): Run {
   return run.attempt === null ? { ...run, stopped } : run;
 }
 
-export interface Tally {
-  texted: number;
-  skipped: number;
-  left: number;
-  /** The students whom at least one text was about. */
-  studentIds: string[];
-}
-
-export function tally({ texts, steps }: Run): Tally {
-  const texted = texts.slice(0, steps.length).filter((_, at) => steps[at]?.outcome !== 'skipped');
+/** A run's texts by what became of them. */
+export function tally({ texts, steps }: Run): Record<'texted' | 'skipped' | 'left', Text[]> {
+  const passed = texts.slice(0, steps.length);
   return {
-    texted: texted.length,
-    skipped: steps.length - texted.length,
-    left: texts.length - steps.length,
-    studentIds: [...new Set(texted.flatMap((text) => text.studentIds))],
+    texted: passed.filter((_, at) => steps[at]?.outcome !== 'skipped'),
+    skipped: passed.filter((_, at) => steps[at]?.outcome === 'skipped'),
+    left: texts.slice(steps.length),
   };
 }

@@ -237,6 +237,7 @@ describe('the contact log', () => {
 
   test('the past week begins at the ministry’s midnight, 7 days ago', () => {
     const log = [contact(['ava'], '2026-10-07T05:00:00.000Z'), contact(['ben'], '2026-10-07T04:59:59.000Z')];
-    expect(contactedInPastWeek(log, ['ava', 'ben', 'cy'], { today: TODAY, timeZone: ZONE })).toEqual(['ava']);
+    const students = ['ava', 'ben', 'cy'].map((id) => ({ id }));
+    expect(contactedInPastWeek(log, students, { today: TODAY, timeZone: ZONE })).toEqual([{ id: 'ava' }]);
   });
 });
