@@ -1,1 +1,16 @@
-export const connections = {} as const;
+export const connections = {
+  staff: 'Connected staff',
+  students: 'Connected students',
+  connect: 'Connect',
+  connectStaff: 'Connect staff',
+  connectStudents: 'Connect students',
+  connectMe: 'Connect me',
+  disconnect: 'Disconnect {{name}}',
+  confirm: 'Disconnect',
+  since: 'Since {{date}}',
+  noStaff: 'No leader is connected yet.',
+  noStudents: 'No students are connected yet.',
+  listTitle: 'Connected to {{name}}',
+  seeAll_one: 'Open as a list',
+  seeAll_other: 'See all {{count, number}}',
+} as const;
