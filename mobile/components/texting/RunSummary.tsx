@@ -1,0 +1,89 @@
+import { type Run, setStopped, tally } from '@ymd/core/texting/run';
+import { router } from 'expo-router';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Pause from 'lucide-react-native/icons/pause';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BottomBar } from '@/components/ui/BottomBar';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { MenuGroup, MenuRow } from '@/components/ui/Menu';
+import { Screen } from '@/components/ui/Screen';
+import { useNameActions } from '@/hooks/useNameActions';
+import { fewNames } from '@/lib/fewNames';
+import { goBack } from '@/lib/navigation';
+import { holdList } from '@/stores/selections';
+import { changeRun } from '@/stores/textRuns';
+import { LastStep } from './LastStep';
+
+const studentsOf = (texts: Run['texts']): string[] => [...new Set(texts.flatMap((text) => text.studentIds))];
+
+/** The end of a run, whether it was finished or stopped. */
+export function RunSummary({ run }: { run: Run }): ReactElement {
+  const { t } = useTranslation();
+  const { openNames } = useNameActions();
+  const parts = tally(run);
+  const { title } = run;
+  const reached = { title, studentIds: studentsOf(parts.texted) };
+  const rows = [
+    { texts: parts.texted, tint: 'green', label: t('texting.run.texts', { count: parts.texted.length }) },
+    {
+      texts: parts.skipped,
+      tint: 'grey',
+      label: t('texting.skipped.count', { count: parts.skipped.length }),
+    },
+    { texts: parts.left, tint: 'gold', label: t('texting.run.left', { count: parts.left.length }) },
+  ] as const;
+
+  const bar = (
+    <BottomBar>
+      {parts.left.length > 0 && (
+        <Button
+          variant="secondary"
+          label={t('texting.run.resume')}
+          onPress={() => changeRun(run.id, (saved) => setStopped(saved, false))}
+          className="grow"
+        />
+      )}
+      <Button label={t('common.done')} onPress={goBack} className="grow" />
+    </BottomBar>
+  );
+
+  return (
+    <Screen title={title} bottomBar={bar}>
+      <EmptyState
+        icon={parts.left.length > 0 ? Pause : CheckCheck}
+        title={t('texting.run.texted', { count: reached.studentIds.length })}
+      />
+      <LastStep run={run} />
+      <MenuGroup>
+        {rows.map(
+          ({ texts, tint, label }) =>
+            run.texts.length > 1 &&
+            texts.length > 0 && (
+              <MenuRow
+                key={tint}
+                icon={Users}
+                tint={tint}
+                label={label}
+                detail={fewNames(texts.flatMap((text) => text.names))}
+                onPress={() => openNames({ title: `${title}: ${label}`, studentIds: studentsOf(texts) })}
+              />
+            ),
+        )}
+      </MenuGroup>
+      <MenuGroup>
+        {reached.studentIds.length > 0 && (
+          <MenuRow
+            icon={NotebookPen}
+            tint="violet"
+            label={t('moments.add')}
+            onPress={() => router.push({ pathname: '/moments/new', params: { list: holdList(reached) } })}
+          />
+        )}
+      </MenuGroup>
+    </Screen>
+  );
+}

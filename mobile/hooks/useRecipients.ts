@@ -1,0 +1,76 @@
+import type { Audience } from '@ymd/core/contract/care';
+import type { Student } from '@ymd/core/contract/roster';
+import type { Skipped } from '@ymd/core/contract/texting';
+import { byId } from '@ymd/core/memo';
+import { contactedInPastWeek } from '@ymd/core/texting/contactLog';
+import {
+  type Addressing,
+  type Directory,
+  findLines,
+  type Line,
+  studentsNamed,
+} from '@ymd/core/texting/recipients';
+import { useMemo, useState } from 'react';
+import { useContacts } from './useContacts';
+import { useMinistry } from './useMe';
+import { useToday } from './useToday';
+
+/** Students on the list whom one switch leaves out. */
+export interface LeaveOut {
+  students: readonly Student[];
+  on: boolean;
+  set: (on: boolean) => void;
+}
+
+export interface Recipients {
+  to: Addressing;
+  setAudience: (audience: Audience) => void;
+  lines: Line[];
+  skipped: Skipped[];
+  phones: string[];
+  contacted: LeaveOut;
+  archived: LeaveOut;
+}
+
+/** Who a text to a list would reach. It is worked out on the phone, so it needs no signal. */
+export function useRecipients(directory: Directory, start: Addressing): Recipients {
+  const [{ audience, parentId }, setChoice] = useState<Omit<Addressing, 'studentIds'>>(start);
+  const [withoutContacted, setWithoutContacted] = useState(false);
+  const [withoutArchived, setWithoutArchived] = useState(true);
+  const contacts = useContacts().items;
+  const { timeZone } = useMinistry();
+  const today = useToday();
+
+  return useMemo(() => {
+    const listed = studentsNamed(directory, start.studentIds);
+    // A past week's names can include students who have left. A list of only those was picked on purpose.
+    const archived = listed.some(({ active }) => active) ? listed.filter(({ active }) => !active) : [];
+    const without = (students: readonly Student[], others: readonly Student[]): Student[] =>
+      students.filter(({ id }) => !byId(others).has(id));
+    const current = withoutArchived ? without(listed, archived) : listed;
+    const contacted = contactedInPastWeek(contacts, current, { today, timeZone });
+    const chosen = withoutContacted ? without(current, contacted) : current;
+
+    const to = { studentIds: chosen.map(({ id }) => id), audience, parentId };
+    const { lines, skipped } = findLines(directory, to);
+    return {
+      to,
+      setAudience: (next) => setChoice({ audience: next }),
+      lines,
+      skipped,
+      phones: [...new Set(lines.map(({ phone }) => phone))],
+      contacted: { students: contacted, on: withoutContacted, set: setWithoutContacted },
+      archived: { students: archived, on: withoutArchived, set: setWithoutArchived },
+    };
+  }, [
+    directory,
+    start.studentIds,
+    audience,
+    parentId,
+    contacts,
+    today,
+    timeZone,
+    withoutArchived,
+    withoutContacted,
+  ]);
+}
