@@ -8,6 +8,8 @@ export interface NameList {
   unnamed?: number;
   /** Set when the list is a whole group, which then stands in for it. */
   groupId?: string;
+  /** A line under a student's name, by their id: why they are on the list, say. */
+  notes?: ReadonlyMap<string, string>;
 }
 
 /** More than anyone could go back through. */

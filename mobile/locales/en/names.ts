@@ -1,1 +1,17 @@
-export const names = {} as const;
+export const names = {
+  title: 'Names',
+  text: 'Text',
+  report: 'Report',
+  saveAsGroup: 'Save as group',
+  groupName: 'Group name',
+  saveMessage: 'It keeps these students until you change it by hand. Archived students stay out of groups.',
+  savedAs: 'Saved “{{name}}”',
+  openGroup: 'Open',
+  unnamed: 'and {{count, number}} unnamed',
+  onlyUnnamed: '{{count, number}} unnamed',
+  unnamedHint: 'Guests and erased students are counted without names.',
+  nobody: 'Nobody here',
+  nobodyHint: 'No student is behind this number.',
+  expired: 'This list has closed',
+  expiredHint: 'Lists of names are not kept. Tap the number again to open a fresh one.',
+} as const;

@@ -1,0 +1,18 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListExpired } from '@/components/names/ListExpired';
+import { NamesScreen } from '@/components/names/NamesScreen';
+import { Screen } from '@/components/ui/Screen';
+import { useHeldList } from '@/stores/selections';
+
+export default function Names(): ReactElement {
+  const { t } = useTranslation();
+  const list = useHeldList(useLocalSearchParams<{ list: string }>().list);
+  if (list) return <NamesScreen list={list} />;
+  return (
+    <Screen title={t('names.title')}>
+      <ListExpired />
+    </Screen>
+  );
+}

@@ -1,0 +1,87 @@
+import type { Comparison, Figure, LeadershipSummary } from '@ymd/core/contract/trends';
+import { writeCsv } from '@ymd/core/reports/csv';
+import { fairChange } from '@ymd/core/trends/comparison';
+import { RETURN_DAYS } from '@ymd/core/trends/newcomers';
+import { directionOf, formatFigure, formatRatio } from '@/lib/figures';
+import { t } from '@/lib/i18n';
+
+export interface AverageRow {
+  label: string;
+  events: number;
+  average: string;
+  previous: string;
+  yearAgo: string;
+}
+
+function earlier(comparison: Comparison, period: 'previous' | 'yearAgo'): string {
+  const before = formatFigure(comparison?.[period].average ?? null);
+  const percent = comparison && fairChange(comparison.current, comparison[period]);
+  if (percent === null) return before;
+  return t(`trends.summary.${directionOf(percent)}`, { before, percent: Math.abs(percent) });
+}
+
+/** Each series, then all events together when there are several. The screen and the page show the same rows. */
+export function averageRows({ series, summary, comparison }: LeadershipSummary): AverageRow[] {
+  const all = { label: t('trends.allEvents'), ...summary, comparison };
+  return (series.length > 1 ? [...series, all] : series.map((row) => (row.key === null ? all : row))).map(
+    (row) => ({
+      label: row.label,
+      events: row.events,
+      // The figure that the percentages beside it are worked from.
+      average: formatFigure(row.comparison?.current.average ?? row.average),
+      previous: earlier(row.comparison, 'previous'),
+      yearAgo: earlier(row.comparison, 'yearAgo'),
+    }),
+  );
+}
+
+export interface Fact {
+  label: string;
+  value: string;
+  figure?: Figure;
+}
+
+export function factsOf({ summary, eventsWithoutRoll }: LeadershipSummary): Fact[] {
+  const students = (figure: Figure, label: string, count: number): Fact => ({
+    figure,
+    label,
+    value: formatFigure(count),
+  });
+  return [
+    students('came', t('trends.summary.different'), summary.uniqueStudents),
+    students('new', t('trends.newStudents'), summary.newStudents),
+    students('returned', t('trends.summary.returned', { days: RETURN_DAYS }), summary.returned),
+    students('tooRecent', t('trends.summary.tooRecent'), summary.tooRecent),
+    { label: t('trends.staffRatio'), value: formatRatio(summary.ratio) },
+    { label: t('trends.summary.withoutRoll'), value: formatFigure(eventsWithoutRoll) },
+  ];
+}
+
+const COLUMNS = [
+  'weekStart',
+  'attendance',
+  'lastYear',
+  'visits',
+  'events',
+  'eventsWithoutRoll',
+  'uniqueStudents',
+  'newStudents',
+  'ratio',
+  'partial',
+] as const;
+
+const tenths = (value: number | null = null): number | null => value && Math.round(10 * value) / 10;
+
+/** One row a week. A week with no held event has an empty attendance, so that a spreadsheet's average skips it. */
+export function weeklyCsv({ points, yearAgo }: LeadershipSummary): string {
+  const weeks = points.map((point, index) => ({
+    ...point,
+    attendance: tenths(point.attendance),
+    lastYear: tenths(yearAgo[index]?.attendance),
+    partial: t(point.partial ? 'trends.summary.yes' : 'trends.summary.no'),
+  }));
+  return writeCsv(
+    COLUMNS.map((column) => t(`trends.summary.columns.${column}`)),
+    weeks.map((week) => COLUMNS.map((column) => week[column])),
+  );
+}
