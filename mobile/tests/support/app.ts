@@ -1,0 +1,74 @@
+import { join } from 'node:path';
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { configure } from '@testing-library/react-native';
+import type { Member } from '@ymd/backend/testing/client';
+import type * as StandIn from '@ymd/backend/testing/server';
+import { act, cleanup, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
+import { useQueue } from '@/stores/queue';
+import { account, publicApi, signIn, useSession } from '@/stores/session';
+import { restartStores } from '../fakes/memory';
+
+// The server is loaded by Node itself, outside jest's sandbox, where the phone's polyfills cannot reach it.
+const nodeRequire = process.getBuiltinModule('node:module').createRequire(__filename);
+const { startStandIn, EXAMPLE_NOW }: typeof StandIn = nodeRequire('tsx/cjs/api').require(
+  '@ymd/backend/testing/server',
+  __filename,
+);
+
+configure({ asyncUtilTimeout: 20_000 });
+
+/** A new stand-in API for each test, its clock starting at noon on Wednesday 14 October 2026 in Chicago. */
+export function useStandIn(options: StandIn.TestOptions = {}) {
+  const server = {} as StandIn.TestServer;
+  beforeEach(async () => void Object.assign(server, await startStandIn({ now: EXAMPLE_NOW, ...options })));
+  afterEach(async () => {
+    quit();
+    await server.close();
+  });
+  return server;
+}
+
+/** Ends the app's process. The disk and the keychain stay. */
+function quit() {
+  cleanup();
+  if (useSession.getState().signedIn) account().close([]);
+}
+
+/** Starts the real app from what is on the phone: signed out at first, and as it was left on a relaunch. */
+export async function launch(path = '/') {
+  quit();
+  restartStores();
+  onlineManager.setOnline(true);
+  focusManager.setFocused(true);
+  renderRouter(join(__dirname, '../../app'), { initialUrl: path });
+  // renderRouter turns on fake timers, under which no request would ever finish.
+  await act(async () => {
+    jest.runOnlyPendingTimers();
+    jest.useRealTimers();
+  });
+}
+
+/** Starts the app signed in. The phone and the member share one sign-in. */
+export async function openAs(member: Member, path = '/') {
+  quit();
+  restartStores();
+  // A real sign-in's reply would have set the phone's clock.
+  await publicApi(member.url).call('health');
+  signIn(member.url, member.session);
+  await launch(path);
+}
+
+export async function press(name: string | RegExp, role = 'button') {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
+}
+
+export async function type(label: string | RegExp, text: string) {
+  const field = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(field, text));
+}
+
+/** Waits until the server has taken or refused every write that can be sent. */
+export function allSent() {
+  return waitFor(() => expect(useQueue.getState().pending).toEqual([]));
+}
