@@ -7,7 +7,7 @@ import { listKey } from './queryKeys';
 const NEARBY_MS = 7 * DAY_MS;
 const FRESH_MS = 5 * 60_000;
 
-type Listed = { id: string; startAt?: string };
+type Listed = { id: string; startAt?: string; type?: string };
 
 interface Need {
   list: RouteName;
@@ -28,13 +28,14 @@ const WEEKEND: Need[] = [
   { list: 'schools.list' },
   { list: 'series.list' },
   { list: 'parents.list' },
-  { list: 'groups.list' },
+  { list: 'groups.list', each: 'groupMembers.list', only: ({ type }) => type === 'smart' },
   { list: 'checklists.list', each: 'ticks.list' },
   { list: 'templates.list' },
   { list: 'connections.list' },
   { list: 'contacts.list' },
   { list: 'moments.list' },
   { list: 'layouts.list' },
+  { list: 'readyMadeGroups.list' },
 ];
 
 /** One request at a time, so that the screen's own reads and the queue keep the connection. */

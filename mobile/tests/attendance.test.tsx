@@ -22,8 +22,10 @@ async function ministry(date = '2026-10-15') {
 }
 
 const tap = (name: string) => press(new RegExp(`^${name} `), 'checkbox');
-const ticked = (name: string) => screen.findByRole('checkbox', { name: new RegExp(`^${name} `), checked: true });
-const prefetched = () => waitFor(() => expect(account().queryClient.getQueryData(listKey('moments.list'))).toBeDefined());
+const ticked = (name: string) =>
+  screen.findByRole('checkbox', { name: new RegExp(`^${name} `), checked: true });
+const prefetched = () =>
+  waitFor(() => expect(account().queryClient.getQueryData(listKey('moments.list'))).toBeDefined());
 
 async function presentAt(member: Member, { id }: { id: string }) {
   const { items } = await member.call('attendance.list', { params: { id } });
@@ -49,7 +51,12 @@ test('a roll taken without a signal survives a relaunch and reaches the server i
 
   await setSignal(true);
   await allSent();
-  expect(await presentAt(admin, event)).toEqual(students.slice(0, 5).map(({ id }) => id).sort());
+  expect(await presentAt(admin, event)).toEqual(
+    students
+      .slice(0, 5)
+      .map(({ id }) => id)
+      .sort(),
+  );
   expect(server.faults.seen.filter((line) => line.startsWith('PUT'))).toHaveLength(1);
 
   await setSignal(false);

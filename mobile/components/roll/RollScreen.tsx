@@ -5,32 +5,26 @@ import ChartPie from 'lucide-react-native/icons/chart-pie';
 import Pencil from 'lucide-react-native/icons/pencil';
 import SearchX from 'lucide-react-native/icons/search-x';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { Chip, ChipRow } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { QueryState } from '@/components/ui/QueryState';
 import { ListScreen } from '@/components/ui/Screen';
-import { SearchField } from '@/components/ui/SearchField';
 import { useCan, useMinistry } from '@/hooks/useMe';
-import { type RollPerson, typeOf, useRoll } from '@/hooks/useRoll';
+import { type RollPerson, useRoll } from '@/hooks/useRoll';
 import { useSchools } from '@/hooks/useSchools';
-import { useSearch } from '@/hooks/useSearch';
 import { useToday } from '@/hooks/useToday';
 import { formatDayAndTime } from '@/lib/dates';
 import { describePerson } from './describePerson';
 import { QuickAddSheet } from './QuickAddSheet';
 import { RollCount } from './RollCount';
+import { RollFilterBar } from './RollFilterBar';
 import { RollRow } from './RollRow';
+import { useRollFilters } from './useRollFilters';
 
-const namesOf = (person: RollPerson): string =>
-  [person.firstName, 'preferredName' in person && person.preferredName, person.lastName]
-    .filter(Boolean)
-    .join(' ');
 const idOf = ({ id }: RollPerson): string => id;
 
 export function RollScreen({ event }: { event: MinistryEvent }): ReactElement {
@@ -40,17 +34,9 @@ export function RollScreen({ event }: { event: MinistryEvent }): ReactElement {
   const isAhead = dayOf(event.startAt, timeZone) > useToday();
   const schools = useSchools().items;
   const roll = useRoll(event.id);
-  const [query, setQuery] = useState('');
-  const [hereOnly, setHereOnly] = useState(false);
-  const [staffOnly, setStaffOnly] = useState(false);
+  const filters = useRollFilters(roll);
+  const { query, setQuery } = filters;
   const [adding, setAdding] = useState({ open: false, typed: '' });
-
-  const found = useSearch(roll.people, query, namesOf);
-  const here = hereOnly ? roll.present : undefined;
-  const shown = useMemo(
-    () => found.filter((each) => (!staffOnly || typeOf(each) === 'staff') && (here?.has(each.id) ?? true)),
-    [found, staffOnly, here],
-  );
 
   const when = formatDayAndTime(event.startAt, timeZone);
   const add = (): void => setAdding({ open: true, typed: query });
@@ -78,28 +64,7 @@ export function RollScreen({ event }: { event: MinistryEvent }): ReactElement {
             )}
           </>
         }
-        pinned={
-          <>
-            <View className="flex-row items-center gap-2">
-              <View className="flex-1">
-                <SearchField value={query} onChange={setQuery} label={t('events.roll.search')} />
-              </View>
-              <IconButton icon={UserPlus} variant="gold" label={t('events.quickAdd.title')} onPress={add} />
-            </View>
-            <ChipRow>
-              <Chip
-                label={t('events.roll.hereOnly')}
-                selected={hereOnly}
-                onPress={() => setHereOnly(!hereOnly)}
-              />
-              <Chip
-                label={t('events.roll.staffOnly')}
-                selected={staffOnly}
-                onPress={() => setStaffOnly(!staffOnly)}
-              />
-            </ChipRow>
-          </>
-        }
+        pinned={<RollFilterBar filters={filters} onAdd={add} />}
         header={
           (isAhead || roll.alone) && (
             <Notice
@@ -108,7 +73,7 @@ export function RollScreen({ event }: { event: MinistryEvent }): ReactElement {
             />
           )
         }
-        data={shown}
+        data={filters.shown}
         keyExtractor={idOf}
         renderItem={({ item, last }) => (
           <RollRow
@@ -121,7 +86,7 @@ export function RollScreen({ event }: { event: MinistryEvent }): ReactElement {
           />
         )}
         empty={
-          <QueryState query={roll.students}>
+          <QueryState query={filters.source}>
             {() => (
               <EmptyState
                 compact

@@ -17,7 +17,9 @@ jest.mock('@react-native-community/netinfo', () => ({
 const overHttp = axios.getAdapter('http');
 axios.defaults.proxy = false;
 axios.defaults.adapter = (config) =>
-  mockRadio.isConnected ? overHttp(config) : Promise.reject(new AxiosError('Network Error', 'ERR_NETWORK', config));
+  mockRadio.isConnected
+    ? overHttp(config)
+    : Promise.reject(new AxiosError('Network Error', 'ERR_NETWORK', config));
 
 /** Takes the phone's signal away, or gives it back. The test's own API clients keep theirs. */
 export async function setSignal(isConnected: boolean) {

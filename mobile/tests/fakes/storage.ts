@@ -18,7 +18,8 @@ jest.mock('react-native-mmkv', () => ({
       throw new Error('The encryption key is too long');
     // A file opened with another key reads as empty.
     const known = mockDisk.files.get(id);
-    if (!known || known.encryptionKey !== encryptionKey) mockDisk.files.set(id, { encryptionKey, entries: new Map() });
+    if (!known || known.encryptionKey !== encryptionKey)
+      mockDisk.files.set(id, { encryptionKey, entries: new Map() });
     const { entries } = mockDisk.files.get(id)!;
     return {
       set(key: string, value: string) {
