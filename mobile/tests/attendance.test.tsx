@@ -5,9 +5,9 @@ import { listKey } from '@/lib/queryKeys';
 import { account } from '@/stores/session';
 import { setSignal } from './fakes/network';
 import { disk } from './fakes/storage';
-import { allSent, launch, openAs, press, type, useStandIn } from './support/app';
+import { allSent, launch, openAs, press, type, standIn } from './support/app';
 
-const server = useStandIn();
+const server = standIn();
 const NAMES = ['Ava', 'Ben', 'Cal', 'Dee', 'Eli', 'Fay'];
 
 async function ministry(date = '2026-10-15') {

@@ -20,7 +20,7 @@ configure({ asyncUtilTimeout: 45_000 });
 beforeAll(() => void Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false }));
 
 /** A new stand-in API for each test, its clock starting at noon on Wednesday 14 October 2026 in Chicago. */
-export function useStandIn(options: StandIn.TestOptions = {}) {
+export function standIn(options: StandIn.TestOptions = {}) {
   const server = {} as StandIn.TestServer;
   beforeEach(async () => void Object.assign(server, await startStandIn({ now: EXAMPLE_NOW, ...options })));
   afterEach(async () => {
