@@ -3,14 +3,14 @@ import { type ReactElement, type ReactNode, useEffect, useMemo, useState } from 
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { byId } from '@ymd/core/memo';
-import { displayName } from '@ymd/core/people/names';
-import { PersonRow } from '@/components/ui/PersonRow';
+import { StudentRow } from '@/components/students/StudentRow';
 import { EmptyState, NothingMatches } from '@/components/ui/EmptyState';
 import { QueryState } from '@/components/ui/QueryState';
 import { ListScreen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { Text } from '@/components/ui/Text';
 import { useSearch } from '@/hooks/useSearch';
+import { searchedName } from '@/hooks/useStudentFinder';
 import { useStudents } from '@/hooks/useStudents';
 import type { NameList } from '@/stores/selections';
 import { NameActionsBar } from './NameActionsBar';
@@ -32,7 +32,7 @@ export function NamesScreen({ list, header }: Props): ReactElement {
     () => list.studentIds.flatMap((id) => byId(roster.items).get(id) ?? []),
     [list.studentIds, roster.items],
   );
-  const found = useSearch(students, query, displayName);
+  const found = useSearch(students, query, searchedName);
 
   // The server may count a student who was added on another phone a moment ago.
   const unknown = list.studentIds.length - students.length;
@@ -53,7 +53,7 @@ export function NamesScreen({ list, header }: Props): ReactElement {
       data={found}
       keyExtractor={({ id }) => id}
       renderItem={({ item, last }) => (
-        <PersonRow name={displayName(item)} note={list.notes?.get(item.id)} last={last} />
+        <StudentRow student={item} note={list.notes?.get(item.id)} last={last} />
       )}
       empty={
         <QueryState query={roster}>
