@@ -23,7 +23,12 @@ it('reads the week under a finger, with one tick for each week that it reaches',
   await screen.findByRole('button', { name: /^Week of Oct 5, 2026.*Attendance 2.5/ });
   const tick = jest.spyOn(haptics, 'tap');
   const drag = (...xs: number[]) =>
-    act(async () => fireGestureHandler(getByGestureTestId('Attendance'), xs.map((x) => ({ state: State.ACTIVE, x }))));
+    act(async () =>
+      fireGestureHandler(
+        getByGestureTestId('Attendance'),
+        xs.map((x) => ({ state: State.ACTIVE, x })),
+      ),
+    );
 
   await drag(150, 151);
   await drag(152);
