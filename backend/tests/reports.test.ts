@@ -75,6 +75,7 @@ describe('a group’s report', () => {
     [{ weeks: 'many' }, 'Enter a whole number of weeks from 1 to 520'],
     [{ from: '2026-02-30' }, 'Check the date'],
     [{ from: '2026-10-02', to: '2026-10-01' }, 'The range must not end before it starts'],
+    [{ weeks: 4, from: '2026-10-01' }, 'Give a number of weeks or a start date, not both'],
     [{ format: 'xlsx' }, 'Choose json or csv'],
   ])('refuses %j', async (query, message) => {
     const { report } = await seniors();

@@ -38,6 +38,11 @@ export function printedPage({ title, subtitle, body, landscape = false }: PagePa
   thead th { border-bottom: 1.5pt solid ${ink.strong}; font-size: 8.5pt; vertical-align: bottom; }
   .number { text-align: right; }
   .mark { text-align: center; }
+  .report { font-size: 9pt; }
+  .report .muted { font-size: 7.5pt; font-weight: normal; }
+  .report .tally { width: 1%; font-size: 9pt; }
+  td.tally, td.phone, td.date { white-space: nowrap; }
+  td.email, td.longText { overflow-wrap: anywhere; }
 </style>
 </head>
 <body><header><h1>${title}</h1><p class="muted">${subtitle}</p></header>${body}</body>

@@ -3,13 +3,19 @@ import { tickedStudents } from '../checklists/progress';
 import { invalid } from '../contract/refusal';
 import type { ReportColumn } from '../contract/reports';
 import { GRID_PREFIX, PARENT_PARTS, type ParentPart } from './expand';
-import { type FieldName, FIELDS } from './fields';
+import { type Field, type FieldName, FIELDS } from './fields';
 import type { Format, ReadColumn, Scope } from './scope';
 
 const ITEM_PREFIX = 'checklist:';
 
 export function isFieldName(field: string): field is FieldName {
   return Object.hasOwn(FIELDS, field);
+}
+
+/** Whether a range limits any of these fields, and whether a series does. */
+export function narrowedBy(fields: readonly string[]): { range: boolean; series: boolean } {
+  const limits = fields.filter(isFieldName).map((field) => (FIELDS[field] as Field).within);
+  return { range: limits.includes('range'), series: limits.some(Boolean) };
 }
 
 /** The field for each item of these checklists. */

@@ -13,9 +13,12 @@ import type { Format, Read, ReadColumn, Scope } from './scope';
 
 export const SECTIONS = ['about', 'contact', 'attendance', 'care'] as const;
 
-type Field = { label: string; section: (typeof SECTIONS)[number] } & (
-  (Format & { read: Read }) | { expand: (scope: Scope) => ReadColumn[] }
-);
+export type Field = {
+  label: string;
+  section: (typeof SECTIONS)[number];
+  /** Which events count: those of the chosen series, or only those of them in the range. */
+  within?: 'series' | 'range';
+} & ((Format & { read: Read }) | { expand: (scope: Scope) => ReadColumn[] });
 
 const lastContact = ({ id }: SeatedStudent, { snapshot }: Scope): Contact | undefined =>
   lastContacts(snapshot.contacts).get(id);
@@ -68,6 +71,7 @@ export const FIELDS = {
   lastAttendedOn: {
     label: 'Last attended',
     section: 'attendance',
+    within: 'series',
     kind: 'date',
     read: ({ seat }, { history }) => {
       const visit = history.lastVisit(seat);
@@ -77,6 +81,7 @@ export const FIELDS = {
   timesAttended: {
     label: 'Times attended',
     section: 'attendance',
+    within: 'range',
     kind: 'number',
     total: 'sum',
     read: ({ seat }, { history, range }) => history.timesAttended(seat, range),
@@ -84,6 +89,7 @@ export const FIELDS = {
   attendanceRate: {
     label: 'Attendance rate',
     section: 'attendance',
+    within: 'range',
     kind: 'percent',
     total: 'average',
     read: (student, { snapshot, today, history, range }) =>
@@ -92,10 +98,11 @@ export const FIELDS = {
   weeksMissed: {
     label: 'Weeks missed',
     section: 'attendance',
+    within: 'series',
     kind: 'number',
     read: ({ seat }, { history }) => history.habit(seat)?.weeksMissed ?? null,
   },
-  attendanceGrid: { label: 'Each event', section: 'attendance', expand: gridColumns },
+  attendanceGrid: { label: 'Each event', section: 'attendance', within: 'range', expand: gridColumns },
 
   connectedStaff: {
     label: 'Connected staff',
@@ -136,6 +143,7 @@ export const FIELDS = {
   cameBack: {
     label: 'Came back since',
     section: 'care',
+    within: 'series',
     kind: 'tick',
     total: 'yes',
     // Instants, not days: a text at noon is answered by that evening, and a thank-you after it is not.

@@ -15,6 +15,8 @@ import { READY_LAYOUTS } from './layouts';
 
 /** The days that counts, rates and the grid cover: from `from`, else the weeks up to `to`, which is today unless given. */
 export function reportRange({ weeks, from, to }: ReportOptions, today: Day): DayRange {
+  if (weeks !== undefined && from !== undefined)
+    throw invalid('Give a number of weeks or a start date, not both', 'weeks');
   const last = to === undefined ? today : parseDay(to);
   return { from: from === undefined ? windowStart(last, weeks ?? DEFAULT_WEEKS) : parseDay(from), to: last };
 }

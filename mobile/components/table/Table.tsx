@@ -1,0 +1,93 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useWidth } from '@/hooks/useWidth';
+import { columnWindow, WINDOW_STEP } from './columnWindow';
+import { Frozen, TwoWayList } from './TwoWayList';
+
+export interface TableColumn<Row> {
+  key: string;
+  /** At normal text size. Columns grow with the text, and to fill a wide screen. */
+  width: number;
+  header: ReactNode;
+  cell: (row: Row) => ReactNode;
+  footer?: ReactNode;
+}
+
+interface Props<Row> {
+  label: string;
+  /** Stays in view while the other columns scroll. */
+  frozen: TableColumn<Row>;
+  columns: readonly TableColumn<Row>[];
+  rows: readonly Row[];
+  rowKey: (row: Row) => string;
+  isHighlighted?: (row: Row) => boolean;
+}
+
+const FROZEN_SHARE = { least: 0.2, most: 0.55 };
+const sum = (numbers: readonly number[]): number => numbers.reduce((all, one) => all + one, 0);
+
+/** A card with a frozen first column, a header and a totals row. It fills the height that it is given. */
+export function Table<Row>({
+  label,
+  frozen,
+  columns,
+  rows,
+  rowKey,
+  isHighlighted,
+}: Props<Row>): ReactElement {
+  const [room, onLayout] = useWidth();
+  const [offset, setOffset] = useState(0);
+  const textScale = Math.min(2, Math.max(1, useWindowDimensions().fontScale));
+
+  const frozenWidth = Math.round(
+    Math.min(room * FROZEN_SHARE.most, Math.max(room * FROZEN_SHARE.least, frozen.width * textScale)),
+  );
+  const scale = Math.max(textScale, (room - frozenWidth) / sum(columns.map(({ width }) => width)));
+  const widths = columns.map(({ width }) => Math.floor(width * scale));
+  const { first, end, before } = columnWindow(widths, offset, room);
+
+  const line = (
+    role: 'columnheader' | 'cell',
+    ground: string,
+    border: string,
+    draw: (column: TableColumn<Row>) => ReactNode,
+  ): ReactElement => (
+    <View role="row" className={`min-h-12 flex-row ${ground} ${border}`}>
+      <Frozen>
+        <View
+          role={role}
+          className={`grow justify-center border-r border-line ${ground}`}
+          style={{ width: frozenWidth }}
+        >
+          {draw(frozen)}
+        </View>
+      </Frozen>
+      <View style={{ width: before }} />
+      {columns.slice(first, end).map((column, at) => (
+        <View key={column.key} role={role} className="justify-center" style={{ width: widths[first + at] }}>
+          {draw(column)}
+        </View>
+      ))}
+    </View>
+  );
+
+  return (
+    <View className="flex-1 overflow-hidden rounded-card border border-line bg-card">
+      <View role="table" aria-label={label} className="flex-1" onLayout={onLayout}>
+        <TwoWayList
+          width={Math.max(room, frozenWidth + sum(widths))}
+          rows={rows}
+          rowKey={rowKey}
+          header={line('columnheader', 'bg-card', 'border-b border-outline', ({ header }) => header)}
+          renderRow={(row) =>
+            line('cell', isHighlighted?.(row) ? 'bg-chosen' : 'bg-card', 'border-b border-line', ({ cell }) =>
+              cell(row),
+            )
+          }
+          footer={line('cell', 'bg-card', 'border-t border-outline', ({ footer }) => footer)}
+          onSideways={(x) => setOffset(Math.round(x / WINDOW_STEP) * WINDOW_STEP)}
+        />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,31 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { View, type ViewStyle } from 'react-native';
+import type { TwoWayListProps } from './TwoWayList';
+
+const stuckAt = (edge: 'top' | 'bottom' | 'left'): ViewStyle =>
+  ({ position: 'sticky', [edge]: 0, zIndex: 1 }) as unknown as ViewStyle;
+
+/** A browser scrolls one box both ways and holds sticky parts itself. Moving them from script would lag a frame. */
+export function TwoWayList<Row>(props: TwoWayListProps<Row>): ReactElement {
+  const { width, header, footer, rows, rowKey, renderRow, onSideways } = props;
+  return (
+    <FlashList
+      data={rows}
+      keyExtractor={rowKey}
+      renderItem={({ item }) => renderRow(item)}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={stuckAt('top')}
+      ListFooterComponent={footer}
+      ListFooterComponentStyle={stuckAt('bottom')}
+      contentContainerStyle={{ width }}
+      overrideProps={{ style: { overflowX: 'auto' } }}
+      onScroll={({ nativeEvent }) => onSideways(nativeEvent.contentOffset.x)}
+      maintainVisibleContentPosition={{ disabled: true }}
+    />
+  );
+}
+
+export function Frozen({ children }: { children: ReactNode }): ReactElement {
+  return <View style={stuckAt('left')}>{children}</View>;
+}
