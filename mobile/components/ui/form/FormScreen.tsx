@@ -15,8 +15,8 @@ interface Props<Values extends FieldValues, Output> extends Omit<ScreenProps, 'a
   saveLabel?: string;
   /** Whether something outside the form's fields has changed. */
   changed?: boolean;
-  /** Adds a last button that asks, removes the record and goes back. */
-  onDelete?: { label: string; title: string; message?: string; remove: () => unknown };
+  /** Adds a last button that asks, removes the record and leaves: by default, back. */
+  onDelete?: { label: string; title: string; message?: string; remove: () => unknown; leave?: () => void };
 }
 
 /** Back, title and Save stay above the keyboard. Leaving with unsaved changes asks first. */
@@ -54,11 +54,16 @@ export function FormScreen<Values extends FieldValues, Output>(props: Props<Valu
     }
   };
 
-  const askToDelete = async ({ title, message, remove }: NonNullable<typeof onDelete>): Promise<void> => {
+  const askToDelete = async ({
+    title,
+    message,
+    remove,
+    leave = goBack,
+  }: NonNullable<typeof onDelete>): Promise<void> => {
     if (!(await confirm({ title, message, confirmLabel: t('common.delete'), destructive: true }))) return;
     await finish(async () => {
       await remove();
-      goBack();
+      leave();
     });
   };
 
