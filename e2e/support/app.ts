@@ -11,10 +11,17 @@ export function startApp(options: TestOptions = {}): Promise<TestServer> {
   return startServer({ now: EXAMPLE_NOW, browserBuild, ...options });
 }
 
+/** Playwright's own clock gives a Date that cannot be extended, which breaks the dates that carry a zone. */
+const shiftedDate = (offset: number): string => `
+  globalThis.Date = class extends (globalThis.RealDate ??= Date) {
+    constructor(...parts) { super(...(parts.length > 0 ? parts : [Date.now()])); }
+    static now() { return RealDate.now() + ${offset}; }
+  };`;
+
 /** Opens a screen, such as `/sign-in`, with the browser's clock set to the server's. */
 export async function visit(page: Page, serverUrl: string, path: string): Promise<void> {
   const now = (await fetch(`${serverUrl}/health`)).headers.get(SERVER_TIME_HEADER);
-  await page.clock.setSystemTime(Number(now));
+  await page.addInitScript(shiftedDate(Number(now) - Date.now()));
   await page.goto(`${serverUrl}/app${path}`);
 }
 

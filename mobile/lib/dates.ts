@@ -1,5 +1,5 @@
-import { TZDate } from '@date-fns/tz';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { isoDay, parseDay } from '@ymd/core/calendar/days';
+import { dayOf, type Instant, timeOf } from '@ymd/core/calendar/zones';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { t } from './i18n';
@@ -21,9 +21,6 @@ const DAY_STYLES = {
 };
 
 type DayStyle = keyof typeof DAY_STYLES;
-type Instant = string | number;
-
-const inZone = (instant: Instant, timeZone: string): Date => new TZDate(+new Date(instant), timeZone);
 
 /** Shows a plain `YYYY-MM-DD` date, which has no zone. */
 export function formatDay(day: string, style: DayStyle = 'medium'): string {
@@ -37,7 +34,7 @@ export function formatClock(time: string): string {
 
 /** "Today", "Tomorrow" or "3 days ago" within a week, and the date beyond it. */
 export function formatRelativeDay(day: string, today: string): string {
-  const ahead = differenceInCalendarDays(parseISO(day), parseISO(today));
+  const ahead = parseDay(day) - parseDay(today);
   if (ahead === 0) return t('common.today');
   if (ahead === 1) return t('common.tomorrow');
   if (ahead === -1) return t('common.yesterday');
@@ -47,17 +44,17 @@ export function formatRelativeDay(day: string, today: string): string {
 }
 
 export function formatTime(instant: Instant, timeZone: string): string {
-  return format(inZone(instant, timeZone), 'h:mm a');
+  return formatClock(timeOf(instant, timeZone));
 }
 
 export function formatDayAndTime(instant: Instant, timeZone: string, style: DayStyle = 'weekday'): string {
-  const day = format(inZone(instant, timeZone), DAY_STYLES[style]);
+  const day = formatDay(isoDay(dayOf(instant, timeZone)), style);
   return t('common.dayAtTime', { day, time: formatTime(instant, timeZone) });
 }
 
 /** "7:00 PM – 8:30 PM". The end names its day when that differs. */
 export function formatTimeRange(start: Instant, end: Instant, timeZone: string): string {
-  const sameDay = differenceInCalendarDays(inZone(end, timeZone), inZone(start, timeZone)) === 0;
+  const sameDay = dayOf(start, timeZone) === dayOf(end, timeZone);
   return t('common.range', {
     from: formatTime(start, timeZone),
     to: sameDay ? formatTime(end, timeZone) : formatDayAndTime(end, timeZone),
