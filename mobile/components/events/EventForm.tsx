@@ -5,7 +5,6 @@ import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/ui/Button';
 import { NotAllowed } from '@/components/ui/EmptyState';
 import { FormScreen } from '@/components/ui/form/FormScreen';
 import { SelectField } from '@/components/ui/form/SelectField';
@@ -19,7 +18,7 @@ import { seriesWrites, useSeries } from '@/hooks/useSeries';
 import { useToday } from '@/hooks/useToday';
 import { goBack } from '@/lib/navigation';
 import { attempt } from '@/stores/attempt';
-import { confirm, toast } from '@/stores/overlays';
+import { toast } from '@/stores/overlays';
 import { save } from '@/stores/writes';
 import { EventTimeFields } from './EventTimeFields';
 import { type EventDraft, eventSchema, newValues, valuesOf } from './eventValues';
@@ -51,18 +50,17 @@ export function EventForm({ event }: { event?: MinistryEvent }): ReactElement {
     goBack();
   }
 
-  async function remove({ id, name }: MinistryEvent): Promise<void> {
-    const sure = await confirm({
-      title: t('events.delete.title', { name }),
-      message: t('events.delete.message'),
-      confirmLabel: t('common.delete'),
-      destructive: true,
-    });
-    if (!sure || !attempt(() => eventWrites.remove(id))) return;
-    toast(t('events.delete.done'));
-    // The form is gone with its event by the next tick, and with it the question about unsaved changes.
-    setTimeout(() => router.dismissTo('/events'));
-  }
+  const onDelete = event && {
+    label: t('events.delete.action'),
+    title: t('events.delete.title', { name: event.name }),
+    message: t('events.delete.message'),
+    remove() {
+      eventWrites.remove(event.id);
+      toast(t('events.delete.done'));
+    },
+    // The screens behind this one, its roll and its stats, are about the same event.
+    leave: () => router.dismissTo('/events'),
+  };
 
   function addSeries(name: string): string | null {
     let id: string | null = null;
@@ -78,7 +76,7 @@ export function EventForm({ event }: { event?: MinistryEvent }): ReactElement {
       </Screen>
     );
   return (
-    <FormScreen form={form} title={title} onSave={onSave}>
+    <FormScreen form={form} title={title} onSave={onSave} onDelete={onDelete}>
       <MenuGroup footer={t('events.form.seriesHint')}>
         <TextField control={control} name="name" label={t('events.form.name')} />
         <SelectField
@@ -104,9 +102,6 @@ export function EventForm({ event }: { event?: MinistryEvent }): ReactElement {
         />
         <TextField control={control} name="note" kind="long" label={t('events.form.note')} />
       </MenuGroup>
-      {event && (
-        <Button variant="destructive" label={t('events.delete.action')} onPress={() => remove(event)} />
-      )}
     </FormScreen>
   );
 }

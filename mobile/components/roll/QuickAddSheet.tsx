@@ -1,12 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { MinistryEvent } from '@ymd/core/contract/events';
 import { type Student, studentFields } from '@ymd/core/contract/roster';
-import { GENDERS } from '@ymd/core/contract/values';
-import { GRADES } from '@ymd/core/people/grades';
 import { displayName, foldName, type Named } from '@ymd/core/people/names';
 import { type ReactElement, useEffect } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { describeStudent } from '@/components/students/describeStudent';
+import { genderOptions, gradeOptions, schoolOptions } from '@/components/students/studentOptions';
 import { Button } from '@/components/ui/Button';
 import { SelectField } from '@/components/ui/form/SelectField';
 import { TextField } from '@/components/ui/form/TextField';
@@ -21,7 +21,6 @@ import type { Write } from '@/services/sync/command';
 import { attempt } from '@/stores/attempt';
 import { toast } from '@/stores/overlays';
 import { save } from '@/stores/writes';
-import { describePerson } from './describePerson';
 
 /** All that a volunteer without `editStudents` may set. */
 const schema = studentFields.pick({
@@ -104,7 +103,7 @@ export function QuickAddSheet({ event, open, typed, onClose, onMarked }: Props):
             <Button
               small
               key={student.id}
-              label={t('events.quickAdd.markExisting', { who: describePerson(student, schools) })}
+              label={t('events.quickAdd.markExisting', { who: describeStudent(student, schools) })}
               onPress={() => mark(student)}
             />
           ))}
@@ -114,11 +113,7 @@ export function QuickAddSheet({ event, open, typed, onClose, onMarked }: Props):
         control={control}
         name="gender"
         render={({ field: { value, onChange } }) => (
-          <Segmented
-            label={t('events.quickAdd.gender')}
-            options={GENDERS.map((gender) => ({ value: gender, label: t(`common.gender.${gender}`) }))}
-            {...{ value, onChange }}
-          />
+          <Segmented label={t('events.quickAdd.gender')} options={genderOptions} {...{ value, onChange }} />
         )}
       />
       <MenuGroup>
@@ -126,19 +121,13 @@ export function QuickAddSheet({ event, open, typed, onClose, onMarked }: Props):
           control={control}
           name="grade"
           label={t('events.quickAdd.grade')}
-          options={[
-            { value: null, label: t('common.noGrade') },
-            ...GRADES.map((grade) => ({ value: grade, label: t('common.grade', { grade: String(grade) }) })),
-          ]}
+          options={gradeOptions}
         />
         <SelectField
           control={control}
           name="schoolId"
           label={t('events.quickAdd.school')}
-          options={[
-            { value: null, label: t('common.noSchool') },
-            ...schools.map(({ id, name }) => ({ value: id, label: name })),
-          ]}
+          options={schoolOptions(schools)}
         />
       </MenuGroup>
     </Sheet>

@@ -1,17 +1,17 @@
-import type { MinistryEvent } from '@ymd/core/contract/events';
 import { displayName } from '@ymd/core/people/names';
 import { memo, type ReactElement } from 'react';
+import { StudentRow } from '@/components/students/StudentRow';
 import { PersonRow } from '@/components/ui/PersonRow';
 import { marking } from '@/hooks/useAttendance';
 import { type RollPerson, typeOf } from '@/hooks/useRoll';
+import { t } from '@/lib/i18n';
 import { attempt } from '@/stores/attempt';
 import { save } from '@/stores/writes';
 
 interface Props {
-  eventId: MinistryEvent['id'];
+  eventId: string;
   eventName: string;
   person: RollPerson;
-  detail: string;
   present: boolean;
   last: boolean;
 }
@@ -21,18 +21,16 @@ export const RollRow = memo(function RollRow({
   eventId,
   eventName,
   person,
-  detail,
   present,
   last,
 }: Props): ReactElement {
   const event = { id: eventId, name: eventName };
-  return (
-    <PersonRow
-      name={displayName(person)}
-      detail={detail}
-      checked={present}
-      last={last}
-      onPress={() => attempt(() => save(marking(event, person, typeOf(person), !present)))}
-    />
-  );
+  const row = {
+    checked: present,
+    last,
+    onPress: () => attempt(() => save(marking(event, person, typeOf(person), !present))),
+  };
+  if ('role' in person)
+    return <PersonRow name={displayName(person)} detail={t('events.roll.staff')} {...row} />;
+  return <StudentRow student={person} {...row} />;
 });

@@ -15,10 +15,8 @@ import { QueryState } from '@/components/ui/QueryState';
 import { ListScreen } from '@/components/ui/Screen';
 import { useCan, useMinistry } from '@/hooks/useMe';
 import { type RollPerson, useRoll } from '@/hooks/useRoll';
-import { useSchools } from '@/hooks/useSchools';
 import { useToday } from '@/hooks/useToday';
 import { formatDayAndTime } from '@/lib/dates';
-import { describePerson } from './describePerson';
 import { QuickAddSheet } from './QuickAddSheet';
 import { RollCount } from './RollCount';
 import { RollFilterBar } from './RollFilterBar';
@@ -32,7 +30,6 @@ export function RollScreen({ event }: { event: MinistryEvent }): ReactElement {
   const { timeZone } = useMinistry();
   const canEdit = useCan('manageEvents');
   const isAhead = dayOf(event.startAt, timeZone) > useToday();
-  const schools = useSchools().items;
   const roll = useRoll(event.id);
   const filters = useRollFilters(roll);
   const { query, setQuery } = filters;
@@ -80,7 +77,6 @@ export function RollScreen({ event }: { event: MinistryEvent }): ReactElement {
             eventId={event.id}
             eventName={event.name}
             person={item}
-            detail={describePerson(item, schools)}
             present={roll.present.has(item.id)}
             last={last}
           />

@@ -1,10 +1,12 @@
 import type { Student } from '@ymd/core/contract/roster';
 import { byId } from '@ymd/core/memo';
+import { displayName } from '@ymd/core/people/names';
 import { useMemo, useState } from 'react';
 import { useGroupMembers } from '@/hooks/useGroups';
 import type { List } from '@/hooks/useList';
 import { type Roll, type RollPerson, typeOf } from '@/hooks/useRoll';
 import { useSearch } from '@/hooks/useSearch';
+import { searchedName } from '@/hooks/useStudentFinder';
 
 interface Narrowing {
   hereOnly: boolean;
@@ -22,9 +24,7 @@ export interface RollFilters extends Narrowing {
 }
 
 const namesOf = (person: RollPerson): string =>
-  [person.firstName, 'preferredName' in person && person.preferredName, person.lastName]
-    .filter(Boolean)
-    .join(' ');
+  'role' in person ? displayName(person) : searchedName(person);
 
 export function useRollFilters({ people, present, students }: Roll): RollFilters {
   const [query, setQuery] = useState('');

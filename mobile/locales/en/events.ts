@@ -66,7 +66,6 @@ export const events = {
     hereOnly: 'Here',
     staffOnly: 'Staff',
     staff: 'Staff',
-    archived: 'Archived',
     count_one: '1 student here',
     count_other: '{{count, number}} students here',
     staffCount: '{{count, number}} staff',
