@@ -1,14 +1,17 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
+import { may } from '@ymd/core/contract/access';
+import { routes } from '@ymd/core/contract/routes';
 import { usePathname } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { AppState } from 'react-native';
 import { clock } from '@/lib/clock';
 import { prefetchWeekend } from '@/lib/prefetch';
+import type { QueryKey } from '@/lib/queryKeys';
 import { watchNetwork } from '@/services/device/network';
 import type { Account } from '@/stores/account';
 import { setProfile, useSession } from '@/stores/session';
 import { useApiQuery } from './useApiQuery';
-import { currentProfile } from './useMe';
+import { currentProfile, useMe } from './useMe';
 
 const PROBE_MS = 10_000;
 
@@ -43,6 +46,16 @@ function keepInStep({ api, queue, queryClient }: Account, serverUrl: string): ()
   };
 }
 
+/** Forgets what this person may no longer read, and reads the rest again, since it depends on who asks. */
+function followRights({ queryClient }: Account): void {
+  const { staff } = currentProfile();
+  queryClient.removeQueries({
+    predicate: ({ queryKey }) => !may(staff, routes[(queryKey as QueryKey)[0]].access),
+  });
+  void queryClient.invalidateQueries();
+  void queryClient.refetchQueries({ queryKey: ['moments.list'], type: 'inactive' });
+}
+
 /** Sends the queue and refreshes the cache at launch, on reconnecting and on coming to the front. */
 export function useSyncing(account: Account): void {
   const serverUrl = useSession((state) => state.serverUrl);
@@ -53,4 +66,12 @@ export function useSyncing(account: Account): void {
 
   const { data: profile } = useApiQuery('auth.me');
   useEffect(() => profile && setProfile(profile), [profile]);
+
+  const { role, permissions } = useMe();
+  const rights = JSON.stringify([role, permissions]);
+  const lastRights = useRef(rights);
+  useEffect(() => {
+    if (rights !== lastRights.current) followRights(account);
+    lastRights.current = rights;
+  }, [account, rights]);
 }

@@ -37,18 +37,28 @@ function storageName({ serverUrl, staffId }: Identity): string {
 
 export function openAccount(identity: Identity, credentials: Credentials): Account {
   const shelves = openShelves(storageName(identity), identity.queueKey);
+  let wiped: readonly (keyof Shelves)[] = [];
+  // A screen may save something as it unmounts, which is after the wipe.
+  const untilWiped = (name: keyof Shelves): Shelf => ({
+    ...shelves[name],
+    set: (key, value) => (wiped.includes(name) ? undefined : shelves[name].set(key, value)),
+  });
   const onReach = (reached: boolean): void => onlineManager.setOnline(reached);
   const api = createApi({ serverUrl: identity.serverUrl, clock, newId, credentials, onReach });
   const queryClient = createQueryClient(api);
   const cache = keepCache(queryClient, shelves.cache);
   const refresher = createRefresher(queryClient);
   const queue = openQueue({
-    shelf: shelves.queue,
-    now: clock.now,
+    shelf: untilWiped('queue'),
+    clock,
     newId,
     send: api.send,
     photos: { part: photoPart, discard: discardPhoto },
-    onChange: (state) => useQueue.setState(state),
+    onChange(state) {
+      // A refusal means that the phone's picture is out of date: a record has gone, or a permission.
+      if (state.refused.length > useQueue.getState().refused.length) refresher.after();
+      useQueue.setState(state);
+    },
     later(run, delayMs) {
       const timer = setTimeout(run, delayMs);
       return () => clearTimeout(timer);
@@ -61,17 +71,15 @@ export function openAccount(identity: Identity, credentials: Credentials): Accou
     },
   });
 
-  let open = true;
   return {
     api,
     queryClient,
     queue,
     refresher,
-    // A screen may save its draft as it unmounts, which is after the wipe.
-    values: { ...shelves.values, set: (key, value) => (open ? shelves.values.set(key, value) : undefined) },
+    values: untilWiped('values'),
     restored: cache.restored,
     close(wipe) {
-      open = false;
+      wiped = wipe;
       for (const part of [queue, cache, refresher]) part.close();
       if (wipe.includes('queue')) queue.discard(queue.state().unsent);
       for (const name of wipe) shelves[name].clear();

@@ -8,6 +8,10 @@ export interface Correction {
 export interface Clock {
   /** The server's time, as well as this device can tell it. */
   now(): number;
+  /** The device's own time, uncorrected. */
+  deviceNow(): number;
+  /** The server's time at its last reply. */
+  lastHeard(): number;
   /** Starts timing a request. Call the result with the server's time from the reply. */
   measure(): (serverTime: number) => void;
 }
@@ -26,6 +30,8 @@ export function createClock({ deviceNow, saved, save }: ClockParts): Clock {
   return {
     // A device's clock that is set back without a signal must not make an edit lose to what it edits.
     now: () => Math.max(deviceNow() + offset, floor),
+    deviceNow,
+    lastHeard: () => floor,
     measure() {
       const sent = deviceNow();
       return (serverTime) => {

@@ -19,6 +19,8 @@ const command = z.object({
   photo: z.string().optional(),
   /** When the person made the change, by the corrected clock. No two in a queue are equal. */
   stamp: z.iso.datetime(),
+  /** The device's own time then, from which the stamp is worked out again if its clock proves wrong. */
+  deviceTime: z.number(),
   /** What the person did, in words fit to show. */
   label: z.string(),
   /** Fields that the server will fill in, for screens to show until it has. Never sent. */
@@ -26,7 +28,7 @@ const command = z.object({
   refusal: errorReply.extend({ status: z.int() }).optional(),
 });
 export type Command = z.infer<typeof command>;
-export type Write = Omit<Command, 'version' | 'id' | 'stamp' | 'refusal'>;
+export type Write = Omit<Command, 'version' | 'id' | 'stamp' | 'deviceTime' | 'refusal'>;
 
 /** Undefined for text that this version cannot read. */
 export function readCommand(text: string | undefined): Command | undefined {
@@ -93,10 +95,12 @@ export const idsMade = memo(({ route, body = {} }: Command): string[] =>
 
 /** The commands that name a record which one of `causes` makes, directly or through each other. */
 export function dependents(commands: readonly Command[], causes: readonly Command[]): Command[] {
-  const missing = new Set(causes.flatMap(idsMade));
+  // A record that is gone may have been merged into another, where the writes that name it still belong.
+  const missing = new Set(causes.filter(({ refusal }) => refusal?.status !== 410).flatMap(idsMade));
   if (missing.size === 0) return [];
   return commands.filter((each) => {
-    if (causes.includes(each) || !idsNamed(each).some((id) => missing.has(id))) return false;
+    if (!idsNamed(each).some((id) => missing.has(id)) || causes.some(({ id }) => id === each.id))
+      return false;
     for (const id of idsMade(each)) missing.add(id);
     return true;
   });

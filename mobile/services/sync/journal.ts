@@ -1,3 +1,5 @@
+import { byId } from '@ymd/core/memo';
+import type { Clock } from '../api/clock';
 import { BATCHES, type Command, dependents, elementsOf, readCommand, type Write } from './command';
 import { NotSaved, type Shelf } from './shelf';
 
@@ -14,7 +16,7 @@ export interface QueueState {
 
 export interface JournalParts {
   shelf: Shelf;
-  now: () => number;
+  clock: Clock;
   newId: () => string;
   onChange: (state: QueueState) => void;
   photos: { part(photo: string): Blob; discard(photo: string): void };
@@ -23,9 +25,13 @@ export interface JournalParts {
 /** The unsent writes, in memory and on disk. Each has its own key, so two tabs cannot overwrite each other. */
 export interface Journal {
   state(): QueueState;
+  /** Catches up with what another tab of a browser has added or sent. */
+  reload(): void;
   /** Stores all of the writes or, throwing `NotSaved`, none. */
   add(writes: readonly Write[]): void;
   setRefusal(commands: readonly Command[], refusal: Command['refusal']): void;
+  /** Moves stamps out of the future. Call it just after the server has told the time. */
+  mendStamps(): void;
   drop(commands: readonly Command[]): void;
 }
 
@@ -41,30 +47,55 @@ function oneByOne(write: Write): Write[] {
   return elementsOf(write, batch).map((element) => ({ ...write, body: { [batch.field]: [element] } }));
 }
 
-export function openJournal({ shelf, now, newId, onChange, photos }: JournalParts): Journal {
-  // What cannot be read stays on the shelf for a version that can.
-  const stored = shelf.keys().flatMap((key) => readCommand(shelf.get(key)) ?? []);
-  let state = stateOf(stored.sort((a, b) => Date.parse(a.stamp) - Date.parse(b.stamp)));
+export function openJournal({ shelf, clock, newId, onChange, photos }: JournalParts): Journal {
+  let state = stateOf([]);
   let lastStamp = 0;
   const publish = (unsent: readonly Command[]): void => onChange((state = stateOf(unsent)));
   const store = (command: Command): void => shelf.set(command.id, JSON.stringify(command));
 
+  function amend(edit: (command: Command) => Command): void {
+    const before = state.unsent;
+    const unsent = before.map(edit);
+    try {
+      unsent.filter((each, at) => each !== before[at]).forEach(store);
+    } catch {
+      // The writes are still on disk as they were. After a restart they are amended again.
+    }
+    publish(unsent);
+  }
+
   function firstFreeStamp(): number {
-    const time = now();
+    const time = clock.now();
     const newest = state.unsent.at(-1);
     const recent = lastStamp - time < SMALL_CORRECTION_MS ? lastStamp : 0;
     return Math.max(time, recent + 1, newest ? Date.parse(newest.stamp) + 1 : 0);
   }
 
+  function reload(): void {
+    const known = byId(state.unsent);
+    // What cannot be read stays on the shelf for a version that can.
+    const stored = shelf.keys().flatMap((key) => known.get(key) ?? readCommand(shelf.get(key)) ?? []);
+    if (stored.length === known.size && stored.every(({ id }) => known.has(id))) return;
+    publish(stored.sort((a, b) => Date.parse(a.stamp) - Date.parse(b.stamp)));
+  }
+
+  reload();
   onChange(state);
   return {
     state: () => state,
+    reload,
     add(writes) {
       const first = firstFreeStamp();
       const added = writes.flatMap(oneByOne).map((write, index): Command => {
         // Through JSON, so that it is the same before and after a restart: undefined fields are gone.
         const content: Write = JSON.parse(JSON.stringify(write));
-        return { ...content, version: 1, id: newId(), stamp: new Date(first + index).toISOString() };
+        return {
+          ...content,
+          version: 1,
+          id: newId(),
+          stamp: new Date(first + index).toISOString(),
+          deviceTime: clock.deviceNow(),
+        };
       });
       try {
         added.forEach(store);
@@ -77,13 +108,17 @@ export function openJournal({ shelf, now, newId, onChange, photos }: JournalPart
     },
     setRefusal(commands, refusal) {
       const ids = new Set(commands.map(({ id }) => id));
-      const unsent = state.unsent.map((each) => (ids.has(each.id) ? { ...each, refusal } : each));
-      try {
-        unsent.filter(({ id }) => ids.has(id)).forEach(store);
-      } catch {
-        // The write itself is still on disk. After a restart it is sent, and refused, again.
-      }
-      publish(unsent);
+      amend((each) => (ids.has(each.id) ? { ...each, refusal } : each));
+    },
+    mendStamps() {
+      const now = clock.now();
+      let previous = 0;
+      amend((each) => {
+        const stamp = Date.parse(each.stamp);
+        const age = Math.max(0, clock.deviceNow() - each.deviceTime);
+        previous = stamp > now ? Math.max(previous + 1, now - age) : stamp;
+        return previous === stamp ? each : { ...each, stamp: new Date(previous).toISOString() };
+      });
     },
     drop(commands) {
       const ids = new Set(commands.map(({ id }) => id));

@@ -9,6 +9,8 @@ import { type JournalParts, openJournal, type QueueState } from './journal';
 
 const FIRST_RETRY_MS = 1000;
 const LAST_RETRY_MS = 60_000;
+/** A stamp this long after the server was last heard from may come from a clock that has since been set wrong. */
+const TRUSTED_MS = 5 * 60_000;
 
 type Parcel = [Command, ...Command[]];
 
@@ -33,12 +35,12 @@ export interface Queue {
 }
 
 /** The first command that need not wait, with the rest of its batch. */
-function nextParcel(pending: readonly Command[], postponed: ReadonlySet<Command>): Parcel | undefined {
+function nextParcel(pending: readonly Command[], postponed: ReadonlySet<string>): Parcel | undefined {
   const waitedFor = new Set<string>();
   let parcel: Parcel | undefined;
   // A photo is slow on a poor signal and nothing depends on it, so it goes after everything else.
   for (const each of [...pending.filter(({ photo }) => !photo), ...pending.filter(({ photo }) => photo)]) {
-    const waits = postponed.has(each) || idsNamed(each).some((id) => waitedFor.has(id));
+    const waits = postponed.has(each.id) || idsNamed(each).some((id) => waitedFor.has(id));
     if (!waits && !parcel) {
       parcel = [each];
       if (!BATCHES[each.route]) break;
@@ -52,7 +54,7 @@ function nextParcel(pending: readonly Command[], postponed: ReadonlySet<Command>
 }
 
 export function openQueue(parts: QueueParts): Queue {
-  const { send, later, newId, onTaken, photos } = parts;
+  const { send, later, newId, onTaken, photos, clock } = parts;
   const journal = openJournal(parts);
   let running: Promise<void> | undefined;
   let cancelRetry: (() => void) | undefined;
@@ -97,18 +99,29 @@ export function openQueue(parts: QueueParts): Queue {
     if (!closed) await deliver(parcel.slice(half) as Parcel);
   }
 
+  function stampsInDoubt(): boolean {
+    return Date.parse(journal.state().unsent.at(-1)?.stamp ?? '') > clock.lastHeard() + TRUSTED_MS;
+  }
+
+  /** The server would cap a future stamp at its arrival, where it would beat the honest edits made before that. */
+  async function checkClock(): Promise<void> {
+    await send('health', {});
+    if (!closed) journal.mendStamps();
+  }
+
   async function drain(): Promise<void> {
-    const postponed = new Set<Command>();
+    const postponed = new Set<string>();
     let parcel: Parcel | undefined;
     // Writes made in the same tick leave together.
     await Promise.resolve();
+    if (!closed) journal.reload();
     while (!closed && (parcel = nextParcel(journal.state().pending, postponed))) {
       try {
-        await deliver(parcel);
+        await (stampsInDoubt() ? checkClock() : deliver(parcel));
       } catch (error) {
         // A 500 may be about this write alone. Any other failure would meet the next one too.
         if (!(error instanceof Refusal && error.status === 500)) break;
-        for (const each of parcel) postponed.add(each);
+        for (const { id } of parcel) postponed.add(id);
       }
     }
     running = undefined;
