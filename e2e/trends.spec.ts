@@ -40,7 +40,7 @@ test('from Stats to a week, to its names, to a saved group', async ({ page, admi
   await expect(text(page, 'Attendance averages 2.8, up 38% on the same weeks last year.')).toBeVisible();
   await expectAccessible(page);
 
-  await button(page, /^Week of Oct 5, 2026, 1 event with no roll, Attendance 2.5, Last year 2$/).click();
+  await button(page, /^Week of Oct 5, 2026, 1 roll missing, Attendance 2.5, Last year 2$/).click();
   await expect(text(page, '(3 + 2) ÷ 2 = 2.5')).toBeVisible();
   await expect(button(page, /Homecoming week/)).toBeVisible();
   await expect(button(page, /Car wash.*Take roll/)).toBeVisible();

@@ -7,9 +7,9 @@ const FRAME = { left: 10, right: 110, top: 0, bottom: 100 };
 it.each([
   [0, [0, 1]],
   [3, [0, 1, 2, 3]],
-  [9, [0, 5, 10]],
-  [88, [0, 25, 50, 75, 100]],
-  [1234, [0, 500, 1000, 1500]],
+  [12, [0, 5, 10, 15]],
+  [105, [0, 25, 50, 75, 100, 125]],
+  [1300, [0, 500, 1000, 1500]],
 ])('puts round ticks from zero under a top of %d', (highest, ticks) => {
   expect(roundTicks(highest)).toEqual(ticks);
 });

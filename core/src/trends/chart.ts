@@ -3,8 +3,8 @@ import type { TrendPoint } from '../contract/trends';
 /** One value a week. Null is a week with nothing to draw. */
 export type Values = readonly (number | null)[];
 
-export const SMOOTHING_WEEKS = 4;
-const MOST_STEPS = 4;
+const SMOOTHING_WEEKS = 4;
+const MOST_STEPS = 5;
 
 /** Round ticks from zero to at least `highest`, in whole steps of 1, 2, 2.5 or 5 times a power of ten. */
 export function roundTicks(highest: number): number[] {
@@ -97,7 +97,7 @@ export class Plot {
   }
 }
 
-const tenths = (value: number): number => Math.round(value * 10) / 10;
+export const tenths = (value: number): number => Math.round(value * 10) / 10;
 
 /** The unbroken stretches of weeks that have a value. */
 function runsOf(values: Values): number[][] {

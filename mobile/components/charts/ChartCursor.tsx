@@ -16,7 +16,13 @@ interface Props {
   children: ReactNode;
 }
 
-/** Drag or tap to read a week. Until then the cursor rests on the latest week that has a figure. */
+/** The latest finished week that has a figure, else the last week of all. */
+function restingWeek({ weeks, lines }: ChartData): number {
+  const latest = weeks.findLastIndex(({ partial }, week) => !partial && lines[0]?.values[week] != null);
+  return latest >= 0 ? latest : weeks.length - 1;
+}
+
+/** Drag or tap to read a week. */
 export function ChartCursor({ chart, plot, children }: Props): ReactElement {
   const { t } = useTranslation();
   const { title, weeks, lines } = chart;
@@ -36,8 +42,7 @@ export function ChartCursor({ chart, plot, children }: Props): ReactElement {
   }, [plot, title, weeks]);
 
   const found = weeks.findIndex(({ weekStart }) => weekStart === picked);
-  const latest = weeks.findLastIndex((_, week) => lines[0]?.values[week] != null);
-  const index = found >= 0 ? found : Math.max(0, latest);
+  const index = found >= 0 ? found : restingWeek(chart);
   const x = plot.x(index);
   const { top, bottom } = plot.frame;
   return (
@@ -48,7 +53,7 @@ export function ChartCursor({ chart, plot, children }: Props): ReactElement {
           {children}
           <View pointerEvents="none" className="absolute inset-0">
             <View className="absolute w-px bg-outline" style={{ left: x - 0.5, top, height: bottom - top }} />
-            {lines.map(({ values, color, stroke }, position) => {
+            {[...lines].reverse().map(({ values, color, stroke }, position) => {
               const value = values[index] ?? null;
               // The canvas has drawn this week hollow, and a solid dot would hide that.
               if (value === null || (weeks[index]?.partial && stroke !== 'dashed')) return null;

@@ -1,26 +1,30 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
-import type { TrendPoint } from '@ymd/core/contract/trends';
-import { Plot } from '@ymd/core/trends/chart';
+import { Plot, type Values } from '@ymd/core/trends/chart';
 import { useWidth } from '@/hooks/useWidth';
 import { Series } from './ChartCanvas';
+import type { ChartLine, ChartWeek } from './chartLine';
 
-const HEIGHT = 60;
-const INSET = 6;
+const INSET = 5;
 
-/** Attendance from zero, with no axes. It is decoration: the words beside it say what it shows. */
-export function Sparkline({ points }: { points: readonly TrendPoint[] }): ReactElement {
+interface Props extends Pick<ChartLine, 'color' | 'stroke'> {
+  weeks: readonly ChartWeek[];
+  values: Values;
+  height: number;
+}
+
+/** A line from zero, with no axes. It is decoration: the words beside it say what it shows. */
+export function Sparkline({ weeks, height, ...line }: Props): ReactElement {
   const [width, onLayout] = useWidth();
-  const values = points.map(({ attendance }) => attendance);
-  const frame = { left: INSET, right: width - INSET, top: INSET, bottom: HEIGHT - INSET };
+  const frame = { left: INSET, right: width - INSET, top: INSET, bottom: height - INSET };
   return (
-    <View aria-hidden onLayout={onLayout}>
-      <Svg width={width} height={HEIGHT}>
+    <View aria-hidden onLayout={onLayout} className="overflow-hidden">
+      <Svg width={width} height={height}>
         <Series
-          plot={new Plot(frame, values.length, [values])}
-          line={{ values, color: 'link', stroke: 'main' }}
-          soFar={points.findIndex(({ partial }) => partial)}
+          plot={new Plot(frame, weeks.length, [line.values])}
+          line={line}
+          soFar={weeks.findIndex(({ partial }) => partial)}
         />
       </Svg>
     </View>

@@ -1,5 +1,6 @@
 import type { Comparison, Figure, LeadershipSummary } from '@ymd/core/contract/trends';
 import { writeCsv } from '@ymd/core/reports/csv';
+import { tenths } from '@ymd/core/trends/chart';
 import { fairChange } from '@ymd/core/trends/comparison';
 import { RETURN_DAYS } from '@ymd/core/trends/newcomers';
 import { directionOf, formatFigure, formatRatio } from '@/lib/figures';
@@ -70,14 +71,14 @@ const COLUMNS = [
   'partial',
 ] as const;
 
-const tenths = (value: number | null = null): number | null => value && Math.round(10 * value) / 10;
+const rounded = (value: number | null = null): number | null => value && tenths(value);
 
 /** One row a week. A week with no held event has an empty attendance, so that a spreadsheet's average skips it. */
 export function weeklyCsv({ points, yearAgo }: LeadershipSummary): string {
   const weeks = points.map((point, index) => ({
     ...point,
-    attendance: tenths(point.attendance),
-    lastYear: tenths(yearAgo[index]?.attendance),
+    attendance: rounded(point.attendance),
+    lastYear: rounded(yearAgo[index]?.attendance),
     partial: t(point.partial ? 'trends.summary.yes' : 'trends.summary.no'),
   }));
   return writeCsv(

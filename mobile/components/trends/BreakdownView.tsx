@@ -5,52 +5,38 @@ import {
   DIMENSIONS,
   GUESTS,
   NO_KEY,
-  type SliceChange,
+  type Slice,
   type Trend,
 } from '@ymd/core/contract/trends';
 import { ChartCard } from '@/components/charts/ChartCard';
 import type { ChartLine } from '@/components/charts/chartLine';
-import { Badge } from '@/components/ui/Badge';
 import { Chip, ChipRow } from '@/components/ui/Chip';
-import { MenuGroup, MenuRow } from '@/components/ui/Menu';
+import { MenuGroup } from '@/components/ui/Menu';
 import { chartColors } from '@/constants/theme';
 import type { Chosen } from '@/hooks/useStatsChoice';
-import { directionOf, formatFigure, formatRange } from '@/lib/figures';
+import { formatFigure, formatRange } from '@/lib/figures';
 import { openFigure, openWeek } from '@/lib/statsLinks';
-import { DIRECTIONS } from './Verdict';
+import { ChangeRow } from './ChangeRow';
 
 const size = ({ attendance }: BreakdownLine): number =>
   attendance.reduce<number>((sum, value) => sum + (value ?? 0), 0);
 
-/** In their own order while all can be drawn, else the largest first. The steepest fall is drawn heavier. */
-function linesOf({ breakdown = [], changes = [] }: Trend): ChartLine[] {
+/** By key. The smallest go last, as the picture leaves out those past its colours. The steepest fall is drawn heavier. */
+function linesOf({ breakdown = [], changes = [] }: Trend): Map<Slice['key'], ChartLine> {
   const slipping = changes.find(({ change }) => change !== null && change < 0);
-  const ordered =
-    breakdown.length > chartColors.length ? [...breakdown].sort((a, b) => size(b) - size(a)) : breakdown;
-  return ordered.map(({ key, label, attendance }, index) => ({
-    label,
-    values: attendance,
-    color: chartColors[index] ?? 'muted',
-    stroke: slipping && key === slipping.key ? 'bold' : 'thin',
-  }));
-}
-
-function ChangeRow({ row, onPress }: { row: SliceChange; onPress?: () => void }): ReactElement {
-  const { t } = useTranslation();
-  const figures = { now: formatFigure(row.average), before: formatFigure(row.previous) };
-  const direction = directionOf(Math.round(10 * (row.change ?? 0)));
-  const change = formatFigure(Math.abs(row.change ?? 0));
-  return (
-    <MenuRow
-      label={row.label}
-      detail={t(row.previous === null ? 'trends.breakdown.noEarlier' : 'trends.breakdown.fromTo', figures)}
-      trailing={
-        row.change === null ? undefined : (
-          <Badge {...DIRECTIONS[direction]} label={t(`trends.breakdown.${direction}`, { change })} />
-        )
-      }
-      onPress={onPress}
-    />
+  const smallest = [...breakdown].sort((a, b) => size(b) - size(a)).slice(chartColors.length);
+  return new Map(
+    [...breakdown.filter((line) => !smallest.includes(line)), ...smallest].map(
+      ({ key, label, attendance }, index) => [
+        key,
+        {
+          label,
+          values: attendance,
+          color: chartColors[index] ?? 'muted',
+          stroke: key === slipping?.key ? 'bold' : 'thin',
+        },
+      ],
+    ),
   );
 }
 
@@ -62,7 +48,8 @@ export function BreakdownView({
 }: Chosen & { trend: Trend }): ReactElement {
   const { t } = useTranslation();
   const { comparison, changes = [] } = trend;
-  const open = ({ key, label }: SliceChange): void =>
+  const lines = linesOf(trend);
+  const open = ({ key, label }: Slice): void =>
     openFigure({ ...query, figure: 'came', by, key: String(key ?? NO_KEY) }, label);
   const against =
     comparison &&
@@ -89,7 +76,13 @@ export function BreakdownView({
         ].join(' ')}
       >
         {changes.map((row) => (
-          <ChangeRow key={row.key} row={row} onPress={row.key === GUESTS ? undefined : () => open(row)} />
+          <ChangeRow
+            key={row.key}
+            row={row}
+            weeks={trend.points}
+            line={lines.get(row.key)}
+            onPress={row.key === GUESTS ? undefined : () => open(row)}
+          />
         ))}
       </MenuGroup>
       <ChartCard
@@ -97,7 +90,7 @@ export function BreakdownView({
         chart={{
           title: t(`trends.breakdown.chartTitle.${by}`),
           weeks: trend.points,
-          lines: linesOf(trend),
+          lines: [...lines.values()],
           format: formatFigure,
           onOpenWeek: (weekStart) => openWeek(weekStart, query),
         }}

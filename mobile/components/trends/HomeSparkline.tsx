@@ -22,7 +22,8 @@ export function HomeSparkline(): ReactElement | null {
   const subject = useSubject(query);
   if (!trend.data?.summary.events) return null;
 
-  const { sentence, direction } = headlineOf(trend.data.comparison, subject);
+  const { points, comparison } = trend.data;
+  const { sentence, direction } = headlineOf(comparison, subject);
   const open = (): void => {
     choose({ range: WEEKS, groupId: undefined });
     router.navigate('/stats');
@@ -31,7 +32,13 @@ export function HomeSparkline(): ReactElement | null {
     <Section title={t('trends.glance.title', { count: WEEKS })}>
       <Card aria-label={`${sentence} ${t('trends.glance.open')}`} onPress={open}>
         <Verdict sentence={sentence} direction={direction} />
-        <Sparkline points={trend.data.points} />
+        <Sparkline
+          weeks={points}
+          values={points.map(({ attendance }) => attendance)}
+          color="link"
+          stroke="main"
+          height={60}
+        />
         <LastUpdated query={trend} />
       </Card>
     </Section>

@@ -23,7 +23,7 @@ export function RangeChips({ range, onChange }: Props): ReactElement {
   const other = typeof range === 'object' ? 'dates' : typeof range === 'string' ? range : undefined;
   return (
     <>
-      <ChipRow>
+      <ChipRow wrap>
         {TREND_WEEKS.map((weeks) => (
           <Chip
             key={weeks}
@@ -33,7 +33,6 @@ export function RangeChips({ range, onChange }: Props): ReactElement {
           />
         ))}
         <Chip
-          dropdown
           label={t(`trends.range.${other ?? 'more'}`)}
           selected={other !== undefined}
           onPress={() => setSheet('more')}

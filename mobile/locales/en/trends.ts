@@ -41,12 +41,12 @@ export const trends = {
     level: '{{subject}} averages {{average}}, level with {{base}}.',
     yearAgo: 'the same weeks last year',
     previous: 'the weeks just before',
-    basis: 'Over {{count}} finished weeks with a roll. It was {{before}} then.',
+    basis: 'Over {{count}} finished weeks, against {{before}}.',
   },
   chart: {
     soFar: 'so far',
-    noRoll_one: '{{count}} event with no roll',
-    noRoll_other: '{{count}} events with no roll',
+    noRoll_one: '{{count}} roll missing',
+    noRoll_other: '{{count}} rolls missing',
     nothing: 'no figure',
     openWeek: 'Open week',
     picture: 'Chart of {{title}} by week. The table has the same figures.',
@@ -78,7 +78,6 @@ export const trends = {
     atTheTime: 'Students count under the grade and school that they had at the time.',
   },
   breakdown: {
-    label: 'Break down by',
     by: { grade: 'Grade', school: 'School', gender: 'Gender', series: 'Series' },
     chartTitle: { grade: 'By grade', school: 'By school', gender: 'By gender', series: 'By series' },
     against: 'Biggest fall first. The average at an event in {{current}}, against {{previous}}.',

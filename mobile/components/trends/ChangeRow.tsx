@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import type { SliceChange } from '@ymd/core/contract/trends';
+import { tenths } from '@ymd/core/trends/chart';
+import type { ChartLine, ChartWeek } from '@/components/charts/chartLine';
+import { Sparkline } from '@/components/charts/Sparkline';
+import { Badge } from '@/components/ui/Badge';
+import { MenuRow } from '@/components/ui/Menu';
+import { directionOf, formatFigure } from '@/lib/figures';
+import { DIRECTIONS } from './Verdict';
+
+/** On a narrower screen, or with larger text, the words need the room. */
+const ROOM_FOR_LINE = 360;
+
+interface Props {
+  row: SliceChange;
+  weeks: readonly ChartWeek[];
+  line?: ChartLine;
+  onPress?: () => void;
+}
+
+/** One row of a breakdown, with its own line picked out of the chart. */
+export function ChangeRow({ row, weeks, line, onPress }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const figures = { now: formatFigure(row.average), before: formatFigure(row.previous) };
+  // From the figures as they are shown, so that the row's own subtraction comes out right.
+  const change = tenths(row.average ?? 0) - tenths(row.previous ?? 0);
+  const direction = directionOf(change);
+  return (
+    <MenuRow
+      label={row.label}
+      detail={t(row.previous === null ? 'trends.breakdown.noEarlier' : 'trends.breakdown.fromTo', figures)}
+      trailing={
+        <>
+          {line && width / fontScale >= ROOM_FOR_LINE && (
+            <View className="w-16">
+              <Sparkline weeks={weeks} values={line.values} color={line.color} stroke="thin" height={36} />
+            </View>
+          )}
+          {row.change !== null && (
+            <View className="min-w-[100px] items-end">
+              <Badge
+                {...DIRECTIONS[direction]}
+                label={t(`trends.breakdown.${direction}`, { change: formatFigure(Math.abs(change)) })}
+              />
+            </View>
+          )}
+        </>
+      }
+      onPress={onPress}
+    />
+  );
+}
