@@ -105,7 +105,7 @@ test('the choice outlasts a reload, and the last figures outlast the signal', as
 test('dragging across ten years moves the cursor and leaves the chart alone', async ({ page, admin }) => {
   await seedAutumn(admin);
   await openAs(page, admin, '/stats');
-  await button(page, /^More$/).click();
+  await button(page, 'More ranges').click();
   await page.getByRole('radio', { name: 'Choose dates' }).click();
   await page.getByLabel('From', { exact: true }).fill('2016-01-01');
   await button(page, 'Show these dates').click();

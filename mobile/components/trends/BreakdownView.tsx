@@ -40,12 +40,13 @@ function linesOf({ breakdown = [], changes = [] }: Trend): Map<Slice['key'], Cha
   );
 }
 
-export function BreakdownView({
-  trend,
-  query,
-  choice: { by },
-  choose,
-}: Chosen & { trend: Trend }): ReactElement {
+interface Props extends Chosen {
+  trend: Trend;
+  /** The trend is still the last choice's. */
+  outdated: boolean;
+}
+
+export function BreakdownView({ trend, outdated, query, choice: { by }, choose }: Props): ReactElement {
   const { t } = useTranslation();
   const { comparison, changes = [] } = trend;
   const lines = linesOf(trend);
@@ -81,7 +82,7 @@ export function BreakdownView({
             row={row}
             weeks={trend.points}
             line={lines.get(row.key)}
-            onPress={row.key === GUESTS ? undefined : () => open(row)}
+            onPress={outdated || row.key === GUESTS ? undefined : () => open(row)}
           />
         ))}
       </MenuGroup>

@@ -1,8 +1,10 @@
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TREND_WEEKS } from '@ymd/core/contract/trends';
 import { isoRange, rangeOf } from '@ymd/core/trends/ranges';
 import { Chip, ChipRow } from '@/components/ui/Chip';
+import { IconButton } from '@/components/ui/IconButton';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { useToday } from '@/hooks/useToday';
 import { formatRange } from '@/lib/figures';
@@ -32,11 +34,20 @@ export function RangeChips({ range, onChange }: Props): ReactElement {
             onPress={() => onChange(weeks)}
           />
         ))}
-        <Chip
-          label={t(`trends.range.${other ?? 'more'}`)}
-          selected={other !== undefined}
+        <IconButton
+          variant="filled"
+          icon={CalendarRange}
+          label={t('trends.range.more')}
           onPress={() => setSheet('more')}
         />
+        {other && (
+          <Chip
+            selected
+            dropdown
+            label={t(`trends.range.${other}`)}
+            onPress={() => setSheet(other === 'dates' ? other : 'more')}
+          />
+        )}
       </ChipRow>
       <OptionSheet<'schoolYear' | 'lastQuarter' | 'dates'>
         open={sheet === 'more'}

@@ -34,6 +34,8 @@ export function StatsScreen(): ReactElement {
   const [view, setView] = useState<(typeof VIEWS)[number]>('trends');
   // The breakdown comes with the trend, so that it is there at once, and without a signal.
   const trend = useTrend({ ...query, by: choice.by });
+  // Until new figures come, the last ones stay up, dimmed, and nothing is claimed or opened from them.
+  const outdated = trend.isPlaceholderData;
   const subject = useSubject(query);
   const summary = trend.data?.summary;
   const openSummary = (): void => router.push('/stats/summary');
@@ -71,12 +73,11 @@ export function StatsScreen(): ReactElement {
       </View>
       <Figures query={trend}>
         {(data) => (
-          <View
-            aria-busy={trend.isPlaceholderData}
-            className={`gap-4 ${trend.isPlaceholderData ? 'opacity-50' : ''}`}
-          >
+          <View aria-busy={outdated} className={`gap-4 ${outdated ? 'opacity-50' : 'opacity-100'}`}>
             <Card>
-              <Verdict {...headlineOf(data.comparison, subject)} />
+              <View aria-hidden={outdated} className={outdated ? 'opacity-0' : 'opacity-100'}>
+                <Verdict {...headlineOf(data.comparison, subject)} />
+              </View>
               {query.groupId ? <Text variant="meta">{t('trends.groupNote')}</Text> : null}
             </Card>
             <Segmented
@@ -86,7 +87,7 @@ export function StatsScreen(): ReactElement {
               onChange={setView}
             />
             {view === 'trends' && <TrendCharts trend={data} {...chosen} />}
-            {view === 'breakdown' && <BreakdownView trend={data} {...chosen} />}
+            {view === 'breakdown' && <BreakdownView trend={data} outdated={outdated} {...chosen} />}
             {view === 'reach' && <ReachView summary={data.summary} query={query} />}
             <Button
               variant="secondary"

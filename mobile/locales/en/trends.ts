@@ -18,7 +18,7 @@ export const trends = {
   views: { label: 'View', trends: 'Trends', breakdown: 'Break down', reach: 'Reach' },
   range: {
     weeks: '{{count}} weeks',
-    more: 'More',
+    more: 'More ranges',
     title: 'Range',
     schoolYear: 'This school year',
     lastQuarter: 'Last quarter',
