@@ -98,7 +98,7 @@ test('the choice outlasts a reload, and the last figures outlast the signal', as
   await expect(sentence).toBeVisible();
 
   await context.setOffline(true);
-  await expect(text(page, /^Last updated/)).toBeVisible();
+  await expect(text(page, /^Last updated Wed, Oct 14, 12:0/)).toBeVisible();
   await expect(sentence).toBeVisible();
 });
 
