@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { MinistryEvent } from '@ymd/core/contract/events';
 import { type Student, studentFields } from '@ymd/core/contract/roster';
 import { displayName, foldName, type Named } from '@ymd/core/people/names';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { describeStudent } from '@/components/students/describeStudent';
@@ -55,22 +55,30 @@ interface Props {
 export function QuickAddSheet({ event, open, typed, onClose, onMarked }: Props): ReactElement {
   const { t } = useTranslation();
   const schools = useSchools().items;
-  const students = useStudents().items;
+  // A sheet whose height changes as it slides away stops halfway, so nothing in it changes once it is closed.
+  const roster = useStudents().items;
+  const [students, setStudents] = useState(roster);
+  if (open && students !== roster) setStudents(roster);
+  const startedFrom = useRef<string>(undefined);
   const { control, handleSubmit, reset } = useForm({ resolver: zodResolver(schema), defaultValues: BLANK });
   const same = namesakes(students, ...useWatch({ control, name: ['firstName', 'lastName'] }));
 
   useEffect(() => {
+    if (!open || startedFrom.current === typed) return;
+    startedFrom.current = typed;
     const [firstName = '', ...rest] = typed
       .trim()
       .split(/\s+/)
       .map((word) => word.charAt(0).toUpperCase() + word.slice(1));
     reset({ ...BLANK, firstName, lastName: rest.join(' ') });
-  }, [typed, reset]);
+  }, [open, typed, reset]);
 
   function mark(student: Named & { id: string }, ...before: Write[]): void {
+    // The second half of a double tap lands on the closing sheet.
+    if (startedFrom.current === undefined) return;
     if (!attempt(() => save(...before, marking(event, student, 'student', true)))) return;
     toast(t('events.quickAdd.added', { name: displayName(student) }));
-    reset(BLANK);
+    startedFrom.current = undefined;
     onClose();
     onMarked();
   }

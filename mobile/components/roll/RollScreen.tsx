@@ -33,10 +33,10 @@ export function RollScreen({ event }: { event: MinistryEvent }): ReactElement {
   const roll = useRoll(event.id);
   const filters = useRollFilters(roll);
   const { query, setQuery } = filters;
-  const [adding, setAdding] = useState({ open: false, typed: '' });
+  const [adding, setAdding] = useState(false);
 
   const when = formatDayAndTime(event.startAt, timeZone);
-  const add = (): void => setAdding({ open: true, typed: query });
+  const add = (): void => setAdding(true);
   const addLabel = query.trim()
     ? t('events.roll.addNamed', { name: query.trim() })
     : t('events.quickAdd.title');
@@ -98,12 +98,10 @@ export function RollScreen({ event }: { event: MinistryEvent }): ReactElement {
       />
       <QuickAddSheet
         event={event}
-        {...adding}
-        onClose={() => setAdding((before) => ({ ...before, open: false }))}
-        onMarked={() => {
-          setQuery('');
-          setAdding({ open: false, typed: '' });
-        }}
+        open={adding}
+ typed={query}
+        onClose={() => setAdding(false)}
+        onMarked={() => setQuery('')}
       />
     </>
   );
