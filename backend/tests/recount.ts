@@ -42,7 +42,7 @@ export async function readRows(api: TestServer, admin: Member, now: string) {
   return { today: dateOf(now), students, events };
 }
 
-type Rows = Awaited<ReturnType<typeof readRows>>;
+export type Rows = Awaited<ReturnType<typeof readRows>>;
 export type Range = { from: string; to: string };
 
 export function recounter({ today, students, events }: Rows, { seriesId }: TrendQuery, members?: string[]) {

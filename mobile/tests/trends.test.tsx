@@ -3,6 +3,7 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { holdEvent, seedAutumn } from '@ymd/backend/testing/autumn';
 import { haptics } from '@/services/device/haptics';
+import { shared } from './fakes/files';
 import { setSignal } from './fakes/network';
 import { launch, openAs, press, standIn } from './support/app';
 
@@ -76,4 +77,13 @@ it('goes back to all events when the remembered series is deleted', async () => 
   await admin.call('series.remove', { params: { id: series!.id } });
   await launch('/stats');
   expect(await screen.findByText(/^Attendance averages/)).toBeTruthy();
+});
+
+it('hands the summary to the share sheet as a PDF', async () => {
+  const admin = await server.signUp();
+  await seedAutumn(admin);
+  await openAs(admin, '/stats/summary');
+  await press('Share PDF');
+  await waitFor(() => expect(shared).toHaveLength(1));
+  expect(shared[0]).toMatchObject({ mimeType: 'application/pdf' });
 });
