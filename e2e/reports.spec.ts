@@ -226,7 +226,7 @@ test('5,000 students by 60 columns mount only the rows in view, beside names tha
   const group = await admin.call('groups.create', { body: { name: 'Everyone', type: 'smart', rules } });
   await openAs(page, admin, `/report?groupId=${group.id}`);
   await chooseLayout(page, 'Attendance grid');
-  await expect(button(page, 'Sort by Times attended')).toBeVisible();
+  await expect(button(page, 'Sort by Attendance rate')).toBeVisible();
   await expect(page.getByText('5,000 students')).toBeVisible();
   expect(await page.getByRole('row').count()).toBeLessThan(40);
 

@@ -9,7 +9,7 @@ interface ReadyLayout {
 /** Notes are in none of these: they are put on paper only by someone who asks for them. */
 export const READY_LAYOUTS = {
   contactSheet: { fields: ['name', 'phone', 'grade', 'school', 'email', 'parents'] },
-  attendanceGrid: { fields: ['name', 'timesAttended', 'attendanceRate', 'attendanceGrid'] },
+  attendanceGrid: { fields: ['name', 'attendanceRate', 'attendanceGrid', 'timesAttended'] },
   followUp: {
     fields: [
       'name',

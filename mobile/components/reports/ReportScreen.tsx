@@ -4,8 +4,9 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LastUpdated } from '@/components/sync/LastUpdated';
-import { Chip, ChipRow } from '@/components/ui/Chip';
+import { ChipRow } from '@/components/ui/Chip';
 import { EmptyState, NothingMatches } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
@@ -53,13 +54,13 @@ export function ReportScreen({ list }: { list: NameList }): ReactElement {
       scroll={false}
       title={title}
       subtitle={subtitle}
+      actions={<IconButton icon={Columns3} label={t('reports.columns.title')} onPress={() => setChoosingColumns(true)} />}
       bottomBar={query.data && total > 0 && <ReportBar view={view} heading={heading} stale={stale} />}
     >
       <View className="gap-1 px-4 pt-3">
         <SearchField value={search} onChange={setSearch} label={t('reports.search')} />
         <ChipRow>
           <LayoutChip layouts={layouts} />
-          <Chip icon={Columns3} label={t('reports.columns.title')} onPress={() => setChoosingColumns(true)} />
           <PeriodChips period={period} />
         </ChipRow>
         <LastUpdated query={query} />
