@@ -76,7 +76,8 @@ test('a trip list opened at home is shared without a signal, and its file is gon
   ]);
   expect(files.size).toBe(1);
 
-  await launch(report);
+  // A new process loads the root layout afresh, which `launch` alone does not.
+  jest.isolateModules(() => void require('@/app/_layout'));
   expect(files.size).toBe(0);
   await setSignal(true);
   await allSent();
