@@ -19,7 +19,7 @@ export function Input({ label, bare, className = '', ...rest }: InputProps): Rea
       keyboardAppearance={scheme}
       maxFontSizeMultiplier={2}
       textAlignVertical={rest.multiline ? 'top' : 'center'}
-      className={`py-2.5 font-normal text-[17px] text-strong web:placeholder:text-muted ${rest.multiline ? 'min-h-28' : 'min-h-11'} ${box} ${className}`}
+      className={`py-2.5 font-normal text-[17px] text-strong ${rest.multiline ? 'min-h-28' : 'min-h-11'} ${box} ${className}`}
       {...rest}
     />
   );

@@ -20,7 +20,8 @@ export interface ListProps<Item> extends Pick<FlashListProps<Item>, Passed> {
 function rowClass(rows: ListProps<unknown>['rows'], first: boolean, last: boolean): string {
   if (rows === 'plain') return '';
   if (rows === 'cards') return 'px-4 pb-3';
-  const ends = `${first ? 'rounded-t-card border-t' : ''} ${last ? 'rounded-b-card border-b' : ''}`;
+  // Each row reaches a pixel under the next, or the page shows through where a row ends between pixels.
+  const ends = `${first ? 'rounded-t-card border-t' : ''} ${last ? 'rounded-b-card border-b' : '-mb-px pb-px'}`;
   return `mx-4 overflow-hidden border-x border-line bg-card ${ends}`;
 }
 

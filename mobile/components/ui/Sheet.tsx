@@ -5,7 +5,7 @@ import {
   BottomSheetView,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -56,6 +56,7 @@ export function Sheet({ open, onClose, title, footer, tall, children }: SheetPro
   const { width, height } = useWindowDimensions();
   const { bottom } = useSafeAreaInsets();
   const keyboard = useKeyboardHeight();
+  const [openHeight, setOpenHeight] = useState<number>();
   useDismissKey(open, onClose);
 
   useEffect(() => {
@@ -73,7 +74,9 @@ export function Sheet({ open, onClose, title, footer, tall, children }: SheetPro
     onClose();
   };
 
-  const limit = height * 0.85 - HANDLE_HEIGHT;
+  const maxHeight = height * 0.85 - HANDLE_HEIGHT;
+  // A change of height on the way down would stop the sheet there, so a closing one keeps its last.
+  const size = { maxHeight, height: tall ? maxHeight : open ? undefined : openHeight };
   return (
     <BottomSheetModal
       ref={sheet}
@@ -94,8 +97,9 @@ export function Sheet({ open, onClose, title, footer, tall, children }: SheetPro
       <BottomSheetView>
         <ModalRegion
           aria-label={title}
+          onLayout={({ nativeEvent }) => setOpenHeight(nativeEvent.layout.height)}
           className="border-line bg-page dark:border-x"
-          style={{ [tall ? 'height' : 'maxHeight']: limit, paddingBottom: Math.max(bottom, keyboard) }}
+          style={{ ...size, paddingBottom: Math.max(bottom, keyboard) }}
         >
           <View className="flex-row items-center gap-3 pb-3 pl-5 pr-4">
             <Text variant="heading" role="heading" className="flex-1" numberOfLines={2}>
