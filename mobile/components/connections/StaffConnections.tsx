@@ -1,11 +1,11 @@
 import { displayName } from '@ymd/core/people/names';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StudentPicker } from '@/components/students/StudentPicker';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { MultiOptionSheet } from '@/components/ui/OptionSheet';
 import { QueryState } from '@/components/ui/QueryState';
 import { Text } from '@/components/ui/Text';
 import { nameOf } from '@/hooks/nameOf';
@@ -24,10 +24,6 @@ export function StaffConnections({ staffId }: { staffId: string }): ReactElement
   const students = useActiveStudents().items;
   // Applied when the sheet closes: unticking by mistake would otherwise cost a connection its date.
   const [picked, setPicked] = useState<string[]>();
-  const options = useMemo(
-    () => students.map((one) => ({ value: one.id, label: displayName(one) })),
-    [students],
-  );
   const own = new Map(
     connections.items.filter((one) => one.staffId === staffId).map((one) => [one.studentId, one]),
   );
@@ -88,12 +84,11 @@ export function StaffConnections({ staffId }: { staffId: string }): ReactElement
           }
         />
       )}
-      <MultiOptionSheet
+      <StudentPicker
         open={picked !== undefined}
         onClose={apply}
         title={t('connections.connectStudents')}
-        options={options}
-        values={picked ?? studentIds}
+        selected={picked ?? studentIds}
         onChange={setPicked}
       />
     </Card>

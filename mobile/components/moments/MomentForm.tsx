@@ -2,10 +2,11 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { isoDay } from '@ymd/core/calendar/days';
 import { type Moment, MOMENT_TYPES, momentFields } from '@ymd/core/contract/care';
 import { displayName } from '@ymd/core/people/names';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
+import { StudentPicker } from '@/components/students/StudentPicker';
 import { DateField } from '@/components/ui/form/DateField';
 import { FieldRow } from '@/components/ui/form/FieldRow';
 import { FormScreen } from '@/components/ui/form/FormScreen';
@@ -13,7 +14,6 @@ import { SelectField } from '@/components/ui/form/SelectField';
 import { TextField } from '@/components/ui/form/TextField';
 import { ValueButton } from '@/components/ui/form/ValueButton';
 import { MenuGroup } from '@/components/ui/Menu';
-import { MultiOptionSheet } from '@/components/ui/OptionSheet';
 import { changedFields } from '@/hooks/recordWrites';
 import { momentWrites } from '@/hooks/useMoments';
 import { useStudents } from '@/hooks/useStudents';
@@ -64,13 +64,6 @@ export function MomentForm({ moment, studentIds = [] }: Props): ReactElement {
     message: t('moments.deleteHint'),
     remove: () => momentWrites.remove(moment.id),
   };
-  const options = useMemo(
-    () =>
-      students
-        .filter(({ id, active }) => active || before.studentIds.includes(id))
-        .map((student) => ({ value: student.id, label: displayName(student) })),
-    [students, before],
-  );
 
   return (
     <FormScreen
@@ -114,12 +107,10 @@ export function MomentForm({ moment, studentIds = [] }: Props): ReactElement {
           }))}
         />
       </MenuGroup>
-      <MultiOptionSheet
+      <StudentPicker
         open={picking}
         onClose={() => setPicking(false)}
-        title={t('moments.students')}
-        options={options}
-        values={chosen.field.value}
+        selected={chosen.field.value}
         onChange={chosen.field.onChange}
       />
     </FormScreen>
