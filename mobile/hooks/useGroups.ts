@@ -3,11 +3,12 @@ import type { Student } from '@ymd/core/contract/roster';
 import { byId } from '@ymd/core/memo';
 import { useEffect, useMemo } from 'react';
 import { t } from '@/lib/i18n';
+import type { Write } from '@/services/sync/command';
 import { useQueue } from '@/stores/queue';
 import { save, write } from '@/stores/writes';
 import { namedInOrder } from './namedInOrder';
 import { nameOf } from './nameOf';
-import { recordWrites } from './recordWrites';
+import { changedFields, recordWrites } from './recordWrites';
 import { useApiQuery } from './useApiQuery';
 import { findIn, type Found, type List, useList } from './useList';
 import { useOnline } from './useOnline';
@@ -98,6 +99,13 @@ export const groupWrites = recordWrites('groups', {
   defaults: { match: 'all', rules: [], memberIds: [], memberCount: 0 },
 });
 
+/** What the editor holds. It keeps both rules and picks, and the type says which of them count. */
+export type GroupDraft = Pick<Group, 'name' | 'type' | 'match' | 'rules' | 'memberIds'>;
+
+export function draftOf({ name, type, match, rules, memberIds }: Group): GroupDraft {
+  return { name, type, match, rules, memberIds };
+}
+
 /** Queues a managed group of these students, and answers with its id. */
 export function createManagedGroup(name: string, studentIds: readonly string[]): string {
   return groupWrites.create(
@@ -106,21 +114,34 @@ export function createManagedGroup(name: string, studentIds: readonly string[]):
   );
 }
 
-/** Queues only the difference, so that what another phone added or removed meanwhile is kept. */
-export function changeMembers(
-  { id, name: group }: Pick<Group, 'id' | 'name'>,
-  before: readonly string[],
-  after: readonly string[],
-): void {
-  const writes = (action: 'add' | 'remove', from: readonly string[], except: ReadonlySet<string>) =>
-    from
-      .filter((studentId) => !except.has(studentId))
+/** `memberCount` is the preview's, shown until the server has the rules. */
+export function createGroup({ memberIds, ...draft }: GroupDraft, memberCount = 0): string {
+  if (draft.type === 'managed') return createManagedGroup(draft.name, memberIds);
+  return groupWrites.create(draft, { memberCount });
+}
+
+/** Queues only what differs, so that what another phone changed meanwhile is kept. */
+export function saveGroup(id: string, before: GroupDraft, after: GroupDraft, memberCount?: number): void {
+  const { name, type, match, rules } = after;
+  const changed = changedFields(before, after);
+  const redefined = changed.match ?? changed.rules;
+  groupWrites.update(
+    id,
+    { ...(changed.name && { name }), ...(redefined && { type, match, rules }) },
+    redefined && memberCount !== undefined ? { memberCount } : undefined,
+  );
+
+  const picks = (action: 'add' | 'remove', from: GroupDraft, except: GroupDraft): Write[] => {
+    const unchanged = new Set(except.memberIds);
+    return from.memberIds
+      .filter((studentId) => !unchanged.has(studentId))
       .map((studentId) =>
         write(
           `groupMembers.${action}`,
           { params: { id, studentId } },
-          t(`groups.${action}Member`, { name: nameOf('students.list', studentId), group }),
+          t(`groups.${action}Member`, { name: nameOf('students.list', studentId), group: name }),
         ),
       );
-  save(...writes('add', after, new Set(before)), ...writes('remove', before, new Set(after)));
+  };
+  if (changed.memberIds) save(...picks('add', after, before), ...picks('remove', before, after));
 }

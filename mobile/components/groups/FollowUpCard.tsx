@@ -44,7 +44,7 @@ export function FollowUpCard(): ReactElement | null {
       </View>
       {members.slice(0, NAMES_SHOWN).map((member) => (
         <View key={member.id} className="flex-row items-center gap-3">
-          <StudentAvatar student={roster.get(member.id) ?? { ...member, photoKey: null }} size={40} />
+          <StudentAvatar student={roster.get(member.id) ?? member} size={40} />
           <View className="flex-1">
             <Text tone="strong" weight="medium">
               {displayName(member)}
@@ -55,7 +55,7 @@ export function FollowUpCard(): ReactElement | null {
       ))}
       {count > NAMES_SHOWN && (
         <Text tone="link" weight="semibold">
-          {t('groups.followUp.more', { count: count - NAMES_SHOWN })}
+          {t('groups.andMore', { count: count - NAMES_SHOWN })}
         </Text>
       )}
       <LastUpdated query={query} />
