@@ -24,7 +24,7 @@ function OtherNumber({ kind, onUse }: { kind: NumberValue; onUse: (value: number
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
   const [wrong, setWrong] = useState(false);
-  const use = (): void => {
+  const choose = (): void => {
     const { data } = numberSchema(kind).safeParse(typed.trim() === '' ? null : Number(typed));
     setWrong(data === undefined);
     if (data === undefined) return;
@@ -42,10 +42,10 @@ function OtherNumber({ kind, onUse }: { kind: NumberValue; onUse: (value: number
           aria-invalid={wrong}
           value={typed}
           onChangeText={setTyped}
-          onSubmitEditing={use}
+          onSubmitEditing={choose}
           className="min-w-0 flex-1"
         />
-        <Button label={t('groups.editor.useNumber')} onPress={use} />
+        <Button label={t('groups.editor.useNumber')} onPress={choose} />
       </View>
       <FieldError
         message={wrong ? t('groups.editor.numberRange', { min: kind.min, max: kind.max }) : undefined}
@@ -66,12 +66,12 @@ export function NumberSheet({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const ascending = (numbers: readonly number[]): number[] => [...new Set(numbers)].sort((a, b) => a - b);
-  const use = (value: number): void => {
+  const choose = (value: number): void => {
     onChange(several ? ascending([...values, value]) : [value]);
     if (!several) sheet.onClose();
   };
   const toggle = (value: number): void =>
-    several && values.includes(value) ? onChange(values.filter((other) => other !== value)) : use(value);
+    several && values.includes(value) ? onChange(values.filter((other) => other !== value)) : choose(value);
   return (
     <Sheet {...sheet} footer={several && <Button label={t('common.done')} onPress={sheet.onClose} />}>
       <ChipRow wrap>
@@ -86,7 +86,7 @@ export function NumberSheet({
         ))}
         {children}
       </ChipRow>
-      {kind.usual.length <= kind.max - kind.min && <OtherNumber kind={kind} onUse={use} />}
+      {kind.usual.length <= kind.max - kind.min && <OtherNumber kind={kind} onUse={choose} />}
     </Sheet>
   );
 }
