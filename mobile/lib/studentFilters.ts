@@ -4,7 +4,7 @@ import type { Gender } from '@ymd/core/contract/values';
 
 /** An empty list lets everyone through. Null in a list stands for a blank grade or school. */
 export interface StudentFilters {
-  status: 'active' | 'archived' | 'all';
+  archived: boolean;
   grades: (number | null)[];
   schoolIds: (string | null)[];
   genders: Gender[];
@@ -14,7 +14,7 @@ export interface StudentFilters {
 }
 
 export const NO_FILTERS: StudentFilters = {
-  status: 'active',
+  archived: false,
   grades: [],
   schoolIds: [],
   genders: [],
@@ -27,12 +27,12 @@ const allows = <Value>(chosen: Value[], value: Value): boolean =>
 
 export function filterStudents(
   students: readonly Student[],
-  { status, grades, schoolIds, genders, mine }: StudentFilters,
+  { archived, grades, schoolIds, genders, mine }: StudentFilters,
   myIds: ReadonlySet<string>,
 ): Student[] {
   return students.filter(
     (student) =>
-      (status === 'all' || student.active === (status === 'active')) &&
+      student.active !== archived &&
       allows(grades, student.grade) &&
       allows(schoolIds, student.schoolId) &&
       allows(genders, student.gender) &&
@@ -40,14 +40,18 @@ export function filterStudents(
   );
 }
 
+export function isFiltered({ grades, schoolIds, genders, groupId }: StudentFilters): boolean {
+  return grades.length + schoolIds.length + genders.length > 0 || groupId !== null;
+}
+
 /**
  * The smart group that shows the same students, or null when there is none: a group holds no archived
  * student, and cannot ask for "grade 9 or blank" alongside other rules.
  */
 export function filtersAsRules(filters: StudentFilters, myId: string): Rule[] | null {
-  const { status, grades, schoolIds, genders, groupId, mine } = filters;
+  const { archived, grades, schoolIds, genders, groupId, mine } = filters;
   const mixed = (chosen: unknown[]): boolean => chosen.length > 1 && chosen.includes(null);
-  if (status !== 'active' || mixed(grades) || mixed(schoolIds)) return null;
+  if (archived || mixed(grades) || mixed(schoolIds)) return null;
 
   const rules: Rule[] = [];
   if (grades.includes(null)) rules.push({ field: 'missing', op: 'eq', value: 'grade' });

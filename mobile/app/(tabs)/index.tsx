@@ -1,8 +1,1 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { TabScreen } from '@/components/ui/TabScreen';
-
-export default function HomeTab(): ReactElement {
-  const { t } = useTranslation();
-  return <TabScreen title={t('common.tabs.index')} />;
-}
+export { HomeScreen as default } from '@/components/home/HomeScreen';

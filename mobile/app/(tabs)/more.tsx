@@ -1,8 +1,1 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { TabScreen } from '@/components/ui/TabScreen';
-
-export default function MoreTab(): ReactElement {
-  const { t } = useTranslation();
-  return <TabScreen title={t('common.tabs.more')} />;
-}
+export { MoreScreen as default } from '@/components/home/MoreScreen';

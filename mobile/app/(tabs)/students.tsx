@@ -1,8 +1,1 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { TabScreen } from '@/components/ui/TabScreen';
-
-export default function StudentsTab(): ReactElement {
-  const { t } = useTranslation();
-  return <TabScreen title={t('common.tabs.students')} />;
-}
+export { StudentsScreen as default } from '@/components/students/StudentsScreen';

@@ -10,6 +10,7 @@ import { Sheet, type SheetProps } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useStudentFinder } from '@/hooks/useStudentFinder';
 import { FinderControls } from './FinderControls';
+import { FoundCount } from './FoundCount';
 import { StudentRow } from './StudentRow';
 
 interface Choice {
@@ -46,19 +47,13 @@ function Choices({ selected, onChange }: Choice): ReactElement {
         data={found}
         keyExtractor={({ id }) => id}
         header={
-          found.length > 1 && (
-            <View className="-my-3 flex-row items-center pl-1">
-              <Text variant="label" className="flex-1">
-                {t('common.students', { count: found.length })}
-              </Text>
-              <Button
-                small
-                variant="link"
-                label={t(allChosen ? 'students.picker.none' : 'students.picker.all')}
-                onPress={() => set(found, !allChosen)}
-              />
-            </View>
-          )
+          <FoundCount
+            count={found.length}
+            action={{
+              label: t(allChosen ? 'students.picker.none' : 'students.picker.all'),
+              onPress: () => set(found, !allChosen),
+            }}
+          />
         }
         renderItem={({ item, last }) => (
           <StudentRow

@@ -1,1 +1,21 @@
-export const parents = {} as const;
+export const parents = {
+  title: 'Parents',
+  add: 'Add parent',
+  new: 'New parent',
+  edit: 'Edit parent',
+  search: 'Search parents or their students',
+  relation: 'Relation',
+  relationPlaceholder: 'Mother, guardian…',
+  students: 'Students',
+  noStudents: 'No students linked',
+  noneLinked: 'No parents linked yet.',
+  linkStudents: 'Link students',
+  linkExisting: 'Link an existing parent',
+  addNew: 'Add a new parent',
+  unlink: 'Unlink {{name}}',
+  emptyTitle: 'No parents yet',
+  emptyHint: 'Link parents to students, so that you can reach a family in one tap.',
+  delete: 'Delete parent',
+  deleteTitle: 'Delete {{name}}?',
+  deleteMessage: 'Their students stay on the roster.',
+} as const;

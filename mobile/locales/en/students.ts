@@ -2,22 +2,25 @@ export const students = {
   add: 'Add student',
   new: 'New student',
   edit: 'Edit student',
-  one: 'Student',
   search: 'Search students',
   active: 'Active',
   archived: 'Archived',
-  everyone: 'Active and archived',
   mine: 'My students',
-  status: 'Status',
+  actOnAll: 'Text or report',
   saveFilters: 'Save as smart group',
   empty: {
     title: 'No students yet – add your first',
     hint: 'Add them one at a time, or bring in the spreadsheet you already keep.',
+    add: 'Add your first student',
     import: 'Import a roster',
   },
   noneMine: {
     title: 'No students of yours yet',
     hint: 'Open a student and connect yourself to follow them here.',
+  },
+  noneArchived: {
+    title: 'Nobody is archived',
+    hint: 'Archive students who have left. They keep their history.',
   },
   fields: {
     firstName: 'First name',
@@ -55,7 +58,6 @@ export const students = {
     birthday: 'Birthday',
     born: '{{date}} · {{age}} years old',
     noDetails: 'No phone, email or birthday yet.',
-    addDetails: 'Add details',
     archivedNotice: 'Archived students keep their history, but are left out of groups and rolls.',
   },
   manage: {
@@ -65,7 +67,6 @@ export const students = {
     archivedToast: '{{name}} archived',
     restore: 'Restore',
     restoredToast: '{{name}} restored',
-    merge: 'Merge a duplicate',
     erase: 'Erase for good',
     eraseTitle: 'Erase {{name}} for good?',
     eraseMessage:

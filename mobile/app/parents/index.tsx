@@ -1,0 +1,1 @@
+export { ParentsScreen as default } from '@/components/parents/ParentsScreen';

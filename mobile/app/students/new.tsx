@@ -1,0 +1,1 @@
+export { StudentForm as default } from '@/components/students/StudentForm';
