@@ -105,7 +105,7 @@ const run = {
   upload,
   reply: importResult,
   status: 201,
-  onRepeat: 'runAgain',
+  onRepeat: { read: 'imports.get' },
 } as const;
 
 export const importRoutes = defineRoutes({
@@ -145,6 +145,7 @@ export const importRoutes = defineRoutes({
     access: 'admin',
     reply: itemsOf(pastImport),
   },
+  'imports.get': { method: 'GET', path: '/imports/:id', summary: 'Read an import’s counts', access: 'admin', reply: importResult },
   'imports.remove': { method: 'DELETE', path: '/imports/:id', summary: 'Undo an import', access: 'admin' },
   'ministry.export': {
     method: 'GET',

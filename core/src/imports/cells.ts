@@ -25,7 +25,7 @@ function keywords<Value>(table: [Value, string][]): (cell: string) => Value | un
 
 /** What people type to say that they have nothing to type. */
 export function saysNothing(cell: string): boolean {
-  return /^(n\/?a|none|null|unknown|tbd|[-–—?.]*)$/i.test(cell);
+  return cell === 'NA' || /^(n\/a|none|null|unknown|tbd|[-–—?.]*)$/i.test(cell);
 }
 
 export function isFormulaError(cell: string): boolean {

@@ -33,7 +33,7 @@ function namesIn(reader: RowReader, slot: ParentSlot): Named[] {
     return [{ ...one, lastName: one.lastName || other.lastName }, other];
   }
   const name = reader.partialName(`parent${slot}FirstName`, `parent${slot}LastName`, `parent${slot}Name`);
-  return saysNothing(name.firstName) ? [] : [name];
+  return !name.firstName || (saysNothing(name.firstName) && !reader.isOwn) ? [] : [name];
 }
 
 function parentsInSlot(reader: RowReader, slot: ParentSlot, student: Named, region: string): ParentRow[] {

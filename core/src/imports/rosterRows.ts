@@ -10,7 +10,7 @@ import { isFormulaError, readActive, readGender, readGrade, readRole, readWholeN
 import { DateColumn } from './dateColumn';
 import { type Member, parentsByHousehold } from './households';
 import { contactDetails, type ParentRow, parentsOnRow } from './parentRows';
-import { Findings, isOwnId, quote, RowReader, type Setting } from './rowReader';
+import { Findings, quote, RowReader, type Setting } from './rowReader';
 import type { Table } from './table';
 
 /** A student as a file has them. Null is blank. */
@@ -76,7 +76,7 @@ function birthDateOf(reader: RowReader, dates: DateColumn, grade: number | null,
   const field = reader.text('birthDate') ? 'birthDate' : 'birthDay';
   const birthDate = reader.pastDate(field, dates, today, birthCell(reader));
   // A spreadsheet completes a typed "7/4" with the year in which it was typed.
-  if (!birthDate || grade === null || ageOn(birthDate, today) >= 5 || isOwnId(reader.text('studentId'))) return birthDate;
+  if (!birthDate || grade === null || ageOn(birthDate, today) >= 5 || reader.isOwn) return birthDate;
   reader.problem(field, `${quote(birthCell(reader))} is too recent for grade ${grade}, so it was left blank`);
   return null;
 }

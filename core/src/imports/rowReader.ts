@@ -51,6 +51,10 @@ export class RowReader {
     readonly findings: Findings,
   ) {}
 
+  get isOwn(): boolean {
+    return isOwnId(this.text('studentId') || this.text('eventId'));
+  }
+
   text(field: Field): string {
     return oneLine(this.table.cell(this.row, field));
   }
@@ -72,8 +76,8 @@ export class RowReader {
   /** A cell's value. `what` completes "is not", for a cell that `read` cannot make out. */
   value<Value>(field: Field, what: string, read: (cell: string) => Value | undefined): Value | null {
     const cell = this.text(field);
-    if (saysNothing(cell)) return null;
-    const value = isFormulaError(cell) ? undefined : read(cell);
+    if (!cell || (saysNothing(cell) && !this.isOwn)) return null;
+    const value = isFormulaError(cell) && !this.isOwn ? undefined : read(cell);
     if (value === undefined) this.problem(field, `${quote(cell)} is not ${what}, so it was left blank`);
     return value ?? null;
   }
@@ -103,7 +107,7 @@ export class RowReader {
     const first = cells.findIndex(Boolean);
     const isHeading = (cell: string, at: number): boolean => foldName(cell) === foldName(headings[at] ?? '');
     if (cells[first]?.length === headings[first]?.length && cells.every(isHeading)) this.passOver('The headings again');
-    else if (TOTALS.test(cells[first] ?? '') && !isOwnId(this.text('studentId'))) this.passOver('A row of totals');
+    else if (TOTALS.test(cells[first] ?? '') && !this.isOwn) this.passOver('A row of totals');
     else return true;
     return false;
   }
@@ -111,7 +115,7 @@ export class RowReader {
   /** The name as far as it is given: either part may be empty. */
   partialName(first: Field, last: Field, whole: Field): Named {
     const [firstName = '', lastName = '', name = ''] = [first, last, whole].map((field) =>
-      isFormulaError(this.text(field)) ? '' : this.text(field),
+      isFormulaError(this.text(field)) && !this.isOwn ? '' : this.text(field),
     );
     if (firstName && lastName) return { firstName, lastName };
     if (!name || saysNothing(name)) return { firstName, lastName };
@@ -125,7 +129,7 @@ export class RowReader {
     const name = this.partialName('firstName', 'lastName', 'name');
     const written = fullName(name);
     const column = this.table.has('name') ? 'name' : name.firstName ? 'lastName' : 'firstName';
-    if (!isOwnId(this.text('studentId'))) {
+    if (!this.isOwn) {
       if (SECTION.test(written)) return this.passOver(`${quote(written)} is a heading`);
       if (/^[([]|^[^\p{L}]+$/u.test(written)) return this.leaveOut(`${quote(written)} is not a name`, column);
     }

@@ -1,0 +1,87 @@
+import { schoolYearStart } from '@ymd/core/calendar/days';
+import { dayOf, instantAt } from '@ymd/core/calendar/zones';
+import { conflict } from '@ymd/core/contract/refusal';
+import { BLANKS } from '@ymd/core/imports/plan';
+import { byId } from '@ymd/core/memo';
+import { chunks } from '../../db/database';
+import type { Store } from '../../db/store';
+import type { Actor } from '../context';
+import { laterWork } from './laterWork';
+import { takeTurns } from './pause';
+import { FILLED_KINDS, summaryOf, type Trace, traceOf } from './trace';
+
+const REASONS_SHOWN = 3;
+/** Deleting a record also deletes its marks or links, so a few at a time keep each statement short. */
+const DELETE_AT_ONCE = 20;
+
+/** Filling a grade or school filled it on that school year's marks too. */
+async function blankOnMarks(store: Store, studentId: string, fields: string[], importedAt: string): Promise<void> {
+  const blanks = { ...(fields.includes('grade') && { grade: null }), ...(fields.includes('schoolId') && { schoolSeat: null }) };
+  if (Object.keys(blanks).length === 0) return;
+  const { timeZone } = store.ministry;
+  const marks = await store.attendance.ofPerson(studentId, instantAt(schoolYearStart(dayOf(importedAt, timeZone)), '00:00', timeZone));
+  await store.attendance.rewrite(marks.map(({ mark }) => ({ ...mark, ...blanks })));
+}
+
+/** A field that someone has edited since keeps their value. */
+async function emptyFills(store: Store, trace: Trace, importedAt: string): Promise<void> {
+  const pause = takeTurns();
+  for (const kind of FILLED_KINDS) {
+    const filled = trace.filled[kind];
+    for (const [id, edits] of await store[kind].edits(Object.keys(filled))) {
+      const fields = filled[id]?.fields.filter((field) => edits[field] === filled[id]?.edits[field]) ?? [];
+      await store[kind].fill(id, Object.fromEntries(fields.map((field) => [field, BLANKS[field] ?? null])));
+      await blankOnMarks(store, id, fields, importedAt);
+      await pause();
+    }
+  }
+}
+
+/** From events that were there before. A mark that someone has made again since is theirs, and stays. */
+async function eraseMarks(store: Store, trace: Trace, importedAt: string): Promise<void> {
+  const pause = takeTurns();
+  const events = byId((await store.snapshot()).gatherings);
+  const added = new Set([...trace.added.events, ...trace.added.students]);
+  for (const [eventId, seats] of Object.entries(trace.marks)) {
+    if (added.has(eventId) || !events.has(eventId)) continue;
+    const imported = new Set<number | null>(seats);
+    const marks = (await store.attendance.ofEvent(eventId)).filter(
+      ({ personId, seat, present, stamp }) => added.has(personId) || (imported.has(seat) && present && stamp === Date.parse(importedAt)),
+    );
+    await store.attendance.erase(eventId, marks);
+    await pause();
+  }
+}
+
+async function unlink(store: Store, { links, added }: Trace): Promise<void> {
+  const { students, parents } = await store.snapshot();
+  const gone = new Set([...added.parents, ...added.students]);
+  const stays = (id: string, records: readonly { id: string }[]): boolean => !gone.has(id) && byId(records).has(id);
+  const between = links.filter(({ parentId, studentId }) => stays(parentId, parents) && stays(studentId, students));
+  await store.parentLinks.change(between.map((link) => ({ ...link, present: false })));
+}
+
+/** Takes away what an import added and empties what it filled, or refuses and says what depends on it. */
+export async function undoImport(actor: Actor, store: Store, id: string): Promise<void> {
+  const record = await store.imports.get(id);
+  const trace = traceOf(record);
+  const reasons = await laterWork(store, id, trace);
+  if (reasons.length > 0) {
+    const more = reasons.length > REASONS_SHOWN ? `; and ${reasons.length - REASONS_SHOWN} more` : '';
+    throw conflict('import_in_use', `This import cannot be undone, because later work depends on it: ${reasons.slice(0, REASONS_SHOWN).join('; ')}${more}.`);
+  }
+  await unlink(store, trace);
+  await eraseMarks(store, trace, record.createdAt);
+  await emptyFills(store, trace, record.createdAt);
+  const pause = takeTurns();
+  for (const kind of ['events', 'parents', 'students', 'series', 'schools'] as const) {
+    // One that was merged away since has a tombstone that points to its survivor, which must stay.
+    const ids = [...(await store[kind].edits(trace.added[kind])).keys()];
+    for (const chunk of chunks(ids, DELETE_AT_ONCE)) {
+      await store[kind].removeMany(chunk);
+      await pause();
+    }
+  }
+  await store.imports.remove(id);
+  await store.audit(actor.id, 'importUndone', id, summaryOf(record).created);
+}
