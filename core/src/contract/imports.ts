@@ -8,16 +8,15 @@ const kind = z.enum(IMPORT_KINDS, 'Choose roster or attendance');
 const reading = z.enum(READINGS, 'That is not a field that can be imported').nullable();
 
 /** A multipart field is text, so a list or a table travels as JSON. */
-function jsonText<Schema extends z.ZodType>(schema: Schema): z.ZodType<z.output<Schema>, string> {
-  const parsed = z.string().transform((text, context): unknown => {
+function jsonText<Schema extends z.ZodType>(schema: Schema): z.ZodType<z.output<Schema>, z.input<Schema>> {
+  return z.preprocess((value: z.input<Schema>, context): unknown => {
     try {
-      return JSON.parse(text);
+      return typeof value === 'string' ? JSON.parse(value) : value;
     } catch {
       context.addIssue('Send this as JSON');
       return z.NEVER;
     }
-  });
-  return parsed.pipe(schema as z.ZodType) as z.ZodType<z.output<Schema>, string>;
+  }, schema);
 }
 
 const mapping = z.record(z.string(), reading, 'Send an object of headings and fields');

@@ -2,8 +2,8 @@ import { type Day, isoDay } from '../calendar/days';
 import type { ImportResult } from '../contract/imports';
 import { writeCsv } from '../reports/csv';
 
-export const TEMPLATES = ['roster', 'grid', 'visits', 'headcounts'] as const;
-export type TemplateName = (typeof TEMPLATES)[number];
+export const TEMPLATES = { roster: ['roster'], attendance: ['grid', 'visits', 'headcounts'] } as const;
+type TemplateName = (typeof TEMPLATES)[keyof typeof TEMPLATES][number];
 
 /** A blank file with headings that the import reads. The grid's are the last four weeks. */
 export function templateCsv(name: TemplateName, today: Day): string {
