@@ -18,26 +18,58 @@ test('the export holds every kind of record, private moments and photos included
   const leader = await admin.invite({ firstName: 'Lena' });
   const student = await addStudent(admin, { firstName: '=Eve', lastName: 'Hart' });
   const studentIds = [student.id];
-  const jpeg = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'teal' } }).jpeg().toBuffer();
-  const { photoKey } = await admin.call('photos.upload', { params: { id: student.id }, file: { name: 'a.jpg', bytes: jpeg } });
-  await mark(admin, await addEvent(admin, '2026-10-07', { location: 'The barn' }), [leader.staff], { personType: 'staff' });
-  await leader.call('moments.create', { body: { studentIds, body: 'A private word', visibility: 'private' } });
+  const jpeg = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'teal' } })
+    .jpeg()
+    .toBuffer();
+  const { photoKey } = await admin.call('photos.upload', {
+    params: { id: student.id },
+    file: { name: 'a.jpg', bytes: jpeg },
+  });
+  await mark(admin, await addEvent(admin, '2026-10-07', { location: 'The barn' }), [leader.staff], {
+    personType: 'staff',
+  });
+  await leader.call('moments.create', {
+    body: { studentIds, body: 'A private word', visibility: 'private' },
+  });
   await admin.call('parents.create', { body: { firstName: 'Nora', lastName: 'Hart', studentIds } });
   await admin.call('connections.create', { body: { studentId: student.id } });
   await admin.call('contacts.create', { body: { studentIds, channel: 'call' } });
   await admin.call('templates.create', { body: { name: 'Hello', body: 'Hi {first_name}' } });
-  const group = await admin.call('groups.create', { body: { name: 'Band', type: 'managed', memberIds: studentIds } });
+  const group = await admin.call('groups.create', {
+    body: { name: 'Band', type: 'managed', memberIds: studentIds },
+  });
   const checklist = await admin.call('checklists.create', { body: { groupId: group.id, title: 'Slip' } });
-  await admin.call('ticks.set', { params: { id: checklist.id }, body: { ticks: [{ itemId: checklist.items[0]!.id, studentId: student.id, done: true }] } });
+  await admin.call('ticks.set', {
+    params: { id: checklist.id },
+    body: { ticks: [{ itemId: checklist.items[0]!.id, studentId: student.id, done: true }] },
+  });
   await addStudent(await api.signUp(), { firstName: 'Stranger' });
 
   const files = await exported(admin);
   const text = (name: string) => strFromU8(files[`${name}.csv`]!);
-  for (const name of ['roster', 'parents', 'moments', 'connections', 'contacts', 'group-members', 'checklist-ticks']) expect(text(name)).toContain("'=Eve");
-  const words = { moments: 'A private word', events: 'The barn', 'staff-present': 'Lena', staff: 'Lena', 'text-templates': '{first_name}', 'activity-log': 'export' };
+  for (const name of [
+    'roster',
+    'parents',
+    'moments',
+    'connections',
+    'contacts',
+    'group-members',
+    'checklist-ticks',
+  ])
+    expect(text(name)).toContain("'=Eve");
+  const words = {
+    moments: 'A private word',
+    events: 'The barn',
+    'staff-present': 'Lena',
+    staff: 'Lena',
+    'text-templates': '{first_name}',
+    'activity-log': 'export',
+  };
   for (const [name, word] of Object.entries(words)) expect(text(name)).toContain(word);
   expect(text('roster')).not.toContain('Stranger');
-  expect(Buffer.from(files[`photos/${student.id}.jpg`]!)).toEqual((await admin.raw('GET', `/media/${photoKey}`)).bytes);
+  expect(Buffer.from(files[`photos/${student.id}.jpg`]!)).toEqual(
+    (await admin.raw('GET', `/media/${photoKey}`)).bytes,
+  );
 });
 
 test('a long history is cut between events, into files that each fit the import', () => {
@@ -45,9 +77,11 @@ test('a long history is cut between events, into files that each fit the import'
   const present = ministry.crowd(5, { lastName: 'Núñez' });
   for (let week = 0; week < 6; week++) ministry.event(parseDay('2026-01-07') + 7 * week, { present });
   const files = new Map<string, string>();
-  for (const [name, text] of attendanceFiles(ministry.snapshot(), 1600)) files.set(name, (files.get(name) ?? '') + text);
+  for (const [name, text] of attendanceFiles(ministry.snapshot(), 1600))
+    files.set(name, (files.get(name) ?? '') + text);
   expect([...files.keys()]).toEqual(['attendance.csv', 'attendance-2.csv', 'attendance-3.csv']);
-  for (const text of files.values()) expect([Buffer.byteLength(text) <= 1600, text.trim().split('\r\n').length]).toEqual([true, 11]);
+  for (const text of files.values())
+    expect([Buffer.byteLength(text) <= 1600, text.trim().split('\r\n').length]).toEqual([true, 11]);
 });
 
 const maybe = <Value>(...values: Value[]) => fc.constantFrom<Value | null>(null, ...values);
@@ -89,36 +123,58 @@ async function history(admin: Member) {
   const studentIds = (await admin.call('students.list')).items.map(({ id }) => id);
   const visits = new Map(studentIds.map((id) => [id, [] as string[]]));
   for (const { id, startAt } of (await admin.call('events.list')).items)
-    for (const { personId } of (await admin.call('attendance.list', { params: { id } })).items) visits.get(personId)?.push(startAt);
-  return { weeks: points.map(({ attendance, events, newStudents }) => [attendance, events, newStudents]), visits: [...visits.values()].map(String).sort() };
+    for (const { personId } of (await admin.call('attendance.list', { params: { id } })).items)
+      visits.get(personId)?.push(startAt);
+  return {
+    weeks: points.map(({ attendance, events, newStudents }) => [attendance, events, newStudents]),
+    visits: [...visits.values()].map(String).sort(),
+  };
 }
 
 test('an export imports into an empty ministry as the same students and weekly attendance, and into its own as nothing', () =>
   fc.assert(
     fc.asyncProperty(students, events, async (people, gatherings) => {
       const [admin, empty] = [await api.signUp(), await api.signUp()];
-      const two = (things: 'schools' | 'series') => Promise.all(['North', '-South'].map((name) => admin.call(`${things}.create`, { body: { name } })));
+      const two = (things: 'schools' | 'series') =>
+        Promise.all(['North', '-South'].map((name) => admin.call(`${things}.create`, { body: { name } })));
       const [schools, series] = [await two('schools'), await two('series')];
       const made = [];
       for (const { school, parent, erased, ...fields } of people) {
         const student = await addStudent(admin, { ...fields, schoolId: schools[school ?? -1]?.id });
-        if (parent) await admin.call('parents.create', { body: { firstName: 'Kim', lastName: 'Lee', studentIds: [student.id] } });
+        if (parent)
+          await admin.call('parents.create', {
+            body: { firstName: 'Kim', lastName: 'Lee', studentIds: [student.id] },
+          });
         made.push({ ...student, erased });
       }
       for (const { daysAgo, time, guests, present, ...chosen } of gatherings) {
         const date = isoDay(parseDay('2026-10-14') - daysAgo);
-        const event = await addEvent(admin, date, { startAt: at(date, time), endAt: at(date, '23:59'), guests, seriesId: series[chosen.series ?? -1]?.id });
-        await mark(admin, event, made.filter((_, index) => present.includes(index)));
+        const event = await addEvent(admin, date, {
+          startAt: at(date, time),
+          endAt: at(date, '23:59'),
+          guests,
+          seriesId: series[chosen.series ?? -1]?.id,
+        });
+        await mark(
+          admin,
+          event,
+          made.filter((_, index) => present.includes(index)),
+        );
       }
-      for (const { id, erased } of made.slice(1)) if (erased) await admin.call('students.remove', { params: { id } });
+      for (const { id, erased } of made.slice(1))
+        if (erased) await admin.call('students.remove', { params: { id } });
 
       const files = await exported(admin);
       const hasHistory = strFromU8(files['attendance.csv']!).trim().includes('\n');
-      const load = async (member: Member) => [await importRoster(member, files['roster.csv']!), ...(hasHistory ? [await importHistory(member, files['attendance.csv']!)] : [])];
+      const load = async (member: Member) => [
+        await importRoster(member, files['roster.csv']!),
+        ...(hasHistory ? [await importHistory(member, files['attendance.csv']!)] : []),
+      ];
       expect((await load(empty)).flatMap(({ problems }) => problems)).toEqual([]);
       expect(await rosterOf(empty)).toEqual(await rosterOf(admin));
       expect(await history(empty)).toEqual(await history(admin));
-      for (const result of [...(await load(empty)), ...(await load(admin))]) expect(result).toMatchObject({ created: NOTHING, filled: 0, linked: 0, problems: [] });
+      for (const result of [...(await load(empty)), ...(await load(admin))])
+        expect(result).toMatchObject({ created: NOTHING, filled: 0, linked: 0, problems: [] });
     }),
     { seed: 20261014, numRuns: 25, endOnFailure: true },
   ));

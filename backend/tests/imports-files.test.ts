@@ -36,36 +36,88 @@ function grid({ date, present = 'x', absent = null, heading = String }: Style): 
 }
 
 const written = (pattern: string) => (iso: string) => iso.replace(/(\d\d(\d\d))-(\d\d)-(\d\d)/, pattern);
-const csv = (rows: Cell[][], delimiter = ',', newline = '\r\n', quotes = false) => Papa.unparse(rows, { delimiter, newline, quotes });
-const titled = (rows: Cell[][]): Cell[][] => [['Youth group, autumn'], [], rows[0]!, rows[1]!, [], ...rows.slice(2), rows[0]!.map(() => null)];
+const csv = (rows: Cell[][], delimiter = ',', newline = '\r\n', quotes = false) =>
+  Papa.unparse(rows, { delimiter, newline, quotes });
+const titled = (rows: Cell[][]): Cell[][] => [
+  ['Youth group, autumn'],
+  [],
+  rows[0]!,
+  rows[1]!,
+  [],
+  ...rows.slice(2),
+  rows[0]!.map(() => null),
+];
 const realDate = (iso: string) => new Date(iso);
-const sheetOf = (rows: Cell[][]) => rows.map((row) => row.map((value) => (value instanceof Date ? { value, type: Date, format: 'm/d/yy' } : value)));
+const sheetOf = (rows: Cell[][]) =>
+  rows.map((row) =>
+    row.map((value) => (value instanceof Date ? { value, type: Date, format: 'm/d/yy' } : value)),
+  );
 const xlsx = (rows: Cell[][]) => writeXlsx(sheetOf(rows) as any).toBuffer();
 
 const CLEAN: Style = { date: String, save: (rows) => csv(rows, ',', '\n') };
 const SAVED_BY: Record<string, Style> = {
   'Excel, CSV UTF-8': { date: written('$3/$4/$1'), save: (rows) => `\uFEFF${csv(rows)}` },
-  'Excel, CSV in Windows-1252 with semicolons': { date: written('$4.$3.$1'), save: (rows) => iconv.encode(csv(titled(rows), ';'), 'win1252') },
-  'Excel, Unicode text': { date: written('$3/$4/$2'), present: '✓', save: (rows) => iconv.encode(csv(titled(rows), '\t'), 'utf16le', { addBOM: true }) },
+  'Excel, CSV in Windows-1252 with semicolons': {
+    date: written('$4.$3.$1'),
+    save: (rows) => iconv.encode(csv(titled(rows), ';'), 'win1252'),
+  },
+  'Excel, Unicode text': {
+    date: written('$3/$4/$2'),
+    present: '✓',
+    save: (rows) => iconv.encode(csv(titled(rows), '\t'), 'utf16le', { addBOM: true }),
+  },
   'Excel, with its separator line': { date: String, save: (rows) => `sep=;\r\n${csv(rows, ';')}` },
   'Excel for an old Mac': { date: written('$3/$4/$2'), save: (rows) => csv(rows, ',', '\r') },
-  'Excel, a workbook with date cells and phones as numbers': { date: realDate, phone: Number, present: 1, absent: 0, save: (rows) => xlsx(titled(rows)) },
+  'Excel, a workbook with date cells and phones as numbers': {
+    date: realDate,
+    phone: Number,
+    present: 1,
+    absent: 0,
+    save: (rows) => xlsx(titled(rows)),
+  },
   'Numbers, a workbook after its summary sheet': {
     date: realDate,
     present: true,
     absent: false,
-    save: (rows) => writeXlsx([{ sheet: 'Export Summary', data: [['This document was exported.']] }, { sheet: 'Sheet 1', data: sheetOf([['Table 1'], ...rows]) }] as any).toBuffer(),
+    save: (rows) =>
+      writeXlsx([
+        { sheet: 'Export Summary', data: [['This document was exported.']] },
+        { sheet: 'Sheet 1', data: sheetOf([['Table 1'], ...rows]) },
+      ] as any).toBuffer(),
   },
-  'Numbers, CSV with its table’s name': { date: written('$4/$3/$1'), save: (rows) => `Table 1\n${csv(rows, ';', '\n')}` },
-  'LibreOffice, every cell quoted': { date: String, heading: (text) => ` ${text.toUpperCase()} `, phone: (digits) => `${digits}.00`, save: (rows) => csv(rows, ',', '\n', true) },
-  'Google Sheets, TSV with checkboxes': { date: written('$3/$4/$1 0:00:00'), present: 'TRUE', absent: 'FALSE', save: (rows) => csv(rows, '\t') },
-  'hand, on two systems': { date: written('$1/$3/$4'), save: (rows) => csv(rows).replace('\r\n', '\n').normalize('NFD').replaceAll(',', ', ') },
+  'Numbers, CSV with its table’s name': {
+    date: written('$4/$3/$1'),
+    save: (rows) => `Table 1\n${csv(rows, ';', '\n')}`,
+  },
+  'LibreOffice, every cell quoted': {
+    date: String,
+    heading: (text) => ` ${text.toUpperCase()} `,
+    phone: (digits) => `${digits}.00`,
+    save: (rows) => csv(rows, ',', '\n', true),
+  },
+  'Google Sheets, TSV with checkboxes': {
+    date: written('$3/$4/$1 0:00:00'),
+    present: 'TRUE',
+    absent: 'FALSE',
+    save: (rows) => csv(rows, '\t'),
+  },
+  'hand, on two systems': {
+    date: written('$1/$3/$4'),
+    save: (rows) => csv(rows).replace('\r\n', '\n').normalize('NFD').replaceAll(',', ', '),
+  },
 };
 
 async function outcome(style: Style) {
   const admin = await api.signUp();
-  const results = [await importRoster(admin, await style.save(roster(style))), await importHistory(admin, await style.save(grid(style)))];
-  return { problems: results.flatMap(({ problems }) => problems), roster: await rosterOf(admin), weeks: await weekly(admin, '2026-08-31', '2026-09-20') };
+  const results = [
+    await importRoster(admin, await style.save(roster(style))),
+    await importHistory(admin, await style.save(grid(style))),
+  ];
+  return {
+    problems: results.flatMap(({ problems }) => problems),
+    roster: await rosterOf(admin),
+    weeks: await weekly(admin, '2026-08-31', '2026-09-20'),
+  };
 }
 
 describe('the same roster and history', () => {
@@ -75,7 +127,10 @@ describe('the same roster and history', () => {
   test('are read from a clean file', () =>
     expect(clean).toMatchObject({
       problems: [],
-      roster: [{ firstName: 'Inés', school: 'St. Anne’s', birthDate: '2010-02-03', phone: '+13125550101' }, { grade: 7 }],
+      roster: [
+        { firstName: 'Inés', school: 'St. Anne’s', birthDate: '2010-02-03', phone: '+13125550101' },
+        { grade: 7 },
+      ],
       weeks: [2, 1, 1],
     }));
 
@@ -87,10 +142,18 @@ describe('the same roster and history', () => {
 test('a workbook says which sheets were not read, another can be chosen, and its rows keep their numbers', async () => {
   const admin = await api.signUp();
   const book = await writeXlsx([
-    { sheet: 'Juniors', data: [['Name', 'Grade'], ['Otis Hale', 7]] },
+    {
+      sheet: 'Juniors',
+      data: [
+        ['Name', 'Grade'],
+        ['Otis Hale', 7],
+      ],
+    },
     { sheet: 'Seniors', data: [[null], ['Name', 'Grade'], [null], ['Cy', 12]] },
   ] as any).toBuffer();
-  expect((await importRoster(admin, book)).notes).toEqual(['Only the sheet “Juniors” was read, not “Seniors”.']);
+  expect((await importRoster(admin, book)).notes).toEqual([
+    'Only the sheet “Juniors” was read, not “Seniors”.',
+  ]);
   expect((await importRoster(admin, book, { sheet: 'Seniors' })).problems).toMatchObject([{ row: 4 }]);
 });
 
@@ -98,7 +161,13 @@ test('a workbook says which sheets were not read, another can be chosen, and its
 async function workbookWith(rowsXml: string) {
   const files = unzipSync(await xlsx([['Name'], ['Otis Hale']]));
   const sheet = 'xl/worksheets/sheet1.xml';
-  return zipSync({ ...files, [sheet]: strToU8(strFromU8(files[sheet]!).replace('</sheetData>', () => `${rowsXml}</sheetData>`)) }, { level: 1 });
+  return zipSync(
+    {
+      ...files,
+      [sheet]: strToU8(strFromU8(files[sheet]!).replace('</sheetData>', () => `${rowsXml}</sheetData>`)),
+    },
+    { level: 1 },
+  );
 }
 
 test.each<[string, () => Promise<Uint8Array> | Uint8Array | string, number, string]>([
@@ -111,12 +180,27 @@ test.each<[string, () => Promise<Uint8Array> | Uint8Array | string, number, stri
   ['blank lines', () => '\n,,\n \n', 422, 'empty'],
   ['headings alone', () => lines('Name,Grade'), 422, 'no rows'],
   ['a file with no known columns', () => lines('sku,price', 'a,1'), 422, 'needs a column headed “Name”'],
-  ['an unclosed quote', () => lines('Name,Notes', 'Al Bay,fine', 'Di Eng,"oops', 'Hal Ito,'), 422, 'Row 3 has a quotation mark'],
+  [
+    'an unclosed quote',
+    () => lines('Name,Notes', 'Al Bay,fine', 'Di Eng,"oops', 'Hal Ito,'),
+    422,
+    'Row 3 has a quotation mark',
+  ],
   ['too many bytes', () => Buffer.alloc(LIMITS.importBytes + 1, 'a'), 413, '20 MB'],
   ['too many columns', () => 'a,'.repeat(LIMITS.importColumns + 1), 413, '2,000 columns'],
   ['too many people', () => `Name\n${'Al Bay\n'.repeat(LIMITS.importPeople + 1)}`, 422, '20,000 rows'],
-  ['a workbook too large unzipped', () => workbookWith(' '.repeat(LIMITS.importUnzippedBytes)), 413, '100 MB'],
-  ['a workbook with a stray cell in its far corner', () => workbookWith('<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>'), 413, 'too many cells'],
+  [
+    'a workbook too large unzipped',
+    () => workbookWith(' '.repeat(LIMITS.importUnzippedBytes)),
+    413,
+    '100 MB',
+  ],
+  [
+    'a workbook with a stray cell in its far corner',
+    () => workbookWith('<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>'),
+    413,
+    'too many cells',
+  ],
 ])('%s gets a message that says so', async (_, make, status, words) => {
   const admin = await api.signUp();
   const reply = await admin.send('imports.roster', { file: { name: 'roster.csv', bytes: await make() } });
@@ -125,4 +209,6 @@ test.each<[string, () => Promise<Uint8Array> | Uint8Array | string, number, stri
 });
 
 test('a file that is no attendance is told what attendance needs', async () =>
-  expect(importHistory(await api.signUp(), lines('Name,Grade', 'Al Bay,9'))).rejects.toThrow(/422.*“Date” and “Headcount”/));
+  expect(importHistory(await api.signUp(), lines('Name,Grade', 'Al Bay,9'))).rejects.toThrow(
+    /422.*“Date” and “Headcount”/,
+  ));

@@ -23,10 +23,23 @@ test('a roster adds students, schools and one parent for siblings; a dry run say
     problems: [],
     dateOrder: { order: 'monthFirst', from: 'file' },
   });
-  expect(result.columns[4]).toEqual({ position: 5, header: 'Grade', field: 'grade', examples: ['Freshman', '7th', 'Grade 11'] });
+  expect(result.columns[4]).toEqual({
+    position: 5,
+    header: 'Grade',
+    field: 'grade',
+    examples: ['Freshman', '7th', 'Grade 11'],
+  });
   expect(await rosterOf(admin)).toMatchObject([
     { firstName: 'Inés', grade: 11, gender: 'unspecified', school: 'Ridge High', parents: ['Paz Muñoz'] },
-    { preferredName: 'Meg', gender: 'female', grade: 9, birthDate: '2012-04-18', phone: '+13125550101', email: 'meg@example.org', alreadyAttending: true },
+    {
+      preferredName: 'Meg',
+      gender: 'female',
+      grade: 9,
+      birthDate: '2012-04-18',
+      phone: '+13125550101',
+      email: 'meg@example.org',
+      alreadyAttending: true,
+    },
     { firstName: 'Otis', birthDate: '2014-01-09', parents: ['Nora Hale +13125550190'] },
   ]);
   expect((await admin.call('stats.trends', { query: { weeks: '4' } })).summary.newStudents).toBe(0);
@@ -67,7 +80,9 @@ test('a bad cell is left blank and a bad row left out, each listed under the spr
   ]);
   expect(passedOver).toMatchObject([{ row: 12 }]);
   const roster = await rosterOf(admin);
-  expect(roster.map(({ birthDate, phone, email }) => birthDate ?? phone ?? email)).toEqual(Array(5).fill(null));
+  expect(roster.map(({ birthDate, phone, email }) => birthDate ?? phone ?? email)).toEqual(
+    Array(5).fill(null),
+  );
   expect(roster[0]).toMatchObject({ firstName: 'Ivy', lastName: 'Lund', notes: 'two\nlines' });
 });
 
@@ -75,8 +90,14 @@ test('a mapping corrects the columns, by heading or by position', async () => {
   const admin = await api.signUp();
   const file = lines('Pupil,Form,Phone', 'Ivy Lund,9,312-555-0101');
   const refused = await admin.send('imports.roster', { file: { name: 'a.csv', bytes: file } });
-  expect([refused.status, refused.body.message]).toEqual([422, expect.stringContaining('“First name” and “Last name”')]);
-  const { columns } = await admin.call('imports.columns', { file: { name: 'a.csv', bytes: file }, body: { kind: 'roster' } });
+  expect([refused.status, refused.body.message]).toEqual([
+    422,
+    expect.stringContaining('“First name” and “Last name”'),
+  ]);
+  const { columns } = await admin.call('imports.columns', {
+    file: { name: 'a.csv', bytes: file },
+    body: { kind: 'roster' },
+  });
   expect(columns.map(({ field }) => field)).toEqual([null, null, 'phone']);
 
   await importRoster(admin, file, { mapping: { pupil: 'name', '#2': 'grade', Phone: null } });
@@ -89,10 +110,19 @@ test('a parent with half a name, a shared cell or no name is listed', async () =
   const admin = await api.signUp();
   const { problems } = await importRoster(
     admin,
-    lines('Name,Parents,Parent cell', 'Al Bay,Cora,', 'Di Eng,Fay & Gus Eng,312-555-0190', 'Hal Ito,,312-555-0191'),
+    lines(
+      'Name,Parents,Parent cell',
+      'Al Bay,Cora,',
+      'Di Eng,Fay & Gus Eng,312-555-0190',
+      'Hal Ito,,312-555-0191',
+    ),
   );
   expect(problems.map(({ row }) => row)).toEqual([2, 3, 4]);
-  expect((await rosterOf(admin)).map(({ parents }) => parents)).toEqual([['Cora Bay'], ['Fay Eng +13125550190', 'Gus Eng'], []]);
+  expect((await rosterOf(admin)).map(({ parents }) => parents)).toEqual([
+    ['Cora Bay'],
+    ['Fay Eng +13125550190', 'Gus Eng'],
+    [],
+  ]);
 });
 
 describe('households', () => {
@@ -123,13 +153,17 @@ describe('households', () => {
   });
 
   test('children too young can be left out, and their parents with them', async () => {
-    const { created, passedOver } = await importRoster(await api.signUp(), HOUSEHOLDS, { leaveOutByAge: 'true' });
+    const { created, passedOver } = await importRoster(await api.signUp(), HOUSEHOLDS, {
+      leaveOutByAge: 'true',
+    });
     expect(created).toMatchObject({ students: 2, parents: 2 });
     expect(passedOver.map(({ row }) => row)).toEqual([4, 7, 8, 9]);
   });
 
   test('families that nothing tells apart get no parents, and a problem', async () => {
-    const { created, problems } = await importRoster(await api.signUp(), HOUSEHOLDS, { mapping: { address1: null } });
+    const { created, problems } = await importRoster(await api.signUp(), HOUSEHOLDS, {
+      mapping: { address1: null },
+    });
     expect([created.parents, problems.map(({ row }) => row)]).toEqual([0, [5, 6, 8]]);
   });
 
@@ -137,7 +171,12 @@ describe('households', () => {
     const admin = await api.signUp();
     await importRoster(
       admin,
-      lines('First Name,Last Name,Grade,Child,Status,Household ID', 'Ed,Fox,,FALSE,active,7', 'Flo,Fox,12,FALSE,active,7', 'Gil,Fox,8,TRUE,inactive,7'),
+      lines(
+        'First Name,Last Name,Grade,Child,Status,Household ID',
+        'Ed,Fox,,FALSE,active,7',
+        'Flo,Fox,12,FALSE,active,7',
+        'Gil,Fox,8,TRUE,inactive,7',
+      ),
     );
     expect(await rosterOf(admin)).toMatchObject([
       { firstName: 'Flo', active: true, parents: ['Ed Fox'] },
@@ -147,7 +186,13 @@ describe('households', () => {
 
   test('a birth date in three columns and a graduation year are read', async () => {
     const admin = await api.signUp();
-    await importRoster(admin, lines('FamilyID,FirstName,LastName,BirthYear,BirthMonth,BirthDay,Graduation Year,FamilyRole', '3,Hy,Ink,2011,3,9,2029,Child'));
+    await importRoster(
+      admin,
+      lines(
+        'FamilyID,FirstName,LastName,BirthYear,BirthMonth,BirthDay,Graduation Year,FamilyRole',
+        '3,Hy,Ink,2011,3,9,2029,Child',
+      ),
+    );
     expect(await rosterOf(admin)).toMatchObject([{ birthDate: '2011-03-09', grade: 10 }]);
   });
 });
@@ -158,7 +203,13 @@ describe('matching', () => {
     const file = ROSTER + lines('Sam,Lee,,,7,,,,,Kim Lee,', 'Sam,Lee,,,9,,,,,Jun Lee,');
     expect((await importRoster(admin, file)).created.students).toBe(5);
     const before = await everything(admin);
-    expect(await importRoster(admin, file)).toMatchObject({ created: NOTHING, matchedStudents: 5, filled: 0, linked: 0, problems: [] });
+    expect(await importRoster(admin, file)).toMatchObject({
+      created: NOTHING,
+      matchedStudents: 5,
+      filled: 0,
+      linked: 0,
+      problems: [],
+    });
     expect(await everything(admin)).toEqual(before);
   });
 
@@ -166,15 +217,31 @@ describe('matching', () => {
     const admin = await api.signUp();
     await addStudent(admin, { firstName: 'INES', lastName: 'munoz', grade: 10 });
     const result = await importRoster(admin, ROSTER);
-    expect(result).toMatchObject({ created: { students: 2 }, filled: 1, nameMatches: [{ row: 4, sameAsRow: null }] });
-    expect((await rosterOf(admin))[0]).toMatchObject({ firstName: 'INES', grade: 10, school: 'Ridge High', alreadyAttending: false });
+    expect(result).toMatchObject({
+      created: { students: 2 },
+      filled: 1,
+      nameMatches: [{ row: 4, sameAsRow: null }],
+    });
+    expect((await rosterOf(admin))[0]).toMatchObject({
+      firstName: 'INES',
+      grade: 10,
+      school: 'Ridge High',
+      alreadyAttending: false,
+    });
   });
 
   test('an edit made offline before the import still beats what it filled', async () => {
     const admin = await api.signUp();
-    const { id } = await addStudent(admin, { firstName: 'Otis', lastName: 'Hale', createdAt: '2026-10-01T00:00:00Z' });
+    const { id } = await addStudent(admin, {
+      firstName: 'Otis',
+      lastName: 'Hale',
+      createdAt: '2026-10-01T00:00:00Z',
+    });
     await importRoster(admin, ROSTER);
-    const edited = await admin.call('students.update', { params: { id }, body: { grade: 8, updatedAt: '2026-10-10T00:00:00Z' } });
+    const edited = await admin.call('students.update', {
+      params: { id },
+      body: { grade: 8, updatedAt: '2026-10-10T00:00:00Z' },
+    });
     expect(edited.grade).toBe(8);
   });
 
@@ -191,19 +258,34 @@ describe('matching', () => {
     const file = lines('Name,Grade,Email', 'Sam Lee,7,', 'Ty Orr,8,', 'ty orr,,ty@example.org');
     expect(await importRoster(admin, file, {}, 'true')).toMatchObject({
       created: { students: 1 },
-      nameMatches: [{ row: 2, sameAsRow: null }, { row: 4, sameAsRow: 3 }],
+      nameMatches: [
+        { row: 2, sameAsRow: null },
+        { row: 4, sameAsRow: 3 },
+      ],
     });
-    const request = { file: { name: 'a.csv', bytes: file }, body: { split: [2, 4] }, headers: { 'idempotency-key': 'once' } };
+    const request = {
+      file: { name: 'a.csv', bytes: file },
+      body: { split: [2, 4] },
+      headers: { 'idempotency-key': 'once' },
+    };
     const first = await admin.call('imports.roster', request);
     expect(first).toMatchObject({ created: { students: 3 }, nameMatches: [] });
-    expect(await admin.call('imports.roster', request)).toMatchObject({ id: first.id, created: first.created });
+    expect(await admin.call('imports.roster', request)).toMatchObject({
+      id: first.id,
+      created: first.created,
+    });
     expect(await rosterOf(admin)).toHaveLength(4);
   });
 
   test('a row that fits two students equally is listed, not guessed', async () => {
     const admin = await api.signUp();
-    for (const birthDate of ['2012-01-01', '2013-01-01']) await addStudent(admin, { lastName: 'Lee', birthDate });
-    expect(await importRoster(admin, lines('Name,Grade', 'Sam Lee,9'))).toMatchObject({ created: NOTHING, filled: 0, problems: [{ row: 2, leftOut: true }] });
+    for (const birthDate of ['2012-01-01', '2013-01-01'])
+      await addStudent(admin, { lastName: 'Lee', birthDate });
+    expect(await importRoster(admin, lines('Name,Grade', 'Sam Lee,9'))).toMatchObject({
+      created: NOTHING,
+      filled: 0,
+      problems: [{ row: 2, leftOut: true }],
+    });
   });
 });
 
@@ -212,7 +294,8 @@ test('our own report comes back in, without the apostrophe that guarded it', asy
   await importRoster(admin, ROSTER + lines('=Eve,Hart,,,11,,,+44 7400 123456,,,'));
   const memberIds = (await admin.call('students.list')).items.map(({ id }) => id);
   const { id } = await admin.call('groups.create', { body: { name: 'All', type: 'managed', memberIds } });
-  const fields = 'firstName,lastName,preferredName,gender,grade,school,birthDate,age,phone,email,parents,lastAttendedOn';
+  const fields =
+    'firstName,lastName,preferredName,gender,grade,school,birthDate,age,phone,email,parents,lastAttendedOn';
   const { bytes } = await admin.raw('GET', `/groups/${id}/report?format=csv&fields=${fields}`);
   expect(bytes.toString()).toContain("'=Eve");
   expect((await importRoster(other, bytes)).problems).toEqual([]);

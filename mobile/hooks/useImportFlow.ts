@@ -53,7 +53,9 @@ export function useImportFlow(kind: ImportKind): ImportFlow {
   const [draft, setDraft] = useState<Draft | null>(null);
   const [progress, setProgress] = useState<number | null>(null);
   const columns = useApiMutation('imports.columns');
-  const run = useApiMutation(`imports.${kind}`, { onProgress: (share) => setProgress((last) => (last === null ? null : share)) });
+  const run = useApiMutation(`imports.${kind}`, {
+    onProgress: (share) => setProgress((last) => (last === null ? null : share)),
+  });
   const step = useMutation({
     mutationFn: (next: () => Promise<Draft | null>) => next(),
     onSuccess: setDraft,
@@ -63,15 +65,25 @@ export function useImportFlow(kind: ImportKind): ImportFlow {
   useEffect(() => document?.discard, [document]);
 
   async function open(picked: PickedDocument, sheet?: string): Promise<Draft> {
-    if ((picked.size ?? 0) > LIMITS.importBytes) throw new Error(t('imports.tooLarge', { megabytes: LIMITS.importBytes / 2 ** 20 }));
-    return { document: picked, read: await columns.mutateAsync({ file: picked.part, body: { kind, sheet } }), choices: {} };
+    if ((picked.size ?? 0) > LIMITS.importBytes)
+      throw new Error(t('imports.tooLarge', { megabytes: LIMITS.importBytes / 2 ** 20 }));
+    return {
+      document: picked,
+      read: await columns.mutateAsync({ file: picked.part, body: { kind, sheet } }),
+      choices: {},
+    };
   }
 
   async function send(current: Draft, dryRun: boolean): Promise<Draft> {
     const { leaveOutByAge, ...choices } = current.choices;
-    const mapping: Mapping = Object.fromEntries(current.read.columns.map(({ position, field }) => [`#${position}`, field]));
+    const mapping: Mapping = Object.fromEntries(
+      current.read.columns.map(({ position, field }) => [`#${position}`, field]),
+    );
     const body = { ...choices, mapping, sheet: current.read.sheet, leaveOutByAge: leaveOutByAge?.toString() };
-    return { ...current, result: await run.mutateAsync({ file: current.document.part, query: { dryRun: String(dryRun) }, body }) };
+    return {
+      ...current,
+      result: await run.mutateAsync({ file: current.document.part, query: { dryRun: String(dryRun) }, body }),
+    };
   }
 
   const change = (next: Draft | null): void => {
@@ -99,7 +111,12 @@ export function useImportFlow(kind: ImportKind): ImportFlow {
     },
     pickSheet: (sheet) => ifIdle((current) => step.mutate(() => open(current.document, sheet))),
     readColumnAs: (position, field) =>
-      ifIdle((current) => change({ ...current, read: { ...current.read, columns: withReading(current.read.columns, position, field) } })),
+      ifIdle((current) =>
+        change({
+          ...current,
+          read: { ...current.read, columns: withReading(current.read.columns, position, field) },
+        }),
+      ),
     choose: (choices) =>
       ifIdle((current) => {
         const next = { ...current, choices: { ...current.choices, ...choices } };
@@ -112,6 +129,7 @@ export function useImportFlow(kind: ImportKind): ImportFlow {
         setProgress(0);
         step.mutate(() => send(current, false));
       }),
-    stepBack: () => ifIdle((current) => change(current.result?.id === null ? { ...current, result: undefined } : null)),
+    stepBack: () =>
+      ifIdle((current) => change(current.result?.id === null ? { ...current, result: undefined } : null)),
   };
 }

@@ -22,9 +22,16 @@ const UNDO_TIMEOUT_MS = 180_000;
 export function useUndoImport(): Undo {
   const remove = useApiMutation('imports.remove', { timeoutMs: UNDO_TIMEOUT_MS });
   async function undo(id: string): Promise<boolean> {
-    const question = { title: t('imports.undo.title'), message: t('imports.undo.message'), confirmLabel: t('imports.undo.confirm') };
+    const question = {
+      title: t('imports.undo.title'),
+      message: t('imports.undo.message'),
+      confirmLabel: t('imports.undo.confirm'),
+    };
     if (!(await confirm({ ...question, destructive: true }))) return false;
-    const undone = await remove.mutateAsync({ params: { id } }).then(() => true, () => false);
+    const undone = await remove.mutateAsync({ params: { id } }).then(
+      () => true,
+      () => false,
+    );
     if (undone) toast(t('imports.undo.done'));
     return undone;
   }

@@ -1,6 +1,13 @@
 import type { importRoutes } from '@ymd/core/contract/imports';
 import { exportMinistry } from '../services/imports/export';
-import { describeFile, getImport, listImports, readHistoryFile, readRosterFile, runImport } from '../services/imports/imports';
+import {
+  describeFile,
+  getImport,
+  listImports,
+  readHistoryFile,
+  readRosterFile,
+  runImport,
+} from '../services/imports/imports';
 import { undoImport } from '../services/imports/undo';
 import type { Handlers } from './handler';
 

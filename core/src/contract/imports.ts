@@ -123,7 +123,9 @@ export const importRoutes = defineRoutes({
     path: '/imports/roster',
     summary: 'Import students and parents from a CSV or .xlsx file',
     body: readChoices.extend({
-      split: jsonText(z.array(z.int(), 'Send a list of row numbers')).optional().describe('Rows that are someone new, although their name matches'),
+      split: jsonText(z.array(z.int(), 'Send a list of row numbers'))
+        .optional()
+        .describe('Rows that are someone new, although their name matches'),
       leaveOutByAge: z.stringbool().optional(),
     }),
   },
@@ -134,7 +136,12 @@ export const importRoutes = defineRoutes({
     body: readChoices.extend({
       seriesId: id.optional().describe('For events whose rows name no series'),
       seriesName: requiredText('Enter a name').optional().describe('As seriesId, and added if it is new'),
-      firstYear: z.string().regex(/^(19|20|21)\d\d$/, CHECK_YEAR).transform(Number).optional().describe('The year of a grid’s first date, when its headings have none'),
+      firstYear: z
+        .string()
+        .regex(/^(19|20|21)\d\d$/, CHECK_YEAR)
+        .transform(Number)
+        .optional()
+        .describe('The year of a grid’s first date, when its headings have none'),
     }),
   },
   'imports.list': {
@@ -144,7 +151,13 @@ export const importRoutes = defineRoutes({
     access: 'admin',
     reply: itemsOf(pastImport),
   },
-  'imports.get': { method: 'GET', path: '/imports/:id', summary: 'Read an import’s counts', access: 'admin', reply: importResult },
+  'imports.get': {
+    method: 'GET',
+    path: '/imports/:id',
+    summary: 'Read an import’s counts',
+    access: 'admin',
+    reply: importResult,
+  },
   'imports.remove': { method: 'DELETE', path: '/imports/:id', summary: 'Undo an import', access: 'admin' },
   'ministry.export': {
     method: 'GET',

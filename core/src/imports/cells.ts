@@ -19,7 +19,9 @@ export function oneLine(cell: string): string {
 const keyword = (cell: string): string => foldName(cell.normalize('NFKC')).replace(/\.$|\ufe0f/g, '');
 
 function keywords<Value>(table: [Value, string][]): (cell: string) => Value | undefined {
-  const known = new Map(table.flatMap(([value, words]) => words.split('|').map((word) => [word, value] as const)));
+  const known = new Map(
+    table.flatMap(([value, words]) => words.split('|').map((word) => [word, value] as const)),
+  );
   return (cell) => known.get(cell) ?? known.get(keyword(cell));
 }
 
@@ -92,7 +94,8 @@ export function readGrade(cell: string): number | undefined {
 /** 1200 however a spreadsheet shows it: 1,200, 1.200, 1 200, 1200.00 or 1.2E+03. */
 export function readWholeNumber(cell: string): number | undefined {
   const text = cell.normalize('NFKC');
-  if (/^[1-9]\d{0,2}([,.'’ ]\d{3})+$/.test(text) && !/^\d+\.000$/.test(text)) return Number(text.replace(/\D/g, ''));
+  if (/^[1-9]\d{0,2}([,.'’ ]\d{3})+$/.test(text) && !/^\d+\.000$/.test(text))
+    return Number(text.replace(/\D/g, ''));
   const value = /^[+-]?\d+([.,]\d+)?(e[+-]?\d+)?$/i.test(text) ? Number(text.replace(',', '.')) : NaN;
   return Number.isInteger(value) ? value : undefined;
 }

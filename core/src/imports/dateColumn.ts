@@ -75,7 +75,8 @@ export class DateColumn {
     const { timeZone } = this.setting;
     if (time === null || offset === null || !timeZone) return { day, time: time === '00:00' ? null : time };
     this.notes.add(`Times written in another zone were moved to ${timeZone}, which can change their date.`);
-    const instant = utcDate(day).getTime() + (Number(time.slice(0, 2)) * 60 + Number(time.slice(3)) - offset) * 60_000;
+    const instant =
+      utcDate(day).getTime() + (Number(time.slice(0, 2)) * 60 + Number(time.slice(3)) - offset) * 60_000;
     return { day: dayOf(instant, timeZone), time: timeOf(instant, timeZone) };
   }
 
@@ -83,7 +84,8 @@ export class DateColumn {
     let either = this.known.get(date);
     if (!either) {
       this.known.set(date, (either = readEither(date, utcDate(this.setting.today).getUTCFullYear())));
-      if (SERIAL.test(date)) this.notes.add('Five-digit numbers were read as a spreadsheet’s dates: 45000 is 15 March 2023.');
+      if (SERIAL.test(date))
+        this.notes.add('Five-digit numbers were read as a spreadsheet’s dates: 45000 is 15 March 2023.');
     }
     return either;
   }

@@ -3,7 +3,8 @@ import { type Day, dayFromParts, parseDay } from '../calendar/days';
 import type { DateOrder } from '../contract/imports';
 
 const WEEKDAY = /\b(mon|tues?|wed(nes)?|thu(rs?)?|fri|sat(ur)?|sun)(day)?\b\.?,?/;
-const CLOCK = /(?:^|[\st,@]|\bat )(\d\d?)(?::(\d\d)(?::\d\d(?:\.\d+)?)? ?([ap]\.?m\.?)?| ?([ap]\.?m\.?)) ?(z|utc|gmt|[a-z]{1,3}t)? ?([+-]\d\d?(?::?\d\d)?)?$/;
+const CLOCK =
+  /(?:^|[\st,@]|\bat )(\d\d?)(?::(\d\d)(?::\d\d(?:\.\d+)?)? ?([ap]\.?m\.?)?| ?([ap]\.?m\.?)) ?(z|utc|gmt|[a-z]{1,3}t)? ?([+-]\d\d?(?::?\d\d)?)?$/;
 const LONGEST_DATE = 60;
 /** A spreadsheet's count of days, shown when a date cell loses its format. These cover 1954 to 2064. */
 export const SERIAL = /^[2-5]\d{4}(\.\d+)?$/;
@@ -57,10 +58,13 @@ function readParts(parts: string, thisYear: number): Either {
   const reference = new Date(thisYear - 48, 0, 1);
   const read = (format: string): Day | null => {
     const date = parse(parts, format, reference);
-    return date.getFullYear() >= 1900 ? dayFromParts(date.getFullYear(), date.getMonth() + 1, date.getDate()) : null;
+    return date.getFullYear() >= 1900
+      ? dayFromParts(date.getFullYear(), date.getMonth() + 1, date.getDate())
+      : null;
   };
   const year = / \d\d$/.test(parts) ? 'yy' : 'yyyy';
-  if (/^\d\d? \d\d? \d+$/.test(parts)) return { monthFirst: read(`M d ${year}`), dayFirst: read(`d M ${year}`) };
+  if (/^\d\d? \d\d? \d+$/.test(parts))
+    return { monthFirst: read(`M d ${year}`), dayFirst: read(`d M ${year}`) };
   const day = /^\d{4} /.test(parts)
     ? (read('yyyy M d') ?? read('yyyy MMMM d'))
     : (read(`MMMM d ${year}`) ?? read(`d MMMM ${year}`));
@@ -77,7 +81,9 @@ export function readEither(date: string, thisYear: number): Either & { hasYear: 
     return { monthFirst: day, dayFirst: day, hasYear: true, numeric: false };
   }
   // Programs that must store some year write 0000 or one in the 1800s.
-  const parts = partsOf(date).replace(/^(?:0\d|1[0-8])\d\d (\d+) (\d+)$/, `${LEAP_YEAR} $1 $2 ?`).replace(/ (0\d|1[0-8])\d\d$/, '');
+  const parts = partsOf(date)
+    .replace(/^(?:0\d|1[0-8])\d\d (\d+) (\d+)$/, `${LEAP_YEAR} $1 $2 ?`)
+    .replace(/ (0\d|1[0-8])\d\d$/, '');
   const hasYear = parts.split(' ').length === 3;
   const whole = parts.endsWith(' ?') ? parts.slice(0, -2) : hasYear ? parts : `${parts} ${LEAP_YEAR}`;
   return { ...readParts(whole, thisYear), hasYear, numeric: /^\d\d? \d\d?( |$)/.test(parts) };
@@ -92,7 +98,10 @@ export function splitDateHeading(heading: string): { date: string; eventName: st
   if (readable(heading)) return { date: heading, eventName: '' };
   const [, before = '', date = '', after = ''] = DATE_IN_HEADING.exec(heading) ?? [];
   if (!readable(date)) return null;
-  return { date, eventName: `${before} ${after}`.replace(/^[\s:,(–-]+|[\s:,()–-]+$/g, '').replace(/^week of$/i, '') };
+  return {
+    date,
+    eventName: `${before} ${after}`.replace(/^[\s:,(–-]+|[\s:,()–-]+$/g, '').replace(/^week of$/i, ''),
+  };
 }
 
 /** True also of a heading that is shaped like a date and is not one, so that 2/30/2026 is reported. */

@@ -8,14 +8,18 @@ import { type CsvCell, writeCsv } from '../reports/csv';
 import { PARENT_SLOTS } from './fields';
 
 export const yesNo = (flag: boolean): string => (flag ? 'yes' : 'no');
-export const phoneCell = (phone: string | null, { ministry }: Snapshot): CsvCell => phone && displayPhone(phone, ministry.region);
+export const phoneCell = (phone: string | null, { ministry }: Snapshot): CsvCell =>
+  phone && displayPhone(phone, ministry.region);
 
 /** A table as its headings, each with how to fill its cell. */
 export type Columns<Item> = Record<string, (item: Item) => CsvCell | undefined>;
 
 export function tableCsv<Item>(items: readonly Item[], columns: Columns<Item>): string {
   const cells = Object.values(columns);
-  return writeCsv(Object.keys(columns), items.map((item) => cells.map((cell) => cell(item) ?? null)));
+  return writeCsv(
+    Object.keys(columns),
+    items.map((item) => cells.map((cell) => cell(item) ?? null)),
+  );
 }
 
 type Student = Snapshot['students'][number];
@@ -71,19 +75,30 @@ const ATTENDANCE_HEADINGS = [
 /** A row for each visit, and one for the guests. Erased students have no name left, so they count as guests. */
 function attendanceRows(event: Gathering, snapshot: Snapshot): CsvCell[][] {
   const series = byId(snapshot.series).get(event.seriesId ?? '')?.name ?? null;
-  const about = [isoDay(event.day), timeOf(event.startAt, snapshot.ministry.timeZone), event.name, series, event.id];
+  const about = [
+    isoDay(event.day),
+    timeOf(event.startAt, snapshot.ministry.timeZone),
+    event.name,
+    series,
+    event.id,
+  ];
   const { seats, grades, schools } = event.roll;
   const rows = [...seats].flatMap((seat, at) => {
     const student = bySeat(snapshot.students).get(seat);
     const school = bySeat(snapshot.schools).get(schools[at] ?? 0)?.name ?? null;
-    return student ? [[...about, student.firstName, student.lastName, null, grades[at] || null, school, student.id]] : [];
+    return student
+      ? [[...about, student.firstName, student.lastName, null, grades[at] || null, school, student.id]]
+      : [];
   });
   const guests = event.guests + seats.length - rows.length;
   return guests > 0 ? [...rows, [...about, null, null, guests, null, null, null]] : rows;
 }
 
 /** The history in pieces, an event at a time. It goes on in `attendance-2.csv` before a file grows too large to import. */
-export function* attendanceFiles(snapshot: Snapshot, maxBytes: number = LIMITS.importBytes): Generator<[name: string, text: string]> {
+export function* attendanceFiles(
+  snapshot: Snapshot,
+  maxBytes: number = LIMITS.importBytes,
+): Generator<[name: string, text: string]> {
   const headings = writeCsv(ATTENDANCE_HEADINGS, []);
   const bytesOf = (text: string): number => text.length + 2 * (text.match(/[^\x20-\x7e\r\n]/g)?.length ?? 0);
   let name = 'attendance.csv';

@@ -19,11 +19,19 @@ const QUESTION_WORDS = wordSet(
   'what whats which when is are was were will be do does did your you their his her the a an of for in to s 1 please enter ' +
     'select provide list best current currently this next fall entering attend attending number address legal optional required',
 );
-const STUDENT_WORDS = wordSet('student students child childs youth teen teens participant participants camper kid');
+const STUDENT_WORDS = wordSet(
+  'student students child childs youth teen teens participant participants camper kid',
+);
 const PARENT_WORDS = wordSet('parent parents guardian guardians caregiver');
 /** An aside with one of these changes whose detail it is: "Phone (home)" is not the student's phone. */
 const OTHER_OWNERS = /\b(home|work|emergency|doctor|landline|then|time|leaders?|staff)\b/;
-const ORDINALS: Record<string, string> = { primary: '1', second: '2', secondary: '2', other: '2', '2nd': '2' };
+const ORDINALS: Record<string, string> = {
+  primary: '1',
+  second: '2',
+  secondary: '2',
+  other: '2',
+  '2nd': '2',
+};
 const RELATIONS: [RegExp, string][] = [
   [/^(mother|mom|mum)s?$/, 'Mother'],
   [/^(father|dad)s?$/, 'Father'],
@@ -60,7 +68,9 @@ function indexSpellings<Name extends string>(table: [Name, string][]): Map<strin
 }
 
 const ownSpellings = (kind: ImportKind): Map<string, Match<OwnField>> =>
-  indexSpellings((Object.entries(SPELLINGS) as [OwnField, string][]).filter(([name]) => FIELDS_OF[kind].includes(name)));
+  indexSpellings(
+    (Object.entries(SPELLINGS) as [OwnField, string][]).filter(([name]) => FIELDS_OF[kind].includes(name)),
+  );
 const OWN = { roster: ownSpellings('roster'), attendance: ownSpellings('attendance') };
 const PARENT = indexSpellings(Object.entries(PARENT_SPELLINGS) as [ParentPart, string][]);
 
@@ -83,8 +93,12 @@ const isParentWord = (word: string): boolean => PARENT_WORDS.has(word) || relati
 
 function matchParent(words: string[]): (Match<ParentPart> & { who: string }) | undefined {
   if (!words.some(isParentWord)) return undefined;
-  const ordinal = (word: string): string | undefined => (/^\d$/.test(word) ? word : Object.hasOwn(ORDINALS, word) ? ORDINALS[word] : undefined);
-  const match = lookUp(PARENT, words.filter((word) => !isParentWord(word) && !ordinal(word) && word !== 'or'));
+  const ordinal = (word: string): string | undefined =>
+    /^\d$/.test(word) ? word : Object.hasOwn(ORDINALS, word) ? ORDINALS[word] : undefined;
+  const match = lookUp(
+    PARENT,
+    words.filter((word) => !isParentWord(word) && !ordinal(word) && word !== 'or'),
+  );
   const who = words.map(relationWord).find(Boolean) ?? words.map(ordinal).find(Boolean) ?? '1';
   return match && { ...match, who };
 }
@@ -95,7 +109,8 @@ function headingMatcher(kind: ImportKind): (heading: string) => Match<Field> | u
   const repeats = new Map<string, number>();
   return (heading) => {
     const options = phrasings(heading);
-    if (!options[0]?.some(isParentWord)) return options.map((words) => lookUp(OWN[kind], words)).find(Boolean);
+    if (!options[0]?.some(isParentWord))
+      return options.map((words) => lookUp(OWN[kind], words)).find(Boolean);
     const match = kind === 'roster' ? options.map(matchParent).find(Boolean) : undefined;
     if (!match) return undefined;
     const repeat = repeats.get(foldName(heading)) ?? 0;
@@ -128,16 +143,19 @@ export function readHeadings(kind: ImportKind, cells: readonly string[]): (Readi
     const word = wordsOf(heading).join('');
     const special = BESIDE.find((entry) => entry.heading === word && names.has(entry.beside));
     const match = special ? { name: special.means, rank: 50 } : found[at];
-    if (match && match.rank < (best.get(match.name)?.rank ?? Infinity)) best.set(match.name, { at, ...match });
+    if (match && match.rank < (best.get(match.name)?.rank ?? Infinity))
+      best.set(match.name, { at, ...match });
   });
   if (best.has('firstName') && best.has('lastName')) best.delete('name');
   if (!best.has('household')) best.delete('address');
 
   const readings = headings.map((heading): Reading | null =>
-    kind === 'attendance' && !best.has('date') && looksLikeDate(heading) ? DATE_COLUMN : null,
-  );
+    kind === 'attendance' && looksLikeDate(heading) ? DATE_COLUMN : null,
+ );
+ if (best.has('date') && readings.filter(Boolean).length < 2) readings.fill(null);
   // A grid's totals are sums of its marks, and its "Attended" is a count.
-  if (readings.includes(DATE_COLUMN)) for (const field of ['headcount', 'present'] as const) best.delete(field);
+  if (readings.includes(DATE_COLUMN))
+    for (const field of ['headcount', 'present', 'date'] as const) best.delete(field);
   for (const [field, { at }] of best) readings[at] = field;
   return readings;
 }

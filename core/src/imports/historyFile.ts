@@ -32,7 +32,10 @@ export interface FileEvent extends When {
 }
 
 const tooMany = (things: string, most: number): Refusal =>
-  invalid(`One import can hold at most ${most.toLocaleString('en-US')} ${things}. Split the file by year.`, 'file');
+  invalid(
+    `One import can hold at most ${most.toLocaleString('en-US')} ${things}. Split the file by year.`,
+    'file',
+  );
 
 const IDENTITY: Field[] = ['firstName', 'lastName', 'name', 'studentId', 'birthDate'];
 
@@ -50,10 +53,13 @@ export class Attendees {
     private readonly setting: Setting,
     private readonly isGrid: boolean,
   ) {
-    this.identity = [...IDENTITY, ...(isGrid ? (['grade'] as const) : [])].filter((field) => table.has(field));
+    this.identity = [...IDENTITY, ...(isGrid ? (['grade'] as const) : [])].filter((field) =>
+      table.has(field),
+    );
     this.birthDates = new DateColumn({ ...setting, timeZone: undefined });
     if (table.has('birthDate'))
-      for (const cell of new Set(table.rows.map((row) => table.cell(row, 'birthDate')))) this.birthDates.see(cell);
+      for (const cell of new Set(table.rows.map((row) => table.cell(row, 'birthDate'))))
+        this.birthDates.see(cell);
   }
 
   /** The row's person, or null once the row is listed. */
@@ -84,7 +90,9 @@ export class Attendees {
     const namesakes = this.byName.get(nameKey(name)) ?? [];
     const same = namesakes.filter((other) => !differ(attendee, other, ['sourceId', 'birthDate', 'grade']));
     if (same.length > 1 || (same.length === 0 && namesakes.length >= MOST_NAMESAKES))
-      return reader.leaveOut(`several people in the file are called ${fullName(name)}, and this could be any of them`);
+      return reader.leaveOut(
+        `several people in the file are called ${fullName(name)}, and this could be any of them`,
+      );
     if (same[0]) return same[0];
     if (++this.size > LIMITS.importPeople) throw tooMany('people', LIMITS.importPeople);
     append(this.byName, nameKey(name), attendee);
@@ -132,7 +140,18 @@ export class FileEvents {
     let event = this.events.get(key);
     if (!event) {
       if (this.events.size >= LIMITS.importEvents) throw tooMany('events', LIMITS.importEvents);
-      this.events.set(key, (event = { ...when, row: reader.row.number, sourceId, name, series, guests: 0, attendees: new Set() }));
+      this.events.set(
+        key,
+        (event = {
+          ...when,
+          row: reader.row.number,
+          sourceId,
+          name,
+          series,
+          guests: 0,
+          attendees: new Set(),
+        }),
+      );
     }
     return event;
   }

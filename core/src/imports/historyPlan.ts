@@ -44,13 +44,22 @@ function likeness(event: Planned, known: Gathering, { snapshot }: PlanContext): 
     return counted === 0 ? -1 : null;
   }
   const students = byId(snapshot.students);
-  const shared = [...event.studentIds].filter((id) => isOnRoll(known.roll, students.get(id)?.seat ?? -1)).length;
-  const unlike = event.studentIds.size - shared + (known.roll.seats.length - shared + Math.abs(event.guests - known.guests)) / 1e6;
+  const shared = [...event.studentIds].filter((id) =>
+    isOnRoll(known.roll, students.get(id)?.seat ?? -1),
+  ).length;
+  const unlike =
+    event.studentIds.size -
+    shared +
+    (known.roll.seats.length - shared + Math.abs(event.guests - known.guests)) / 1e6;
   return Number(sameSeries) + Number(sameName) - 3 * unlike;
 }
 
 /** Marks join that day's event of the same series. A headcount does only if it is the same count, or fills a blank. */
-async function matchEvents(events: Planned[], onDay: Map<Day, Gathering[]>, context: PlanContext): Promise<Map<Planned, Candidate<Planned, Gathering>>> {
+async function matchEvents(
+  events: Planned[],
+  onDay: Map<Day, Gathering[]>,
+  context: PlanContext,
+): Promise<Map<Planned, Candidate<Planned, Gathering>>> {
   const candidates: Candidate<Planned, Gathering>[] = [];
   for (const fromFile of events) {
     await context.pause();
@@ -68,7 +77,11 @@ function chosenSeries({ seriesId, seriesName }: HistoryChoices, { snapshot }: Pl
   return series?.name ?? seriesName ?? null;
 }
 
-export async function planHistory(file: HistoryFile, context: HistoryContext, choices: HistoryChoices = {}): Promise<ImportPlan> {
+export async function planHistory(
+  file: HistoryFile,
+  context: HistoryContext,
+  choices: HistoryChoices = {},
+): Promise<ImportPlan> {
   const { snapshot, newId } = context;
   const { findings } = file;
   const plan = emptyPlan();
@@ -78,7 +91,8 @@ export async function planHistory(file: HistoryFile, context: HistoryContext, ch
   for (const event of file.events) {
     await context.pause();
     const studentIds = new Set([...event.attendees].flatMap((attendee) => studentIdOf.get(attendee) ?? []));
-    if (studentIds.size + event.guests > 0) events.push({ ...event, series: event.series ?? chosen, studentIds });
+    if (studentIds.size + event.guests > 0)
+      events.push({ ...event, series: event.series ?? chosen, studentIds });
   }
   const onDay = new Map<Day, Gathering[]>();
   for (const gathering of snapshot.gatherings) append(onDay, gathering.day, gathering);
@@ -88,15 +102,26 @@ export async function planHistory(file: HistoryFile, context: HistoryContext, ch
 
   const add = ({ day, time, name, series, guests, studentIds }: Planned): void => {
     const start = instantAt(day, time ?? USUAL_EVENT.time, snapshot.ministry.timeZone);
-    const span = { startAt: new Date(start).toISOString(), endAt: new Date(start + USUAL_EVENT.lengthMs).toISOString() };
+    const span = {
+      startAt: new Date(start).toISOString(),
+      endAt: new Date(start + USUAL_EVENT.lengthMs).toISOString(),
+    };
     const id = newId();
-    plan.events.push({ ...EVENT_DEFAULTS, ...span, id, name: name ?? series ?? USUAL_EVENT.name, seriesId: series && seriesNamed(series), guests });
+    plan.events.push({
+      ...EVENT_DEFAULTS,
+      ...span,
+      id,
+      name: name ?? series ?? USUAL_EVENT.name,
+      seriesId: series && seriesNamed(series),
+      guests,
+    });
     if (studentIds.size > 0) plan.marks.set(id, [...studentIds]);
   };
   const join = async (event: Planned, known: Gathering): Promise<void> => {
     const students = byId(snapshot.students);
     const isBlank = known.guests === 0 && (event.studentIds.size > 0 || known.roll.seats.length === 0);
-    if (event.guests > 0 && isBlank) plan.fills.events.set(known.id, { guests: event.guests });
+    // In its own export an event's erased students are written as guests, and it still counts them itself.
+if (event.guests > 0 && isBlank && event.sourceId !== known.id) plan.fills.events.set(known.id, { guests: event.guests });
     const missing = [...event.studentIds].filter((id) => !isOnRoll(known.roll, students.get(id)?.seat ?? -1));
     if (missing.length === 0) return;
     const absent = await context.markedAbsent(known.id);
@@ -108,7 +133,11 @@ export async function planHistory(file: HistoryFile, context: HistoryContext, ch
     const studentIds = missing.filter((id) => !absent.has(id));
     if (studentIds.length > 0) plan.marks.set(known.id, studentIds);
     if (known.guests > 0 && known.roll.seats.length === 0 && !isOwnId(event.sourceId ?? ''))
-      findings.problems.push({ row: event.row, leftOut: false, message: `${isoDay(known.day)} already has a headcount of ${known.guests}, and these names were added on top of it` });
+      findings.problems.push({
+        row: event.row,
+        leftOut: false,
+        message: `${isoDay(known.day)} already has a headcount of ${known.guests}, and these names were added on top of it`,
+      });
   };
 
   const firstVisits = new Map<string, Day>();
@@ -119,10 +148,13 @@ export async function planHistory(file: HistoryFile, context: HistoryContext, ch
     if (known) await join(event, known);
     else add(event);
     if (!known && onDay.get(event.day)?.some((other) => !matched.has(other))) doubled.push(event.day);
-    for (const id of event.studentIds) if (event.day < (firstVisits.get(id) ?? Infinity)) firstVisits.set(id, event.day);
+    for (const id of event.studentIds)
+      if (event.day < (firstVisits.get(id) ?? Infinity)) firstVisits.set(id, event.day);
   }
   if (doubled.length > 0)
-    findings.notes.add(`New events fall on days that already have one (${doubled.length} in all, the first on ${isoDay(doubled[0] as Day)}). If they are the same gatherings, choose their series.`);
+    findings.notes.add(
+      `New events fall on days that already have one (${doubled.length} in all, the first on ${isoDay(doubled[0] as Day)}). If they are the same gatherings, choose their series.`,
+    );
   findPastVisitors(firstVisits, file, plan, context);
   return plan;
 }

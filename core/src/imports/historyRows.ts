@@ -37,12 +37,19 @@ const OLDEST_YEARS = 30;
 function heldOn(when: DateReading, today: Day): DateReading {
   if (typeof when === 'string') return when;
   if (when.day > today) return `was read as ${isoDay(when.day)}, which is in the future`;
-  return when.day < today - OLDEST_YEARS * 366 ? `was read as ${isoDay(when.day)}, over ${OLDEST_YEARS} years ago` : when;
+  return when.day < today - OLDEST_YEARS * 366
+    ? `was read as ${isoDay(when.day)}, over ${OLDEST_YEARS} years ago`
+    : when;
 }
 
-function dateColumns({ headings, readings }: Table): { place: number; heading: string; date: string; eventName: string }[] {
+function dateColumns({
+  headings,
+  readings,
+}: Table): { place: number; heading: string; date: string; eventName: string }[] {
   return headings.flatMap((heading, place) =>
-    readings[place] === DATE_COLUMN ? [{ place, heading, ...(splitDateHeading(heading) ?? { date: heading, eventName: '' }) }] : [],
+    readings[place] === DATE_COLUMN
+      ? [{ place, heading, ...(splitDateHeading(heading) ?? { date: heading, eventName: '' }) }]
+      : [],
   );
 }
 
@@ -61,11 +68,16 @@ function yearNearest(day: Day, month: number, date: number): number {
 async function readGrid({ table, setting, findings, dates, events, attendees }: Reading): Promise<void> {
   const { firstYear, today } = setting;
   if (firstYear === undefined && needsYear(table, setting))
-    throw invalid(`The date ${quote(dateColumns(table)[0]?.heading ?? '')} has no year. Say which year the first date is in.`, 'firstYear');
+    throw invalid(
+      `The date ${quote(dateColumns(table)[0]?.heading ?? '')} has no year. Say which year the first date is in.`,
+      'firstYear',
+    );
   for (const { date } of dateColumns(table)) dates.see(date);
   let before: Day | undefined;
   const columns = dateColumns(table).map((column) => {
-    const when = dates.read(column.date, (month, date) => (before === undefined ? (firstYear ?? 0) : yearNearest(before, month, date)));
+    const when = dates.read(column.date, (month, date) =>
+      before === undefined ? (firstYear ?? 0) : yearNearest(before, month, date),
+    );
     if (typeof when !== 'string') before = when.day;
     return { ...column, when: heldOn(when, today), event: null as FileEvent | null, marks: 0 };
   });
@@ -100,13 +112,17 @@ function whenOf(reader: RowReader, { dates, setting }: Reading): When | null {
   if (!cell) return reader.leaveOut('it has no date', 'date');
   const when = heldOn(dates.read(cell), setting.today);
   if (typeof when === 'string') return reader.leaveOut(`${quote(cell)} ${when}`, 'date');
-  return { day: when.day, time: reader.value('startTime', 'a time', (time) => readTime(time) ?? undefined) ?? when.time };
+  return {
+    day: when.day,
+    time: reader.value('startTime', 'a time', (time) => readTime(time) ?? undefined) ?? when.time,
+  };
 }
 
 function readHeadcount(reader: RowReader, when: When, events: FileEvents): void {
   const cell = reader.text('headcount');
   const count = saysNothing(cell) ? 0 : readWholeNumber(cell);
-  if (count === undefined || count < 0 || count > LIMITS.guests) reader.leaveOut(`${quote(cell)} is not a headcount`, 'headcount');
+  if (count === undefined || count < 0 || count > LIMITS.guests)
+    reader.leaveOut(`${quote(cell)} is not a headcount`, 'headcount');
   else if (count === 0) reader.passOver('Nobody was counted');
   else events.count(reader, when, count);
 }
@@ -125,13 +141,16 @@ async function readRows(reading: Reading): Promise<void> {
     const reader = new RowReader(table, row, findings);
     const when = reader.isData() ? whenOf(reader, reading) : null;
     if (!when) continue;
-    const nameless = !table.hasNames || !(table.cell(row, 'name') || table.cell(row, 'firstName') || table.cell(row, 'lastName'));
+    const nameless =
+      !table.hasNames ||
+      !(table.cell(row, 'name') || table.cell(row, 'firstName') || table.cell(row, 'lastName'));
     if (nameless && table.has('headcount')) {
       readHeadcount(reader, when, events);
       continue;
     }
     const present = table.has('present') ? readYesNo(reader.text('present')) : true;
-    if (present === undefined) reader.leaveOut(`${quote(reader.text('present'))} is neither present nor absent`, 'present');
+    if (present === undefined)
+      reader.leaveOut(`${quote(reader.text('present'))} is neither present nor absent`, 'present');
     else if (!present) reader.passOver('Absent');
     const attendee = present ? attendees.on(reader) : null;
     if (attendee) events.mark(events.named(reader, when), attendee);
@@ -143,7 +162,8 @@ const NEEDS =
 
 export async function readHistory(table: Table, setting: HistorySetting): Promise<HistoryFile> {
   const isGrid = table.has(DATE_COLUMN) && !table.has('date');
-  if (isGrid ? !table.hasNames : !table.has('date') || !(table.hasNames || table.has('headcount'))) throw invalid(NEEDS, 'file');
+  if (isGrid ? !table.hasNames : !table.has('date') || !(table.hasNames || table.has('headcount')))
+    throw invalid(NEEDS, 'file');
   const findings = new Findings();
   const dates = new DateColumn(setting);
   const events = new FileEvents();

@@ -25,7 +25,8 @@ function groupBy(members: readonly Member[], keyOf: (member: Member) => string):
   return groups;
 }
 
-const withRole = (members: Member[], ...roles: Role[]): Member[] => members.filter(({ role }) => roles.includes(role));
+const withRole = (members: Member[], ...roles: Role[]): Member[] =>
+  members.filter(({ role }) => roles.includes(role));
 
 /** An id names one household. A name such as "Smith Family" can stand for several, which their addresses tell apart. */
 function mayBeSeveral(key: string, members: Member[]): boolean {
@@ -50,7 +51,10 @@ function parentsAmong(key: string, members: Member[]): Member[] | null {
 }
 
 /** Gives each child their household's parents and returns those parents. The other adults are listed. */
-export async function parentsByHousehold(members: readonly Member[], { region, pause }: Setting): Promise<ParentRow[]> {
+export async function parentsByHousehold(
+  members: readonly Member[],
+  { region, pause }: Setting,
+): Promise<ParentRow[]> {
   const all: ParentRow[] = [];
   for (const [household, family] of households(members)) {
     await pause();
@@ -68,10 +72,14 @@ export async function parentsByHousehold(members: readonly Member[], { region, p
     all.push(...parents);
     for (const member of family) {
       const { reader, student } = member;
-      if (student) Object.assign(student, { household: household || null, parents: [...student.parents, ...parents] });
+      if (student)
+        Object.assign(student, { household: household || null, parents: [...student.parents, ...parents] });
       else if (!chosen?.includes(member)) reader.passOver(notAParent(member.name));
       if (student && !chosen)
-        reader.problem('household', `Several families are called ${quote(reader.text('household'))}, so no parents were linked`);
+        reader.problem(
+          'household',
+          `Several families are called ${quote(reader.text('household'))}, so no parents were linked`,
+        );
     }
   }
   return all;

@@ -22,14 +22,21 @@ type Details = Pick<StudentRow, 'birthDate' | 'phone' | 'email' | 'grade' | 'gen
 const PROOF = ['birthDate', 'phone', 'email'] as const;
 
 /** Rows with one name are one student, unless a detail tells them apart or the person split them. */
-export function mergeRepeats(rows: readonly StudentRow[], split: ReadonlySet<number>, plan: ImportPlan, findings: Findings): StudentRow[] {
+export function mergeRepeats(
+  rows: readonly StudentRow[],
+  split: ReadonlySet<number>,
+  plan: ImportPlan,
+  findings: Findings,
+): StudentRow[] {
   const students: StudentRow[] = [];
   const named = new Map<string, StudentRow[]>();
   for (const row of rows) {
     const namesakes = named.get(nameKey(row)) ?? [];
     const same = split.has(row.row)
       ? []
-      : namesakes.filter((other) => !differ(row, other, ['birthDate', 'phone', 'grade', 'household', 'sourceId']));
+      : namesakes.filter(
+          (other) => !differ(row, other, ['birthDate', 'phone', 'grade', 'household', 'sourceId']),
+        );
     const proven = same.find((other) => agree(row, other, [...PROOF, 'sourceId']) > 0);
     const first = proven ?? same[0];
     if ((!proven && same.length > 1) || (!first && namesakes.length >= MOST_NAMESAKES)) {
@@ -37,7 +44,11 @@ export function mergeRepeats(rows: readonly StudentRow[], split: ReadonlySet<num
     } else if (first) {
       const { alreadyAttending, ...details } = row;
       Object.assign(first, blanksFilled(first, details), { parents: [...first.parents, ...row.parents] });
-      findings.passedOver.push({ row: row.row, message: `The same student as row ${first.row}`, leftOut: false });
+      findings.passedOver.push({
+        row: row.row,
+        message: `The same student as row ${first.row}`,
+        leftOut: false,
+      });
       if (!proven) plan.nameMatches.push({ row: row.row, name: fullName(row), sameAsRow: first.row });
     } else {
       const student = { ...row };
@@ -65,11 +76,19 @@ function compare(fromFile: StudentRow, known: SeatedStudent, context: PlanContex
     Number(fromFile.parents.some((parent) => parentNames.includes(nameKey(parent)))) +
     Number(school !== undefined && foldName(school.name) === foldName(fromFile.school ?? ''));
   const asWritten = nameKey(fromFile) === nameKey(known);
-  return { fromFile, known, proven: sameId || proofs > 0, score: Number(sameId) * 1000 + proofs * 100 + Number(asWritten) * 10 + hints };
+  return {
+    fromFile,
+    known,
+    proven: sameId || proofs > 0,
+    score: Number(sameId) * 1000 + proofs * 100 + Number(asWritten) * 10 + hints,
+  };
 }
 
 /** Each row's student on the roster. A row that fits two equally well maps to null: it is not guessed. */
-export async function matchStudents(rows: readonly StudentRow[], context: PlanContext): Promise<Map<StudentRow, StudentMatch | null>> {
+export async function matchStudents(
+  rows: readonly StudentRow[],
+  context: PlanContext,
+): Promise<Map<StudentRow, StudentMatch | null>> {
   const roster = indexByName(context.snapshot.students);
   const candidates: StudentMatch[] = [];
   for (const row of rows) {

@@ -12,7 +12,9 @@ export interface Candidate<FromFile, Known> {
 }
 
 /** Pairs things in a file with things in the ministry, one to one, the most alike first. */
-export function pairUp<Pair extends Candidate<unknown, unknown>>(candidates: Pair[]): Map<Pair['fromFile'], Pair> {
+export function pairUp<Pair extends Candidate<unknown, unknown>>(
+  candidates: Pair[],
+): Map<Pair['fromFile'], Pair> {
   const pairs = new Map<Pair['fromFile'], Pair>();
   const taken = new Set<unknown>();
   for (const pair of candidates.sort((a, b) => b.score - a.score)) {

@@ -18,10 +18,19 @@ export interface ParentRow {
   doNotText: boolean;
 }
 
-export function contactDetails(reader: RowReader, phoneField: Field, emailField: Field, region: string): Pick<ParentRow, 'phone' | 'email'> {
+export function contactDetails(
+  reader: RowReader,
+  phoneField: Field,
+  emailField: Field,
+  region: string,
+): Pick<ParentRow, 'phone' | 'email'> {
   return {
     phone: reader.value(phoneField, 'a phone number', (cell) => readPhone(cell, region)),
-    email: reader.value(emailField, 'an email address', (cell) => email.safeParse(cell.replace(/^mailto:/, '')).data),
+    email: reader.value(
+      emailField,
+      'an email address',
+      (cell) => email.safeParse(cell.replace(/^mailto:/, '')).data,
+    ),
   };
 }
 
@@ -37,23 +46,41 @@ function namesIn(reader: RowReader, slot: ParentSlot): Named[] {
 }
 
 function parentsInSlot(reader: RowReader, slot: ParentSlot, student: Named, region: string): ParentRow[] {
-  const nameField: Field = reader.table.has(`parent${slot}Name`) ? `parent${slot}Name` : `parent${slot}FirstName`;
+  const nameField: Field = reader.table.has(`parent${slot}Name`)
+    ? `parent${slot}Name`
+    : `parent${slot}FirstName`;
   const names = namesIn(reader, slot);
   if (names.length === 0) {
-    const stray = (['Phone', 'Email', 'LastName'] as const).find((part) => !saysNothing(reader.text(`parent${slot}${part}`)));
-    if (stray) reader.problem(`parent${slot}${stray}`, `${quote(reader.text(`parent${slot}${stray}`))} was not kept, because the parent has no name`);
+    const stray = (['Phone', 'Email', 'LastName'] as const).find(
+      (part) => !saysNothing(reader.text(`parent${slot}${part}`)),
+    );
+    if (stray)
+      reader.problem(
+        `parent${slot}${stray}`,
+        `${quote(reader.text(`parent${slot}${stray}`))} was not kept, because the parent has no name`,
+      );
     return [];
   }
   if (!names.every(fitsRecord)) {
-    reader.problem(nameField, `${quote(reader.text(nameField))} is too long for a name, so the parent was not added`);
+    reader.problem(
+      nameField,
+      `${quote(reader.text(nameField))} is too long for a name, so the parent was not added`,
+    );
     return [];
   }
   const details = contactDetails(reader, `parent${slot}Phone`, `parent${slot}Email`, region);
   return names.map((name, at) => {
     const parent = { firstName: name.firstName, lastName: name.lastName || student.lastName };
-    if (!name.lastName) reader.problem(nameField, `${quote(name.firstName)} has no last name, and was read as ${fullName(parent)}`);
+    if (!name.lastName)
+      reader.problem(
+        nameField,
+        `${quote(name.firstName)} has no last name, and was read as ${fullName(parent)}`,
+      );
     if (at > 0 && (details.phone ?? details.email))
-      reader.problem(nameField, `Two parents share this cell. The phone and email went to the first, not to ${fullName(parent)}`);
+      reader.problem(
+        nameField,
+        `Two parents share this cell. The phone and email went to the first, not to ${fullName(parent)}`,
+      );
     return {
       ...parent,
       ...(at === 0 ? details : { phone: null, email: null }),

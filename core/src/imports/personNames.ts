@@ -15,13 +15,21 @@ export function splitName(text: string): Named {
   const comma = name.lastIndexOf(',');
   if (comma >= 0) {
     const lastName = name.slice(0, comma).replace(',', '').trim();
-    return { firstName: name.slice(comma + 1).trim(), lastName: lastName && lastName + suffix, preferredName };
+    return {
+      firstName: name.slice(comma + 1).trim(),
+      lastName: lastName && lastName + suffix,
+      preferredName,
+    };
   }
   const words = name.split(' ');
   if (words.length === 1) return { firstName: name, lastName: '', preferredName };
   const particle = words.findIndex((word, at) => at > 0 && PARTICLE.test(word));
   const cut = particle > 0 ? particle : words.length - 1;
-  return { firstName: words.slice(0, cut).join(' '), lastName: words.slice(cut).join(' ') + suffix, preferredName };
+  return {
+    firstName: words.slice(0, cut).join(' '),
+    lastName: words.slice(cut).join(' ') + suffix,
+    preferredName,
+  };
 }
 
 /** The whole name is compared, so it does not matter where "Mary Ann Lee" was split. */
@@ -32,7 +40,12 @@ export function nameKey({ firstName, lastName }: Named): string {
 /** A person's name as written, then as they are called. */
 export function nameKeys(person: Named): string[] {
   const { preferredName, lastName } = person;
-  return [...new Set([nameKey(person), ...(preferredName ? [nameKey({ firstName: preferredName, lastName })] : [])])];
+  return [
+    ...new Set([
+      nameKey(person),
+      ...(preferredName ? [nameKey({ firstName: preferredName, lastName })] : []),
+    ]),
+  ];
 }
 
 export function fullName({ firstName, lastName }: Named): string {

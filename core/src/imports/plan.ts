@@ -65,12 +65,20 @@ export function emptyPlan(): ImportPlan {
   };
 }
 
-export function hasSourceId({ sourceIds }: PlanContext, student: { id: string }, sourceId: string | null): boolean {
+export function hasSourceId(
+  { sourceIds }: PlanContext,
+  student: { id: string },
+  sourceId: string | null,
+): boolean {
   return sourceId !== null && (student.id === sourceId || sourceIds.get(student.id) === sourceId);
 }
 
 /** Finds a school or series by its name in any case, and adds one that is not there to `added`. */
-export function namedRecords(known: readonly NewName[], added: NewName[], newId: () => string): (name: string) => string {
+export function namedRecords(
+  known: readonly NewName[],
+  added: NewName[],
+  newId: () => string,
+): (name: string) => string {
   const ids = new Map(known.map(({ id, name }) => [foldName(name), id]));
   return (name) => {
     let id = ids.get(foldName(name));
@@ -83,7 +91,12 @@ export function namedRecords(known: readonly NewName[], added: NewName[], newId:
 }
 
 /** What a blank is, where it is not null. */
-export const BLANKS: Record<string, unknown> = { gender: 'unspecified', doNotText: false, guests: 0, alreadyAttending: true };
+export const BLANKS: Record<string, unknown> = {
+  gender: 'unspecified',
+  doNotText: false,
+  guests: 0,
+  alreadyAttending: true,
+};
 
 /** Those of `values` that `record` has blank. */
 export function blanksFilled<Values extends object>(record: object, values: Values): Partial<Values> {

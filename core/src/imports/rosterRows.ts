@@ -6,7 +6,16 @@ import { invalid } from '../contract/refusal';
 import type { Gender } from '../contract/values';
 import { FIRST_GRADE, LAST_GRADE } from '../people/grades';
 import { foldName, type Named } from '../people/names';
-import { isFormulaError, readActive, readGender, readGrade, readRole, readWholeNumber, readYesNo, type Role } from './cells';
+import {
+  isFormulaError,
+  readActive,
+  readGender,
+  readGrade,
+  readRole,
+  readWholeNumber,
+  readYesNo,
+  type Role,
+} from './cells';
 import { DateColumn } from './dateColumn';
 import { type Member, parentsByHousehold } from './households';
 import { contactDetails, type ParentRow, parentsOnRow } from './parentRows';
@@ -46,7 +55,9 @@ export const AGES = { youngest: 10, oldest: 19 };
 
 /** Some programs keep a birth date in three columns. */
 function birthCell(reader: RowReader): string {
-  const [year, month, day] = (['birthYear', 'birthMonth', 'birthDay'] as const).map((part) => reader.text(part));
+  const [year, month, day] = (['birthYear', 'birthMonth', 'birthDay'] as const).map((part) =>
+    reader.text(part),
+  );
   const fromParts = Number(month) && Number(day) ? `${Number(year) || '0000'}-${month}-${day}` : '';
   return reader.text('birthDate') || fromParts;
 }
@@ -54,7 +65,9 @@ function birthCell(reader: RowReader): string {
 function gradeOf(reader: RowReader, { today }: Setting): number | null {
   const grade = reader.value('grade', 'a grade', readGrade);
   if (grade !== null) return grade;
-  const year = reader.value('graduationYear', 'a year', (cell) => (/^\d{4}\b/.test(cell) ? readWholeNumber(cell) : undefined));
+  const year = reader.value('graduationYear', 'a year', (cell) =>
+    /^\d{4}\b/.test(cell) ? readWholeNumber(cell) : undefined,
+  );
   return year === null ? null : LAST_GRADE - (year - schoolYearOf(today) - 1);
 }
 
@@ -63,7 +76,9 @@ function roleOf(reader: RowReader, dates: DateColumn, { today }: Setting): Role 
   const { table } = reader;
   if (!table.has('householdRole') && !table.has('isChild')) return 'child';
   const isChild = reader.text('isChild') ? readYesNo(reader.text('isChild')) : undefined;
-  const role = readRole(reader.text('householdRole')) ?? (isChild === undefined ? undefined : isChild ? 'child' : 'adult');
+  const role =
+    readRole(reader.text('householdRole')) ??
+    (isChild === undefined ? undefined : isChild ? 'child' : 'adult');
   if (role && role !== 'adult') return role;
   const grade = readGrade(reader.text('grade'));
   if (grade !== undefined && grade >= FIRST_GRADE && grade <= LAST_GRADE) return 'child';
@@ -72,7 +87,12 @@ function roleOf(reader: RowReader, dates: DateColumn, { today }: Setting): Role 
   return (today - born.day) / 365.25 < AGES.oldest ? 'child' : 'other';
 }
 
-function birthDateOf(reader: RowReader, dates: DateColumn, grade: number | null, { today }: Setting): string | null {
+function birthDateOf(
+  reader: RowReader,
+  dates: DateColumn,
+  grade: number | null,
+  { today }: Setting,
+): string | null {
   const field = reader.text('birthDate') ? 'birthDate' : 'birthDay';
   const birthDate = reader.pastDate(field, dates, today, birthCell(reader));
   // A spreadsheet completes a typed "7/4" with the year in which it was typed.
@@ -84,7 +104,10 @@ function birthDateOf(reader: RowReader, dates: DateColumn, grade: number | null,
 function notesOf(reader: RowReader): string | null {
   const notes = reader.table.cell(reader.row, 'notes');
   if (notes.length <= LIMITS.longTextLength) return isFormulaError(notes) ? null : notes || null;
-  reader.problem('notes', `Notes can have at most ${LIMITS.longTextLength} characters, so they were left blank`);
+  reader.problem(
+    'notes',
+    `Notes can have at most ${LIMITS.longTextLength} characters, so they were left blank`,
+  );
   return null;
 }
 
@@ -92,7 +115,10 @@ function readStudent(reader: RowReader, name: Named, dates: DateColumn, setting:
   const grade = gradeOf(reader, setting);
   if (grade !== null && (grade < FIRST_GRADE || grade > LAST_GRADE)) {
     const field = readGrade(reader.text('grade')) === undefined ? 'graduationYear' : 'grade';
-    return reader.leaveOut(`${quote(reader.text(field))} is outside grades ${FIRST_GRADE} to ${LAST_GRADE}`, field);
+    return reader.leaveOut(
+      `${quote(reader.text(field))} is outside grades ${FIRST_GRADE} to ${LAST_GRADE}`,
+      field,
+    );
   }
   return {
     ...name,
@@ -116,11 +142,19 @@ function readStudent(reader: RowReader, name: Named, dates: DateColumn, setting:
 
 export async function readRoster(table: Table, setting: Setting): Promise<RosterFile> {
   if (!table.hasNames)
-    throw invalid('A roster needs a column headed “Name”, or two headed “First name” and “Last name”. None were found.', 'file');
+    throw invalid(
+      'A roster needs a column headed “Name”, or two headed “First name” and “Last name”. None were found.',
+      'file',
+    );
   if (table.rows.length > LIMITS.importPeople)
-    throw invalid(`A roster can have at most ${LIMITS.importPeople.toLocaleString('en-US')} rows. Split the file.`, 'file');
+    throw invalid(
+      `A roster can have at most ${LIMITS.importPeople.toLocaleString('en-US')} rows. Split the file.`,
+      'file',
+    );
   const findings = new Findings();
-  const readers = table.rows.map((row) => new RowReader(table, row, findings)).filter((reader) => reader.isData());
+  const readers = table.rows
+    .map((row) => new RowReader(table, row, findings))
+    .filter((reader) => reader.isData());
   const dates = new DateColumn({ ...setting, timeZone: undefined });
   for (const reader of readers) {
     dates.see(birthCell(reader));
@@ -134,7 +168,10 @@ export async function readRoster(table: Table, setting: Setting): Promise<Roster
     if (!name) continue;
     const role = roleOf(reader, dates, setting);
     if (!role) {
-      reader.leaveOut('nothing says whether this is a child or an adult', table.has('isChild') ? 'isChild' : 'householdRole');
+      reader.leaveOut(
+        'nothing says whether this is a child or an adult',
+        table.has('isChild') ? 'isChild' : 'householdRole',
+      );
       continue;
     }
     const student = role === 'child' ? readStudent(reader, name, dates, setting) : null;
@@ -142,5 +179,10 @@ export async function readRoster(table: Table, setting: Setting): Promise<Roster
   }
   const adults = await parentsByHousehold(members, setting);
   for (const note of dates.notes) findings.notes.add(note);
-  return { students: members.flatMap(({ student }) => student ?? []), adults, findings, dateOrder: dates.order };
+  return {
+    students: members.flatMap(({ student }) => student ?? []),
+    adults,
+    findings,
+    dateOrder: dates.order,
+  };
 }

@@ -38,7 +38,8 @@ export const quote = (cell: string): string =>
   `“${oneLine(cell.length > QUOTE_LENGTH ? `${cell.slice(0, QUOTE_LENGTH)}…` : cell)}”`;
 
 const TOTALS = /^((grand |sub ?)?totals?\b.*|averages?\b.*|sum|count|head ?count):?$/i;
-const SECTION = /^(\d+(st|nd|rd|th) grade(rs)?|grade \d+|(middle|high) school|(junior|senior) high)( boys| girls)?:?$/i;
+const SECTION =
+  /^(\d+(st|nd|rd|th) grade(rs)?|grade \d+|(middle|high) school|(junior|senior) high)( boys| girls)?:?$/i;
 
 /** True of the ids in our own export, whose rows need no second-guessing. */
 export const isOwnId = (cell: string): boolean => cell !== '' && id.safeParse(cell).success;
@@ -60,7 +61,12 @@ export class RowReader {
   }
 
   problem(field: Field, message: string): void {
-    this.findings.problems.push({ row: this.row.number, column: this.table.heading(field), message, leftOut: false });
+    this.findings.problems.push({
+      row: this.row.number,
+      column: this.table.heading(field),
+      message,
+      leftOut: false,
+    });
   }
 
   leaveOut(reason: string, field?: Field): null {
@@ -92,7 +98,10 @@ export class RowReader {
     if (saysNothing(cell)) return null;
     const when = dates.read(cell);
     if (typeof when !== 'string' && when.day <= today) return isoDay(when.day);
-    this.problem(field, `${quote(cell)} ${typeof when === 'string' ? when : 'is in the future'}, so it was left blank`);
+    this.problem(
+      field,
+      `${quote(cell)} ${typeof when === 'string' ? when : 'is in the future'}, so it was left blank`,
+    );
     return null;
   }
 
@@ -106,7 +115,8 @@ export class RowReader {
     }
     const first = cells.findIndex(Boolean);
     const isHeading = (cell: string, at: number): boolean => foldName(cell) === foldName(headings[at] ?? '');
-    if (cells[first]?.length === headings[first]?.length && cells.every(isHeading)) this.passOver('The headings again');
+    if (cells[first]?.length === headings[first]?.length && cells.every(isHeading))
+      this.passOver('The headings again');
     else if (TOTALS.test(cells[first] ?? '') && !this.isOwn) this.passOver('A row of totals');
     else return true;
     return false;
@@ -134,8 +144,12 @@ export class RowReader {
       if (/^[([]|^[^\p{L}]+$/u.test(written)) return this.leaveOut(`${quote(written)} is not a name`, column);
     }
     if (!name.firstName || !name.lastName)
-      return this.leaveOut(written ? `${quote(written)} needs both a first and a last name` : 'it has no name', column);
-    if (!fitsRecord(name)) return this.leaveOut(`a name can have at most ${LIMITS.nameLength} characters`, column);
+      return this.leaveOut(
+        written ? `${quote(written)} needs both a first and a last name` : 'it has no name',
+        column,
+      );
+    if (!fitsRecord(name))
+      return this.leaveOut(`a name can have at most ${LIMITS.nameLength} characters`, column);
     return name;
   }
 }

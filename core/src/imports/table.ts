@@ -2,6 +2,7 @@ import type { ColumnRead, Mapping } from '../contract/imports';
 import { invalid } from '../contract/refusal';
 import { foldName } from '../people/names';
 import { oneLine } from './cells';
+import { looksLikeDate } from './dates';
 import { DATE_COLUMN, type Field, FIELDS_OF, type ImportKind, type Reading } from './fields';
 import { readHeadings } from './headings';
 
@@ -30,10 +31,11 @@ export function findHeadings(kind: ImportKind, { rows }: Sheet): { at: number; k
   let best = { at: 0, known: 0, filled: 0 };
   rows.slice(0, HEADING_ROWS).forEach(({ cells }, at) => {
     const readings = readHeadings(kind, cells);
-    const dates = readings.filter((reading) => reading === DATE_COLUMN).length;
-    const fields = countFilled(readings) - dates;
-    // A lone date is a cell of the data or part of a title.
-    const known = fields + (fields > 0 || dates > 2 ? dates : 0);
+    const fields = countFilled(readings.filter((reading) => reading !== DATE_COLUMN));
+// A date with another under it is data, and so is one in the last row. A lone date is part of a title.
+const under = rows[at + 1]?.cells;
+const dates = countFilled(readings.map((reading, place) => reading === DATE_COLUMN && under && !looksLikeDate(under[place] ?? '')));
+const known = fields + (fields > 0 || dates > 1 ? dates : 0);
     const filled = countFilled(cells);
     const better = known > best.known || (known === 0 && best.known === 0 && filled > best.filled);
     if (better) best = { at, known, filled };
@@ -48,15 +50,20 @@ export class Table {
   /** The rows under the headings. */
   readonly rows: readonly Row[];
   readonly headingRow: number;
+ readonly rowsAbove: number;
   private readonly places = new Map<Reading | null, number>();
 
   constructor(kind: ImportKind, sheet: Sheet, mapping: Mapping = {}) {
     const { at } = findHeadings(kind, sheet);
     const head = sheet.rows[at];
-    if (!head) throw invalid('This file is empty. Save the spreadsheet again and choose the new file.', 'file');
+    if (!head)
+      throw invalid('This file is empty. Save the spreadsheet again and choose the new file.', 'file');
     this.headingRow = head.number;
+ this.rowsAbove = at;
     this.headings = head.cells.map(oneLine);
     this.rows = sheet.rows.slice(at + 1);
+    if (this.rows.length === 0)
+      throw invalid('This file has no rows under its headings. Check that it is the right one.', 'file');
     this.readings = readHeadings(kind, this.headings);
     this.findUnheadedNames();
     for (const [column, reading] of Object.entries(mapping)) this.correct(kind, column, reading);
@@ -98,7 +105,9 @@ export class Table {
     const named = this.readings.some((reading) => reading === 'name' || reading === 'firstName');
     if (named || !this.readings.includes(DATE_COLUMN)) return;
     const cells = this.rows[0]?.cells ?? [];
-    const place = this.headings.findIndex((heading, at) => !heading && /\p{L},? \p{L}/u.test(cells[at] ?? ''));
+    const place = this.headings.findIndex(
+      (heading, at) => !heading && /\p{L},? \p{L}/u.test(cells[at] ?? ''),
+    );
     if (place >= 0) this.readings[place] = 'name';
   }
 
@@ -106,9 +115,11 @@ export class Table {
     const byHeading = this.headings.findIndex((heading) => foldName(heading) === foldName(column));
     const place = /^#\d+$/.test(column) ? Number(column.slice(1)) - 1 : byHeading;
     if (this.headings[place] === undefined) throw invalid(`This file has no column “${column}”`, 'mapping');
-    const fits = reading === DATE_COLUMN ? kind === 'attendance' : !reading || FIELDS_OF[kind].includes(reading);
+    const fits =
+      reading === DATE_COLUMN ? kind === 'attendance' : !reading || FIELDS_OF[kind].includes(reading);
     if (!fits) throw invalid(`“${reading}” is not a column of this kind of import`, 'mapping');
-    if (reading !== DATE_COLUMN && this.readings.includes(reading)) this.readings[this.readings.indexOf(reading)] = null;
+    if (reading !== DATE_COLUMN && this.readings.includes(reading))
+      this.readings[this.readings.indexOf(reading)] = null;
     this.readings[place] = reading;
   }
 }

@@ -8,9 +8,22 @@ type TemplateName = (typeof TEMPLATES)[keyof typeof TEMPLATES][number];
 /** A blank file with headings that the import reads. The grid's are the last four weeks. */
 export function templateCsv(name: TemplateName, today: Day): string {
   const names = ['First name', 'Last name'];
-  const parent = (slot: number): string[] => ['name', 'phone', 'email'].map((part) => `Parent ${slot} ${part}`);
+  const parent = (slot: number): string[] =>
+    ['name', 'phone', 'email'].map((part) => `Parent ${slot} ${part}`);
   const headings: Record<TemplateName, string[]> = {
-    roster: [...names, 'Preferred name', 'Gender', 'Grade', 'School', 'Birth date', 'Phone', 'Email', ...parent(1), ...parent(2), 'Notes'],
+    roster: [
+      ...names,
+      'Preferred name',
+      'Gender',
+      'Grade',
+      'School',
+      'Birth date',
+      'Phone',
+      'Email',
+      ...parent(1),
+      ...parent(2),
+      'Notes',
+    ],
     grid: [...names, ...[21, 14, 7, 0].map((daysAgo) => isoDay(today - daysAgo))],
     visits: [...names, 'Date', 'Event name'],
     headcounts: ['Date', 'Event name', 'Headcount'],

@@ -19,7 +19,12 @@ export function ChoiceRow<Value>({ label, detail, ...sheet }: Props<Value>): Rea
   const chosen = sheet.options.find(({ value }) => value === sheet.value);
   return (
     <>
-      <MenuRow label={label} detail={detail} value={chosen?.label ?? t('common.choose')} onPress={() => setOpen(true)} />
+      <MenuRow
+        label={label}
+        detail={detail}
+        value={chosen?.label ?? t('common.choose')}
+        onPress={() => setOpen(true)}
+      />
       <OptionSheet {...sheet} title={label} open={open} onClose={() => setOpen(false)} />
     </>
   );

@@ -15,12 +15,22 @@ import { readingLabel } from './words';
 
 const COLUMNS_SHOWN = 16;
 
-export function ColumnsStep({ kind, flow, draft }: { kind: ImportKind; flow: ImportFlow; draft: Draft }): ReactElement {
+export function ColumnsStep({
+  kind,
+  flow,
+  draft,
+}: {
+  kind: ImportKind;
+  flow: ImportFlow;
+  draft: Draft;
+}): ReactElement {
   const { t } = useTranslation();
   const [editing, setEditing] = useState<{ column?: ColumnRead; open: boolean }>({ open: false });
   const { columns, rows } = draft.read;
-  const headerOf = ({ header, position }: ColumnRead): string => header || t('imports.columns.unnamed', { position });
-  const readings: Reading[] = kind === 'attendance' ? [DATE_COLUMN, ...FIELDS_OF[kind]] : [...FIELDS_OF[kind]];
+  const headerOf = ({ header, position }: ColumnRead): string =>
+    header || t('imports.columns.unnamed', { position });
+  const readings: Reading[] =
+    kind === 'attendance' ? [DATE_COLUMN, ...FIELDS_OF[kind]] : [...FIELDS_OF[kind]];
   const row = (column: ColumnRead): ReactElement => (
     <MenuRow
       key={column.position}
@@ -37,23 +47,39 @@ export function ColumnsStep({ kind, flow, draft }: { kind: ImportKind; flow: Imp
       onBack={flow.stepBack}
       bottomBar={
         <StepBar error={flow.error}>
-          <Button label={t('imports.columns.next')} loading={flow.busy} onPress={flow.preview} className="grow" />
+          <Button
+            label={t('imports.columns.next')}
+            loading={flow.busy}
+            onPress={flow.preview}
+            className="grow"
+          />
         </StepBar>
       }
     >
       <Text>{t('imports.columns.hint', { count: rows })}</Text>
       <FileChoices {...{ kind, flow, draft }} />
-      <LongGroup title={t('imports.columns.read')} items={columns.filter(({ field }) => field)} first={COLUMNS_SHOWN}>
+      <LongGroup
+        title={t('imports.columns.read')}
+        items={columns.filter(({ field }) => field)}
+        first={COLUMNS_SHOWN}
+      >
         {row}
       </LongGroup>
-      <LongGroup title={t('imports.columns.unread')} items={columns.filter(({ field }) => !field)} first={COLUMNS_SHOWN}>
+      <LongGroup
+        title={t('imports.columns.unread')}
+        items={columns.filter(({ field }) => !field)}
+        first={COLUMNS_SHOWN}
+      >
         {row}
       </LongGroup>
       <OptionSheet<Reading | null>
         open={editing.open}
         onClose={() => setEditing({ ...editing, open: false })}
         title={t('imports.columns.readAs', { header: editing.column ? headerOf(editing.column) : '' })}
-        options={[{ value: null, label: t('imports.columns.skip') }, ...readings.map((value) => ({ value, label: readingLabel(value) }))]}
+        options={[
+          { value: null, label: t('imports.columns.skip') },
+          ...readings.map((value) => ({ value, label: readingLabel(value) })),
+        ]}
         value={editing.column?.field}
         onChange={(field) => editing.column && flow.readColumnAs(editing.column.position, field)}
       />

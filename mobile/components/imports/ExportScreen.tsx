@@ -24,11 +24,21 @@ export function ExportScreen(): ReactElement {
       title={t('imports.export.title')}
       bottomBar={
         <StepBar error={error}>
-          <Button icon={Share} label={t('imports.export.action')} loading={isPending} onPress={() => mutate()} className="grow" />
+          <Button
+            icon={Share}
+            label={t('imports.export.action')}
+            loading={isPending}
+            onPress={() => mutate()}
+            className="grow"
+          />
         </StepBar>
       }
     >
-      <EmptyState icon={FolderArchive} title={t('imports.export.heading')} message={t('imports.export.message')} />
+      <EmptyState
+        icon={FolderArchive}
+        title={t('imports.export.heading')}
+        message={t('imports.export.message')}
+      />
       <Notice tone="warning" message={t('imports.export.warning')} />
     </Screen>
   );

@@ -9,18 +9,35 @@ import { useToday } from '@/hooks/useToday';
 import { ChoiceRow } from './ChoiceRow';
 
 const YEARS_OFFERED = 9;
-const named = (names: readonly string[]): { value: string; label: string }[] => names.map((name) => ({ value: name, label: name }));
+const named = (names: readonly string[]): { value: string; label: string }[] =>
+  names.map((name) => ({ value: name, label: name }));
 
 /** What the file cannot say for itself: which sheet, which series, which year. */
-export function FileChoices({ kind, flow, draft }: { kind: ImportKind; flow: ImportFlow; draft: Draft }): ReactElement {
+export function FileChoices({
+  kind,
+  flow,
+  draft,
+}: {
+  kind: ImportKind;
+  flow: ImportFlow;
+  draft: Draft;
+}): ReactElement {
   const { t } = useTranslation();
   const { read, choices } = draft;
   const thisYear = utcDate(useToday()).getUTCFullYear();
-  const series = new Set([...useSeries().items.map(({ name }) => name), ...(choices.seriesName ? [choices.seriesName] : [])]);
+  const series = new Set([
+    ...useSeries().items.map(({ name }) => name),
+    ...(choices.seriesName ? [choices.seriesName] : []),
+  ]);
   return (
     <MenuGroup>
       {read.sheets.length > 1 && (
-        <ChoiceRow label={t('imports.columns.sheet')} options={named(read.sheets)} value={read.sheet} onChange={flow.pickSheet} />
+        <ChoiceRow
+          label={t('imports.columns.sheet')}
+          options={named(read.sheets)}
+          value={read.sheet}
+          onChange={flow.pickSheet}
+        />
       )}
       {kind === 'attendance' && (
         <ChoiceRow

@@ -26,5 +26,9 @@ export function ImportScreen(): ReactElement {
   if (!draft) return <FileStep {...{ kind, flow }} onKind={setKind} />;
   const { result } = draft;
   if (!result) return <ColumnsStep {...{ kind, flow, draft }} />;
-  return result.id === null ? <ReviewStep {...{ flow, draft, result }} /> : <DoneStep {...{ kind, flow, draft, result }} id={result.id} />;
+  return result.id === null ? (
+    <ReviewStep {...{ flow, draft, result }} />
+  ) : (
+    <DoneStep {...{ kind, flow, draft, result }} id={result.id} />
+  );
 }

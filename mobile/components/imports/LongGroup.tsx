@@ -17,7 +17,14 @@ interface Props<Item> {
 const MORE_AT_A_TIME = 50;
 
 /** A counted group of rows that opens a page at a time, since a file can have thousands. */
-export function LongGroup<Item>({ title, footer, lead, items, first = 5, children }: Props<Item>): ReactElement | null {
+export function LongGroup<Item>({
+  title,
+  footer,
+  lead,
+  items,
+  first = 5,
+  children,
+}: Props<Item>): ReactElement | null {
   const { t } = useTranslation();
   const [shown, setShown] = useState(first);
   if (items.length === 0) return null;

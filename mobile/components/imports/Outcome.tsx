@@ -13,7 +13,8 @@ import { shareCsv } from './shareCsv';
 import { createdPhrases } from './words';
 
 const NAMES_SHOWN = 12;
-const someOf = (names: string[]): string => names.slice(0, NAMES_SHOWN).join(', ') + (names.length > NAMES_SHOWN ? '…' : '');
+const someOf = (names: string[]): string =>
+  names.slice(0, NAMES_SHOWN).join(', ') + (names.length > NAMES_SHOWN ? '…' : '');
 
 /** What an import adds, before or after it is confirmed. */
 export function Additions({ result }: { result: ImportResult }): ReactElement {
@@ -30,7 +31,9 @@ export function Additions({ result }: { result: ImportResult }): ReactElement {
     <>
       <Card>
         <View className="gap-1">
-          <Text variant="label">{t(result.id === null ? 'imports.review.willAdd' : 'imports.review.added')}</Text>
+          <Text variant="label">
+            {t(result.id === null ? 'imports.review.willAdd' : 'imports.review.added')}
+          </Text>
           <Text variant="heading" role="heading">
             {createdPhrases(created).join(', ') || t('imports.review.nothingNew')}
           </Text>
@@ -51,7 +54,9 @@ export function Problems({ result }: { result: ImportResult }): ReactElement {
   const row = ({ row: number, column, message }: Problem, index: number): ReactElement => (
     <View key={index} className="px-4 py-2.5">
       <Text variant="meta" weight="semibold">
-        {column ? t('imports.review.rowAndColumn', { row: number, column }) : t('imports.review.row', { row: number })}
+        {column
+          ? t('imports.review.rowAndColumn', { row: number, column })
+          : t('imports.review.row', { row: number })}
       </Text>
       <Text tone="strong">{message}</Text>
     </View>

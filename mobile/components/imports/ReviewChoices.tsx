@@ -18,14 +18,22 @@ const ORDERS: DateOrder[] = ['monthFirst', 'dayFirst'];
 function NameMatches({ flow, choices: { split = [] }, result }: Props): ReactElement {
   const { t } = useTranslation();
   // A row that was split is no longer a match, but must stay listed so that it can be joined again.
-  const listed = [...result.nameMatches, ...result.added.filter(({ row }) => split.includes(row))].sort((a, b) => a.row - b.row);
+  const listed = [...result.nameMatches, ...result.added.filter(({ row }) => split.includes(row))].sort(
+    (a, b) => a.row - b.row,
+  );
   const detail = (match: (typeof listed)[number]): string => {
     const { row } = match;
     if (!('sameAsRow' in match)) return t('imports.review.splitRow', { row });
-    return match.sameAsRow === null ? t('imports.review.sameAsRoster', { row }) : t('imports.review.sameAsRow', { row, other: match.sameAsRow });
+    return match.sameAsRow === null
+      ? t('imports.review.sameAsRoster', { row })
+      : t('imports.review.sameAsRow', { row, other: match.sameAsRow });
   };
   return (
-    <LongGroup title={t('imports.review.nameMatches')} footer={t('imports.review.nameMatchesHint')} items={listed}>
+    <LongGroup
+      title={t('imports.review.nameMatches')}
+      footer={t('imports.review.nameMatchesHint')}
+      items={listed}
+    >
       {(match) => (
         <SwitchRow
           key={match.row}
@@ -33,7 +41,9 @@ function NameMatches({ flow, choices: { split = [] }, result }: Props): ReactEle
           detail={detail(match)}
           disabled={flow.busy}
           value={!split.includes(match.row)}
-          onChange={(same) => flow.choose({ split: same ? split.filter((row) => row !== match.row) : [...split, match.row] })}
+          onChange={(same) =>
+            flow.choose({ split: same ? split.filter((row) => row !== match.row) : [...split, match.row] })
+          }
         />
       )}
     </LongGroup>
@@ -48,7 +58,9 @@ export function ReviewChoices(props: Props): ReactElement {
   return (
     <>
       {dateOrder && (
-        <MenuGroup footer={`${t(`imports.review.orderExamples.${dateOrder.order}`)} ${dateOrder.order === 'mixed' ? '' : t(`imports.review.orderFrom.${dateOrder.from}`)}`}>
+        <MenuGroup
+          footer={`${t(`imports.review.orderExamples.${dateOrder.order}`)} ${dateOrder.order === 'mixed' ? '' : t(`imports.review.orderFrom.${dateOrder.from}`)}`}
+        >
           <ChoiceRow
             label={t('imports.review.order')}
             options={ORDERS.map((value) => ({ value, label: t(`imports.review.orders.${value}`) }))}
@@ -71,7 +83,9 @@ export function ReviewChoices(props: Props): ReactElement {
           />
         }
       >
-        {({ row, name, age }) => <MenuRow key={row} label={name} value={t('imports.review.aged', { row, age })} />}
+        {({ row, name, age }) => (
+          <MenuRow key={row} label={name} value={t('imports.review.aged', { row, age })} />
+        )}
       </LongGroup>
     </>
   );

@@ -14,7 +14,15 @@ import { ReviewChoices } from './ReviewChoices';
 import { StepBar } from './StepBar';
 import { createdPhrases } from './words';
 
-export function ReviewStep({ flow, draft, result }: { flow: ImportFlow; draft: Draft; result: ImportResult }): ReactElement {
+export function ReviewStep({
+  flow,
+  draft,
+  result,
+}: {
+  flow: ImportFlow;
+  draft: Draft;
+  result: ImportResult;
+}): ReactElement {
   const { t } = useTranslation();
   const { progress } = flow;
   const stage = t(progress === 1 ? 'imports.review.saving' : 'imports.review.sending');
@@ -34,7 +42,13 @@ export function ReviewStep({ flow, draft, result }: { flow: ImportFlow; draft: D
               <ProgressBar label={stage} value={progress} total={1} />
             </View>
           )}
-          <Button label={t('imports.review.confirm')} loading={flow.busy} disabled={changesNothing} onPress={flow.confirm} className="grow" />
+          <Button
+            label={t('imports.review.confirm')}
+            loading={flow.busy}
+            disabled={changesNothing}
+            onPress={flow.confirm}
+            className="grow"
+          />
         </StepBar>
       }
     >

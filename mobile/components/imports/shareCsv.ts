@@ -5,7 +5,7 @@ import { shareFile } from '@/services/device/files';
 import { toast } from '@/stores/overlays';
 
 export function shareCsv(title: string, content: string): Promise<void> {
-  return shareFile({ name: exportFileName(title, currentDay(), 'csv'), mimeType: CSV_TYPE, content }).catch((error: Error) =>
-    toast(error.message, { tone: 'error' }),
+  return shareFile({ name: exportFileName(title, currentDay(), 'csv'), mimeType: CSV_TYPE, content }).catch(
+    (error: Error) => toast(error.message, { tone: 'error' }),
   );
 }

@@ -5,11 +5,13 @@ export const imports = {
   intro: {
     roster: {
       title: 'Bring in your students',
-      message: 'Your own spreadsheet, a sign-up form’s responses, or an export from Planning Center, Breeze, B1 or ChurchCRM. Parents come along.',
+      message:
+        'Your own spreadsheet, a sign-up form’s responses, or an export from Planning Center, Breeze, B1 or ChurchCRM. Parents come along.',
     },
     attendance: {
       title: 'Bring in past attendance',
-      message: 'A grid of names and dates, one row for each visit, or dated headcounts. Import your roster first, so that names find their students.',
+      message:
+        'A grid of names and dates, one row for each visit, or dated headcounts. Import your roster first, so that names find their students.',
     },
   },
   chooseFile: 'Choose a file',
@@ -109,8 +111,16 @@ export const imports = {
     nothingNew: 'No new records',
     order: 'Dates are read as',
     orders: { monthFirst: 'Month first', dayFirst: 'Day first' },
-    orderExamples: { monthFirst: '3/4 is 4 March.', dayFirst: '3/4 is 3 April.', mixed: 'This file uses both. Choose one, or fix the file.' },
-    orderFrom: { file: 'The file’s own dates show this.', region: 'The file doesn’t show which, so this is your region’s way.', choice: '' },
+    orderExamples: {
+      monthFirst: '3/4 is 4 March.',
+      dayFirst: '3/4 is 3 April.',
+      mixed: 'This file uses both. Choose one, or fix the file.',
+    },
+    orderFrom: {
+      file: 'The file’s own dates show this.',
+      region: 'The file doesn’t show which, so this is your region’s way.',
+      choice: '',
+    },
     newStudents: 'New students',
     nameMatches: 'Matched on the name alone',
     nameMatchesHint: 'Turn one off if it is a different person with the same name.',
@@ -132,7 +142,12 @@ export const imports = {
     sending: 'Sending the file',
     saving: 'Saving. If this stops, nothing is added.',
   },
-  done: { title: 'Imported', seeStudents: 'See students', seeStats: 'See trends', another: 'Import another file' },
+  done: {
+    title: 'Imported',
+    seeStudents: 'See students',
+    seeStats: 'See trends',
+    another: 'Import another file',
+  },
   undo: {
     title: 'Undo this import?',
     message: 'This removes what it added, and empties the blanks that it filled. Everything else stays.',
@@ -142,8 +157,10 @@ export const imports = {
   export: {
     title: 'Export everything',
     heading: 'Your ministry in one zip',
-    message: 'Students, parents, attendance, events, groups, checklists, moments and the contact log as spreadsheets, with every photo. Its roster and attendance files can be imported again.',
-    warning: 'It holds minors’ details and private moments, and is not encrypted. Keep it somewhere safe. Each export is logged.',
+    message:
+      'Students, parents, attendance, events, groups, checklists, moments and the contact log as spreadsheets, with every photo. Its roster and attendance files can be imported again.',
+    warning:
+      'It holds minors’ details and private moments, and is not encrypted. Keep it somewhere safe. Each export is logged.',
     action: 'Export',
   },
 } as const;

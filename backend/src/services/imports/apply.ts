@@ -14,7 +14,10 @@ export async function applyPlan(actor: Actor, store: Store, plan: ImportPlan): P
   const pause = takeTurns();
   const before = await store.snapshot();
 
-  async function add<Item extends Stored>(table: RecordTable<Item>, records: readonly NewRecord<Item>[]): Promise<Item[]> {
+  async function add<Item extends Stored>(
+    table: RecordTable<Item>,
+    records: readonly NewRecord<Item>[],
+  ): Promise<Item[]> {
     const made: Item[] = [];
     for (const chunk of chunks(records)) {
       made.push(...(await table.createMany(chunk)));
@@ -39,11 +42,17 @@ export async function applyPlan(actor: Actor, store: Store, plan: ImportPlan): P
   await add(store.parents, plan.parents);
   const events = byId([...before.gatherings, ...(await add(store.events, plan.events))]);
   for (const links of chunks(plan.links)) {
-    await store.parentLinks.put(links.map((link) => ({ ...link, present: true, stamp: store.now, stamped: false })));
+    await store.parentLinks.put(
+      links.map((link) => ({ ...link, present: true, stamp: store.now, stamped: false })),
+    );
     await pause();
   }
 
-  const filled = { students: await fill('students'), parents: await fill('parents'), events: await fill('events') };
+  const filled = {
+    students: await fill('students'),
+    parents: await fill('parents'),
+    events: await fill('events'),
+  };
   for (const [id, values] of plan.fills.students) {
     const student = students.get(id) as StudentRecord;
     await correctRecentMarks(store, student, { ...student, ...values });
@@ -55,12 +64,17 @@ export async function applyPlan(actor: Actor, store: Store, plan: ImportPlan): P
     const marker = studentMarker(actor, store, events.get(eventId) as EventRecord, schools);
     const present = studentIds.map((id) => students.get(id) as StudentRecord);
     for (const chunk of chunks(present)) {
-      await store.attendance.change(eventId, chunk.map((student) => Object.assign(marker(student), { present: true })));
+      await store.attendance.change(
+        eventId,
+        chunk.map((student) => Object.assign(marker(student), { present: true })),
+      );
       await pause();
     }
     marks[eventId] = present.map(({ seat }) => seat);
   }
 
-  const added = Object.fromEntries(ADDED_KINDS.map((kind) => [kind, plan[kind].map(({ id }) => id)])) as Trace['added'];
+  const added = Object.fromEntries(
+    ADDED_KINDS.map((kind) => [kind, plan[kind].map(({ id }) => id)]),
+  ) as Trace['added'];
   return { added, links: plan.links, marks, filled, sourceIds: Object.fromEntries(plan.sourceIds) };
 }

@@ -10,7 +10,9 @@ const eventName = ({ name, day }: Gathering): string => `“${name}” on ${isoD
 
 function nameOf(snapshot: Snapshot, kind: AddedKind, id: string): string | undefined {
   if (kind === 'schools' || kind === 'series') return byId(snapshot[kind]).get(id)?.name;
-  const record = byId<Gathering | Snapshot['students' | 'parents'][number]>(snapshot[kind === 'events' ? 'gatherings' : kind]).get(id);
+  const record = byId<Gathering | Snapshot['students' | 'parents'][number]>(
+    snapshot[kind === 'events' ? 'gatherings' : kind],
+  ).get(id);
   return record && ('day' in record ? eventName(record) : displayName(record));
 }
 
@@ -30,13 +32,17 @@ function* laterMarks(snapshot: Snapshot, trace: Trace, added: ReadonlySet<string
 function* laterLinks(snapshot: Snapshot, trace: Trace, added: ReadonlySet<string>): Generator<string> {
   const imported = new Set(trace.links.map(({ parentId, studentId }) => parentId + studentId));
   for (const parent of snapshot.parents) {
-    const studentId = parent.studentIds.find((id) => (added.has(id) || added.has(parent.id)) && !imported.has(parent.id + id));
+    const studentId = parent.studentIds.find(
+      (id) => (added.has(id) || added.has(parent.id)) && !imported.has(parent.id + id),
+    );
     if (studentId) yield `${displayName(parent)} was linked to ${nameOf(snapshot, 'students', studentId)}`;
   }
   for (const event of snapshot.gatherings)
-    if (added.has(event.seriesId ?? '') && !added.has(event.id)) yield `${eventName(event)} was put in a series that it added`;
+    if (added.has(event.seriesId ?? '') && !added.has(event.id))
+      yield `${eventName(event)} was put in a series that it added`;
   for (const id of [...trace.added.schools, ...trace.added.series, ...trace.added.events])
-    for (const group of groupsNaming(snapshot.groups, id)) yield `the group “${group.name}” has a rule about something that it added`;
+    for (const group of groupsNaming(snapshot.groups, id))
+      yield `the group “${group.name}” has a rule about something that it added`;
 }
 
 /** Sentences, each a thing done since an import that undoing it would take away or break. */
@@ -60,21 +66,42 @@ export async function laterWork(store: Store, importId: string, trace: Trace): P
       if (name) reasons.push(`${name} ${what}`);
     }
   };
-  for (const [studentIds, what] of uses) add('students', studentIds.filter((id) => added.has(id)), what);
+  for (const [studentIds, what] of uses)
+    add(
+      'students',
+      studentIds.filter((id) => added.has(id)),
+      what,
+    );
   for (const kind of ADDED_KINDS) {
-    const edited = [...(await store[kind].edits(trace.added[kind]))].filter(([, edits]) => Object.keys(edits).length > 0);
-    add(kind, edited.map(([id]) => id), 'was edited');
+    const edited = [...(await store[kind].edits(trace.added[kind]))].filter(
+      ([, edits]) => Object.keys(edits).length > 0,
+    );
+    add(
+      kind,
+      edited.map(([id]) => id),
+      'was edited',
+    );
   }
   for (const other of await store.imports.all())
     for (const kind of other.id === importId ? [] : FILLED_KINDS)
-      add(kind, Object.keys(traceOf(other).filled[kind]).filter((id) => added.has(id)), 'was filled in by a later import');
+      add(
+        kind,
+        Object.keys(traceOf(other).filled[kind]).filter((id) => added.has(id)),
+        'was filled in by a later import',
+      );
 
   const schoolEdits = await store.students.edits(Object.keys(trace.filled.students));
   const keepsSchool = (id: string): boolean => {
     const fill = trace.filled.students[id];
     return !fill?.fields.includes('schoolId') || fill.edits.schoolId !== schoolEdits.get(id)?.schoolId;
   };
-  const enrolled = snapshot.students.filter(({ id, schoolId }) => added.has(schoolId ?? '') && !added.has(id) && keepsSchool(id));
-  add('students', enrolled.map(({ id }) => id), 'was given a school that it added');
+  const enrolled = snapshot.students.filter(
+    ({ id, schoolId }) => added.has(schoolId ?? '') && !added.has(id) && keepsSchool(id),
+  );
+  add(
+    'students',
+    enrolled.map(({ id }) => id),
+    'was given a school that it added',
+  );
   return [...new Set(reasons)];
 }

@@ -18,7 +18,10 @@ const SEPARATORS = [',', ';', '\t'];
 /** Files that people choose by mistake, by their first bytes. */
 const NOT_TABLES: [start: string, message: string][] = [
   ['%PDF', `A PDF cannot be imported. Open the spreadsheet that it was made from. ${SAVE_AS}`],
-  ['\xd0\xcf\x11\xe0', `This is an old .xls file, or has a password. Open it in your spreadsheet program. ${SAVE_AS}`],
+  [
+    '\xd0\xcf\x11\xe0',
+    `This is an old .xls file, or has a password. Open it in your spreadsheet program. ${SAVE_AS}`,
+  ],
   ['\x89PNG', `A picture cannot be imported. Open the spreadsheet itself. ${SAVE_AS}`],
   ['\xff\xd8\xff', `A picture cannot be imported. Open the spreadsheet itself. ${SAVE_AS}`],
 ];
@@ -26,7 +29,10 @@ const NOT_TABLES: [start: string, message: string][] = [
 const decode = (bytes: Buffer): string =>
   iconv.decode(
     bytes,
-    isUtf8(bytes) ? 'utf8' : (chardet.analyse(bytes.subarray(0, SLICE)).find(({ name }) => name.startsWith('UTF-16'))?.name ?? 'win1252'),
+    isUtf8(bytes)
+      ? 'utf8'
+      : (chardet.analyse(bytes.subarray(0, SLICE)).find(({ name }) => name.startsWith('UTF-16'))?.name ??
+          'win1252'),
   );
 
 async function* slices(text: string): AsyncGenerator<string> {
@@ -42,7 +48,8 @@ function parseRows(text: string, delimiter: string): Promise<Row[]> {
   const tidied = new Map<string, string>();
   const tidy = (cell: string): string => {
     let clean = tidied.get(cell);
-    if (clean === undefined && tidied.size < LIMITS.importPeople * 5) tidied.set(cell, (clean = tidyCell(cell)));
+    if (clean === undefined && tidied.size < LIMITS.importPeople * 5)
+      tidied.set(cell, (clean = tidyCell(cell)));
     return clean ?? tidyCell(cell);
   };
   let number = 0;
@@ -51,14 +58,29 @@ function parseRows(text: string, delimiter: string): Promise<Row[]> {
     number++;
     // An open quote swallows the rows under it, which must not pass for one long cell.
     if (errors.some(({ type }) => type === 'Quotes'))
-      throw invalid(`Row ${number} has a quotation mark that is not closed. Fix it, or save the file again from a spreadsheet.`, 'file');
-    if (data.length > LIMITS.importColumns) throw tooBig(`A file can have at most ${LIMITS.importColumns.toLocaleString('en-US')} columns. Split it by year.`);
+      throw invalid(
+        `Row ${number} has a quotation mark that is not closed. Fix it, or save the file again from a spreadsheet.`,
+        'file',
+      );
+    if (data.length > LIMITS.importColumns)
+      throw tooBig(
+        `A file can have at most ${LIMITS.importColumns.toLocaleString('en-US')} columns. Split it by year.`,
+      );
     const cells = data.map(tidy);
     if (cells.some(Boolean) && rows.push({ number, cells }) > LIMITS.importRows)
-      throw tooBig(`A file can have at most ${LIMITS.importRows.toLocaleString('en-US')} rows. Split it by year.`);
+      throw tooBig(
+        `A file can have at most ${LIMITS.importRows.toLocaleString('en-US')} rows. Split it by year.`,
+      );
   };
   return new Promise<Row[]>((resolve, reject) => {
-    Papa.parse<string[]>(source, { delimiter, newline: '\n', delimitersToGuess: SEPARATORS, step: take, complete: () => resolve(rows), error: reject });
+    Papa.parse<string[]>(source, {
+      delimiter,
+      newline: '\n',
+      delimitersToGuess: SEPARATORS,
+      step: take,
+      complete: () => resolve(rows),
+      error: reject,
+    });
   }).finally(() => source.destroy());
 }
 
@@ -66,9 +88,11 @@ async function readSheets(bytes: Buffer): Promise<Sheet[]> {
   const start = bytes.toString('latin1', 0, 4);
   const mistake = NOT_TABLES.find(([magic]) => start.startsWith(magic));
   if (mistake) throw invalid(mistake[1], 'file');
-  if (start !== 'PK\x03\x04') return [{ name: '', rows: await parseRows(decode(bytes).replace(/\r\n?/g, '\n'), '') }];
+  if (start !== 'PK\x03\x04')
+    return [{ name: '', rows: await parseRows(decode(bytes).replace(/\r\n?/g, '\n'), '') }];
   const sheets: Sheet[] = [];
-  for (const { name, text } of await readWorkbook(bytes)) sheets.push({ name, rows: await parseRows(text, ',') });
+  for (const { name, text } of await readWorkbook(bytes))
+    sheets.push({ name, rows: await parseRows(text, ',') });
   return sheets.filter(({ rows }) => rows.length > 0);
 }
 
@@ -83,7 +107,14 @@ export async function openFile(kind: ImportKind, bytes: Buffer, choices: FileCho
   const sheets = await readSheets(bytes);
   const asked = sheets.find(({ name }) => name === choices.sheet);
   if (choices.sheet && !asked) throw invalid(`This file has no sheet “${choices.sheet}”`, 'sheet');
-  const likely = (least: number): Sheet | undefined => sheets.find((sheet) => findHeadings(kind, sheet).known >= least);
-  const sheet = asked ?? (sheets.length > 1 ? (likely(2) ?? likely(1)) : undefined) ?? sheets[0] ?? { name: '', rows: [] };
-  return { table: new Table(kind, sheet, choices.mapping), sheet: sheet.name, sheets: sheets.map(({ name }) => name) };
+  const likely = (least: number): Sheet | undefined =>
+    sheets.find((sheet) => findHeadings(kind, sheet).known >= least);
+  const sheet = asked ??
+    (sheets.length > 1 ? (likely(2) ?? likely(1)) : undefined) ??
+    sheets[0] ?? { name: '', rows: [] };
+  return {
+    table: new Table(kind, sheet, choices.mapping),
+    sheet: sheet.name,
+    sheets: sheets.map(({ name }) => name),
+  };
 }

@@ -15,11 +15,22 @@ const REASONS_SHOWN = 3;
 const DELETE_AT_ONCE = 20;
 
 /** Filling a grade or school filled it on that school year's marks too. */
-async function blankOnMarks(store: Store, studentId: string, fields: string[], importedAt: string): Promise<void> {
-  const blanks = { ...(fields.includes('grade') && { grade: null }), ...(fields.includes('schoolId') && { schoolSeat: null }) };
+async function blankOnMarks(
+  store: Store,
+  studentId: string,
+  fields: string[],
+  importedAt: string,
+): Promise<void> {
+  const blanks = {
+    ...(fields.includes('grade') && { grade: null }),
+    ...(fields.includes('schoolId') && { schoolSeat: null }),
+  };
   if (Object.keys(blanks).length === 0) return;
   const { timeZone } = store.ministry;
-  const marks = await store.attendance.ofPerson(studentId, instantAt(schoolYearStart(dayOf(importedAt, timeZone)), '00:00', timeZone));
+  const marks = await store.attendance.ofPerson(
+    studentId,
+    instantAt(schoolYearStart(dayOf(importedAt, timeZone)), '00:00', timeZone),
+  );
   await store.attendance.rewrite(marks.map(({ mark }) => ({ ...mark, ...blanks })));
 }
 
@@ -46,7 +57,8 @@ async function eraseMarks(store: Store, trace: Trace, importedAt: string): Promi
     if (added.has(eventId) || !events.has(eventId)) continue;
     const imported = new Set<number | null>(seats);
     const marks = (await store.attendance.ofEvent(eventId)).filter(
-      ({ personId, seat, present, stamp }) => added.has(personId) || (imported.has(seat) && present && stamp === Date.parse(importedAt)),
+      ({ personId, seat, present, stamp }) =>
+        added.has(personId) || (imported.has(seat) && present && stamp === Date.parse(importedAt)),
     );
     await store.attendance.erase(eventId, marks);
     await pause();
@@ -56,8 +68,11 @@ async function eraseMarks(store: Store, trace: Trace, importedAt: string): Promi
 async function unlink(store: Store, { links, added }: Trace): Promise<void> {
   const { students, parents } = await store.snapshot();
   const gone = new Set([...added.parents, ...added.students]);
-  const stays = (id: string, records: readonly { id: string }[]): boolean => !gone.has(id) && byId(records).has(id);
-  const between = links.filter(({ parentId, studentId }) => stays(parentId, parents) && stays(studentId, students));
+  const stays = (id: string, records: readonly { id: string }[]): boolean =>
+    !gone.has(id) && byId(records).has(id);
+  const between = links.filter(
+    ({ parentId, studentId }) => stays(parentId, parents) && stays(studentId, students),
+  );
   await store.parentLinks.change(between.map((link) => ({ ...link, present: false })));
 }
 
@@ -68,7 +83,10 @@ export async function undoImport(actor: Actor, store: Store, id: string): Promis
   const reasons = await laterWork(store, id, trace);
   if (reasons.length > 0) {
     const more = reasons.length > REASONS_SHOWN ? `; and ${reasons.length - REASONS_SHOWN} more` : '';
-    throw conflict('import_in_use', `This import cannot be undone, because later work depends on it: ${reasons.slice(0, REASONS_SHOWN).join('; ')}${more}.`);
+    throw conflict(
+      'import_in_use',
+      `This import cannot be undone, because later work depends on it: ${reasons.slice(0, REASONS_SHOWN).join('; ')}${more}.`,
+    );
   }
   await unlink(store, trace);
   await eraseMarks(store, trace, record.createdAt);

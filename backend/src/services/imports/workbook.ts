@@ -8,7 +8,8 @@ import { unzipSync } from 'fflate';
 const WORKER = { maxOldGenerationSizeMb: 320, timeoutMs: 90_000 };
 
 export const SAVE_AS = 'Save it as CSV or .xlsx and choose that file.';
-const damaged = (): Refusal => invalid(`This workbook is damaged. Open it in your spreadsheet program. ${SAVE_AS}`, 'file');
+const damaged = (): Refusal =>
+  invalid(`This workbook is damaged. Open it in your spreadsheet program. ${SAVE_AS}`, 'file');
 export const tooBig = (message: string): Refusal => new Refusal(413, 'too_large', message, 'file');
 
 /** Reads only the zip's table of contents. */
@@ -27,9 +28,14 @@ function checkContents(bytes: Buffer): void {
     throw damaged();
   }
   if (!isWorkbook)
-    throw invalid(`This is a zip, or a Numbers or OpenDocument file. Unzip it, or open it in its own program. ${SAVE_AS}`, 'file');
+    throw invalid(
+      `This is a zip, or a Numbers or OpenDocument file. Unzip it, or open it in its own program. ${SAVE_AS}`,
+      'file',
+    );
   if (size > LIMITS.importUnzippedBytes)
-    throw tooBig(`This workbook is over ${LIMITS.importUnzippedBytes / 2 ** 20} MB once unzipped. Save the sheet you need as CSV, or split it.`);
+    throw tooBig(
+      `This workbook is over ${LIMITS.importUnzippedBytes / 2 ** 20} MB once unzipped. Save the sheet you need as CSV, or split it.`,
+    );
 }
 
 /** Each sheet of an .xlsx file, as CSV. */
@@ -47,7 +53,9 @@ export async function readWorkbook(bytes: Buffer): Promise<{ name: string; text:
   } catch (error) {
     const { code } = error as { code?: string };
     if (code === 'ERR_WORKER_OUT_OF_MEMORY' || code === 'ABORT_ERR')
-      throw tooBig('This workbook has too many cells. Copy the table alone into a new one, or save it as CSV.');
+      throw tooBig(
+        'This workbook has too many cells. Copy the table alone into a new one, or save it as CSV.',
+      );
     throw code?.endsWith('MODULE_NOT_FOUND') ? error : damaged();
   } finally {
     await worker.terminate();

@@ -12,13 +12,17 @@ function dateText(date) {
   return time === '00:00' ? iso.slice(0, 10) : `${iso.slice(0, 10)} ${time}`;
 }
 
-const cellText = (cell) => (cell instanceof Date ? (Number.isNaN(cell.getTime()) ? '#VALUE!' : dateText(cell)) : cell);
+const cellText = (cell) =>
+  cell instanceof Date ? (Number.isNaN(cell.getTime()) ? '#VALUE!' : dateText(cell)) : cell;
 
 // Each sheet goes back as CSV: one string crosses between threads far faster than its cells would.
 const sheets = await readWorkbook(workerData);
 parentPort.postMessage(
   sheets.map(({ sheet, data }) => ({
     name: sheet,
-    text: Papa.unparse(data.map((row) => row.map(cellText)), { newline: '\n' }),
+    text: Papa.unparse(
+      data.map((row) => row.map(cellText)),
+      { newline: '\n' },
+    ),
   })),
 );
