@@ -139,6 +139,21 @@ describe('the same roster and history', () => {
   );
 });
 
+test('a title does not hide the separator of a two-column file, nor a full stop a series', async () => {
+  const file = lines(
+    'Counts, autumn',
+    '',
+    'Date;Event;Total',
+    '2026-09-02;Midweek;40',
+    '2026-09-09;Midweek.;42',
+  );
+  const admin = await api.signUp();
+  expect(await importHistory(admin, file)).toMatchObject({ created: { events: 2 }, newSeries: ['Midweek'] });
+  expect((await importRoster(admin, lines('Our youth', 'Name;Grade', 'Hale, Otis;7'))).added).toEqual([
+    { row: 3, name: 'Otis Hale' },
+  ]);
+});
+
 test('a workbook says which sheets were not read, another can be chosen, and its rows keep their numbers', async () => {
   const admin = await api.signUp();
   const book = await writeXlsx([

@@ -153,7 +153,7 @@ test('a grid whose dates have no year asks for the first, and follows it into Ja
   const [first, second] = (await admin.call('events.list')).items;
   expect([first?.startAt, second?.startAt]).toEqual([at('2025-12-17', '12:00'), at('2026-01-07', '12:00')]);
   // Otis is in grade 7 now, so he was in 6 in the last school year.
-  expect((await admin.call('events.stats', { params: { id: first!.id } })).grade).toMatchObject([
+  expect((await admin.call('stats.event', { params: { id: first!.id } })).grade).toMatchObject([
     { key: 6, count: 1 },
   ]);
 });

@@ -37,7 +37,7 @@ test('undoing imports, newest first, leaves the ministry as it was, and the file
   const earlier = await addEvent(admin, '2026-09-16');
   await mark(admin, earlier, [jo]);
   const grades = async () =>
-    (await admin.call('events.stats', { params: { id: earlier.id } })).grade.map(({ key }) => key);
+    (await admin.call('stats.event', { params: { id: earlier.id } })).grade.map(({ key }) => key);
   const before = await everything(admin);
   const roster = await importRoster(admin, ROSTER);
   expect(await grades()).toEqual([8]);

@@ -16,7 +16,10 @@ export function oneLine(cell: string): string {
   return cell.replace(/\s+/g, ' ');
 }
 
-const keyword = (cell: string): string => foldName(cell.normalize('NFKC')).replace(/\.$|\ufe0f/g, '');
+/** A word or a name, such as a school's, however it was typed. */
+export function keyword(cell: string): string {
+  return foldName(cell.normalize('NFKC')).replace(/\.$|\ufe0f/g, '');
+}
 
 function keywords<Value>(table: [Value, string][]): (cell: string) => Value | undefined {
   const known = new Map(

@@ -151,8 +151,8 @@ export function readHeadings(kind: ImportKind, cells: readonly string[]): (Readi
 
   const readings = headings.map((heading): Reading | null =>
     kind === 'attendance' && looksLikeDate(heading) ? DATE_COLUMN : null,
- );
- if (best.has('date') && readings.filter(Boolean).length < 2) readings.fill(null);
+  );
+  if (best.has('date') && readings.filter(Boolean).length < 2) readings.fill(null);
   // A grid's totals are sums of its marks, and its "Attended" is a count.
   if (readings.includes(DATE_COLUMN))
     for (const field of ['headcount', 'present', 'date'] as const) best.delete(field);

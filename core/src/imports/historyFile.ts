@@ -2,8 +2,8 @@ import type { Day } from '../calendar/days';
 import { LIMITS } from '../contract/limits';
 import { invalid, type Refusal } from '../contract/refusal';
 import { FIRST_GRADE, LAST_GRADE } from '../people/grades';
-import { foldName, type Named } from '../people/names';
-import { readGrade } from './cells';
+import type { Named } from '../people/names';
+import { keyword, readGrade } from './cells';
 import { DateColumn, type When } from './dateColumn';
 import type { Field } from './fields';
 import { differ, MOST_NAMESAKES } from './namesakes';
@@ -136,7 +136,7 @@ export class FileEvents {
     const name = heading.slice(0, LIMITS.nameLength) || reader.shortText('eventName');
     const series = reader.table.has('series') ? reader.shortText('series') : name;
     const sourceId = reader.shortText('eventId');
-    const key = `${when.day}\0${foldName(series ?? '')}\0${sourceId ?? apart}`;
+    const key = `${when.day}\0${keyword(series ?? '')}\0${sourceId ?? apart}`;
     let event = this.events.get(key);
     if (!event) {
       if (this.events.size >= LIMITS.importEvents) throw tooMany('events', LIMITS.importEvents);

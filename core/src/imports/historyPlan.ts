@@ -5,7 +5,7 @@ import { instantAt } from '../calendar/zones';
 import { EVENT_DEFAULTS } from '../contract/events';
 import { invalid } from '../contract/refusal';
 import { byId } from '../memo';
-import { foldName } from '../people/names';
+import { keyword } from './cells';
 import type { FileEvent } from './historyFile';
 import { findPastVisitors, planAttendees } from './historyPeople';
 import type { HistoryFile } from './historyRows';
@@ -35,8 +35,8 @@ interface Planned extends FileEvent {
 function likeness(event: Planned, known: Gathering, { snapshot }: PlanContext): number | null {
   if (event.sourceId === known.id) return Infinity;
   const series = byId(snapshot.series).get(known.seriesId ?? '')?.name ?? '';
-  const sameSeries = foldName(series) === foldName(event.series ?? '');
-  const sameName = event.name !== null && foldName(event.name) === foldName(known.name);
+  const sameSeries = keyword(series) === keyword(event.series ?? '');
+  const sameName = event.name !== null && keyword(event.name) === keyword(known.name);
   if (!sameSeries && !(sameName && event.series === event.name)) return null;
   const counted = known.roll.seats.length + known.guests;
   if (event.studentIds.size === 0) {
@@ -121,7 +121,8 @@ export async function planHistory(
     const students = byId(snapshot.students);
     const isBlank = known.guests === 0 && (event.studentIds.size > 0 || known.roll.seats.length === 0);
     // In its own export an event's erased students are written as guests, and it still counts them itself.
-if (event.guests > 0 && isBlank && event.sourceId !== known.id) plan.fills.events.set(known.id, { guests: event.guests });
+    if (event.guests > 0 && isBlank && event.sourceId !== known.id)
+      plan.fills.events.set(known.id, { guests: event.guests });
     const missing = [...event.studentIds].filter((id) => !isOnRoll(known.roll, students.get(id)?.seat ?? -1));
     if (missing.length === 0) return;
     const absent = await context.markedAbsent(known.id);

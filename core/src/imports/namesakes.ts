@@ -1,6 +1,6 @@
 import { parentsByStudent, type SeatedStudent } from '../attendance/snapshot';
 import { byId } from '../memo';
-import { foldName } from '../people/names';
+import { keyword } from './cells';
 import { append, type Candidate, pairUp } from './pairing';
 import { fullName, indexByName, nameKey, nameKeys } from './personNames';
 import { blanksFilled, hasSourceId, type ImportPlan, type PlanContext } from './plan';
@@ -74,7 +74,7 @@ function compare(fromFile: StudentRow, known: SeatedStudent, context: PlanContex
   const hints =
     agree<Details>(fromFile, known, ['grade', 'gender', 'notes', 'active']) +
     Number(fromFile.parents.some((parent) => parentNames.includes(nameKey(parent)))) +
-    Number(school !== undefined && foldName(school.name) === foldName(fromFile.school ?? ''));
+    Number(school !== undefined && keyword(school.name) === keyword(fromFile.school ?? ''));
   const asWritten = nameKey(fromFile) === nameKey(known);
   return {
     fromFile,

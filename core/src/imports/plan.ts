@@ -2,7 +2,7 @@ import type { Snapshot } from '../attendance/snapshot';
 import type { MinistryEvent } from '../contract/events';
 import type { ImportReview } from '../contract/imports';
 import type { Parent, Student } from '../contract/roster';
-import { foldName } from '../people/names';
+import { keyword } from './cells';
 import type { Findings, Setting } from './rowReader';
 
 type Fresh<Item> = Omit<Item, 'ministryId' | 'createdAt' | 'updatedAt'>;
@@ -79,11 +79,11 @@ export function namedRecords(
   added: NewName[],
   newId: () => string,
 ): (name: string) => string {
-  const ids = new Map(known.map(({ id, name }) => [foldName(name), id]));
+  const ids = new Map(known.map(({ id, name }) => [keyword(name), id]));
   return (name) => {
-    let id = ids.get(foldName(name));
+    let id = ids.get(keyword(name));
     if (id === undefined) {
-      ids.set(foldName(name), (id = newId()));
+      ids.set(keyword(name), (id = newId()));
       added.push({ id, name });
     }
     return id;

@@ -19,7 +19,7 @@ export interface Sheet {
 }
 
 /** How far down the headings may be, under titles and export details. */
-const HEADING_ROWS = 30;
+export const HEADING_ROWS = 30;
 const EXAMPLES = 3;
 const EXAMPLE_ROWS = 200;
 const EXAMPLE_LENGTH = 60;
@@ -32,10 +32,14 @@ export function findHeadings(kind: ImportKind, { rows }: Sheet): { at: number; k
   rows.slice(0, HEADING_ROWS).forEach(({ cells }, at) => {
     const readings = readHeadings(kind, cells);
     const fields = countFilled(readings.filter((reading) => reading !== DATE_COLUMN));
-// A date with another under it is data, and so is one in the last row. A lone date is part of a title.
-const under = rows[at + 1]?.cells;
-const dates = countFilled(readings.map((reading, place) => reading === DATE_COLUMN && under && !looksLikeDate(under[place] ?? '')));
-const known = fields + (fields > 0 || dates > 1 ? dates : 0);
+    // A date with another under it is data, and so is one in the last row. A lone date is part of a title.
+    const under = rows[at + 1]?.cells;
+    const dates = countFilled(
+      readings.map(
+        (reading, place) => reading === DATE_COLUMN && under && !looksLikeDate(under[place] ?? ''),
+      ),
+    );
+    const known = fields + (fields > 0 || dates > 1 ? dates : 0);
     const filled = countFilled(cells);
     const better = known > best.known || (known === 0 && best.known === 0 && filled > best.filled);
     if (better) best = { at, known, filled };
@@ -50,7 +54,7 @@ export class Table {
   /** The rows under the headings. */
   readonly rows: readonly Row[];
   readonly headingRow: number;
- readonly rowsAbove: number;
+  readonly rowsAbove: number;
   private readonly places = new Map<Reading | null, number>();
 
   constructor(kind: ImportKind, sheet: Sheet, mapping: Mapping = {}) {
@@ -59,7 +63,7 @@ export class Table {
     if (!head)
       throw invalid('This file is empty. Save the spreadsheet again and choose the new file.', 'file');
     this.headingRow = head.number;
- this.rowsAbove = at;
+    this.rowsAbove = at;
     this.headings = head.cells.map(oneLine);
     this.rows = sheet.rows.slice(at + 1);
     if (this.rows.length === 0)
@@ -100,13 +104,13 @@ export class Table {
       .filter(({ header, examples }) => header || examples.length > 0);
   }
 
-  /** The corner of a grid is often left empty, above the names. */
+  /** The corner of a grid, above the names, is often empty or holds a title. */
   private findUnheadedNames(): void {
     const named = this.readings.some((reading) => reading === 'name' || reading === 'firstName');
     if (named || !this.readings.includes(DATE_COLUMN)) return;
     const cells = this.rows[0]?.cells ?? [];
-    const place = this.headings.findIndex(
-      (heading, at) => !heading && /\p{L},? \p{L}/u.test(cells[at] ?? ''),
+    const place = this.readings.findIndex(
+      (reading, at) => !reading && /\p{L},? \p{L}/u.test(cells[at] ?? ''),
     );
     if (place >= 0) this.readings[place] = 'name';
   }

@@ -46,9 +46,10 @@ export async function describeFile(
 function described({ table, sheet, sheets }: OpenedFile, { notes }: Findings): ImportResult['columns'] {
   const others = sheets.filter((name) => name !== sheet).map((name) => `“${name}”`);
   if (others.length > 0) notes.add(`Only the sheet “${sheet}” was read, not ${others.join(', ')}.`);
-  if (table.rowsAbove > 0) notes.add(`The headings are in row ${table.headingRow}. What is above them was not read.`);
- const columns = table.describe();
- for (const { header, field, position } of columns)
+  if (table.rowsAbove > 0)
+    notes.add(`The headings are in row ${table.headingRow}. What is above them was not read.`);
+  const columns = table.describe();
+  for (const { header, field, position } of columns)
     if (header && !field && columns.some((other) => other.field && other.header === header))
       notes.add(`More than one column is headed “${header}”. Column ${position} was not read.`);
   return columns;

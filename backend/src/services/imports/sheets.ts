@@ -6,14 +6,13 @@ import { LIMITS } from '@ymd/core/contract/limits';
 import { invalid } from '@ymd/core/contract/refusal';
 import { tidyCell } from '@ymd/core/imports/cells';
 import type { ImportKind } from '@ymd/core/imports/fields';
-import { findHeadings, type Row, type Sheet, Table } from '@ymd/core/imports/table';
+import { findHeadings, HEADING_ROWS, type Row, type Sheet, Table } from '@ymd/core/imports/table';
 import chardet from 'chardet';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 import { readWorkbook, SAVE_AS, tooBig } from './workbook';
 
 const SLICE = 64 * 1024;
-const SEPARATORS = [',', ';', '\t'];
 
 /** Files that people choose by mistake, by their first bytes. */
 const NOT_TABLES: [start: string, message: string][] = [
@@ -76,7 +75,7 @@ function parseRows(text: string, delimiter: string): Promise<Row[]> {
     Papa.parse<string[]>(source, {
       delimiter,
       newline: '\n',
-      delimitersToGuess: SEPARATORS,
+
       step: take,
       complete: () => resolve(rows),
       error: reject,
@@ -84,12 +83,30 @@ function parseRows(text: string, delimiter: string): Promise<Row[]> {
   }).finally(() => source.destroy());
 }
 
-async function readSheets(bytes: Buffer): Promise<Sheet[]> {
+/** The separator under which most headings are known. Titles mislead the parser's own guess (''), so it only settles ties. */
+function separatorOf(kind: ImportKind, text: string): string {
+  const known = (delimiter: string): number => {
+    const { data } = Papa.parse<string[]>(text.slice(0, SLICE), {
+      delimiter,
+      preview: HEADING_ROWS,
+      skipEmptyLines: 'greedy',
+    });
+    const rows = data.map((cells, number) => ({ number, cells: cells.slice(0, LIMITS.importColumns) }));
+    return findHeadings(kind, { name: '', rows }).known;
+  };
+  const separators = ['', ',', ';', '\t'];
+  const scores = separators.map(known);
+  return separators[scores.indexOf(Math.max(...scores))] as string;
+}
+
+async function readSheets(kind: ImportKind, bytes: Buffer): Promise<Sheet[]> {
   const start = bytes.toString('latin1', 0, 4);
   const mistake = NOT_TABLES.find(([magic]) => start.startsWith(magic));
   if (mistake) throw invalid(mistake[1], 'file');
-  if (start !== 'PK\x03\x04')
-    return [{ name: '', rows: await parseRows(decode(bytes).replace(/\r\n?/g, '\n'), '') }];
+  if (start !== 'PK\x03\x04') {
+    const text = decode(bytes).replace(/\r\n?/g, '\n');
+    return [{ name: '', rows: await parseRows(text, separatorOf(kind, text)) }];
+  }
   const sheets: Sheet[] = [];
   for (const { name, text } of await readWorkbook(bytes))
     sheets.push({ name, rows: await parseRows(text, ',') });
@@ -104,7 +121,7 @@ export interface OpenedFile {
 
 /** Reads an uploaded file by what is in it, whatever it is called. Of a workbook, the sheet asked for or else the first likely one. */
 export async function openFile(kind: ImportKind, bytes: Buffer, choices: FileChoices): Promise<OpenedFile> {
-  const sheets = await readSheets(bytes);
+  const sheets = await readSheets(kind, bytes);
   const asked = sheets.find(({ name }) => name === choices.sheet);
   if (choices.sheet && !asked) throw invalid(`This file has no sheet “${choices.sheet}”`, 'sheet');
   const likely = (least: number): Sheet | undefined =>
