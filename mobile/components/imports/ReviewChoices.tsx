@@ -18,12 +18,12 @@ const ORDERS: DateOrder[] = ['monthFirst', 'dayFirst'];
 function NameMatches({ flow, choices: { split = [] }, result }: Props): ReactElement {
   const { t } = useTranslation();
   // A row that was split is no longer a match, but must stay listed so that it can be joined again.
-  const listed = [...result.nameMatches, ...result.added.filter(({ row }) => split.includes(row))].sort(
+  const listed: { row: number; name: string; sameAsRow?: number | null }[] = [...result.nameMatches, ...result.added.filter(({ row }) => split.includes(row))].sort(
     (a, b) => a.row - b.row,
   );
   const detail = (match: (typeof listed)[number]): string => {
     const { row } = match;
-    if (!('sameAsRow' in match)) return t('imports.review.splitRow', { row });
+    if (match.sameAsRow === undefined) return t('imports.review.splitRow', { row });
     return match.sameAsRow === null
       ? t('imports.review.sameAsRoster', { row })
       : t('imports.review.sameAsRow', { row, other: match.sameAsRow });

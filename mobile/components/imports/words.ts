@@ -5,7 +5,7 @@ import { t } from '@/lib/i18n';
 export function readingLabel(reading: Reading): string {
   const [, slot, part] = /^parent(\d)(\w+)$/.exec(reading) ?? [];
   return part
-    ? t(`imports.parentFields.${part as ParentPart}`, { slot })
+    ? t(`imports.parentFields.${part as ParentPart}`, { slot: Number(slot) })
     : t(`imports.fields.${reading as Exclude<Reading, `parent${string}`>}`);
 }
 
