@@ -1,4 +1,5 @@
 import { LIMITS } from '@ymd/core/contract/limits';
+import { IMPORT_LIMITS } from '@ymd/core/imports/limits';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
@@ -202,8 +203,8 @@ test.each<[string, () => Promise<Uint8Array> | Uint8Array | string, number, stri
     'Row 3 has a quotation mark',
   ],
   ['too many bytes', () => Buffer.alloc(LIMITS.importBytes + 1, 'a'), 413, '20 MB'],
-  ['too many columns', () => 'a,'.repeat(LIMITS.importColumns + 1), 413, '2,000 columns'],
-  ['too many people', () => `Name\n${'Al Bay\n'.repeat(LIMITS.importPeople + 1)}`, 422, '20,000 rows'],
+  ['too many columns', () => 'a,'.repeat(IMPORT_LIMITS.columns + 1), 413, '2,000 columns'],
+  ['too many people', () => `Name\n${'Al Bay\n'.repeat(IMPORT_LIMITS.people + 1)}`, 422, '20,000 rows'],
   [
     'a workbook too large unzipped',
     () => workbookWith(' '.repeat(LIMITS.importUnzippedBytes)),

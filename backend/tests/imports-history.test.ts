@@ -32,6 +32,7 @@ test('a grid and a list of visits add their events and marks once, however often
   const admin = await ministry();
   expect(await importHistory(admin, GRID)).toMatchObject({
     created: { ...NOTHING, events: 3, marks: 6 },
+    span: { from: '2026-09-02', to: '2026-09-23' },
     newSeries: [],
     problems: [],
   });

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { IMPORT_KINDS, READINGS } from '../imports/fields';
 import { LIMITS } from './limits';
 import { defineRoutes } from './route';
-import { id, instant, itemsOf, requiredText } from './values';
+import { id, instant, itemsOf, plainDate, requiredText } from './values';
 
 const kind = z.enum(IMPORT_KINDS, 'Choose roster or attendance');
 const reading = z.enum(READINGS, 'That is not a field that can be imported').nullable();
@@ -51,6 +51,10 @@ const person = z.object({ row: z.int(), name: z.string() });
 
 const review = z.object({
   created,
+  span: z
+    .object({ from: plainDate, to: plainDate })
+    .nullable()
+    .describe('The first and last date of the attendance that was read'),
   newSchools: z.array(z.string()),
   newSeries: z.array(z.string()),
   matchedStudents: z.int(),

@@ -1,5 +1,6 @@
 import type { Day } from '../calendar/days';
 import { LIMITS } from '../contract/limits';
+import { IMPORT_LIMITS } from './limits';
 import { invalid, type Refusal } from '../contract/refusal';
 import { FIRST_GRADE, LAST_GRADE } from '../people/grades';
 import type { Named } from '../people/names';
@@ -94,7 +95,7 @@ export class Attendees {
         `several people in the file are called ${fullName(name)}, and this could be any of them`,
       );
     if (same[0]) return same[0];
-    if (++this.size > LIMITS.importPeople) throw tooMany('people', LIMITS.importPeople);
+    if (++this.size > IMPORT_LIMITS.people) throw tooMany('people', IMPORT_LIMITS.people);
     append(this.byName, nameKey(name), attendee);
     return attendee;
   }
@@ -117,7 +118,7 @@ export class FileEvents {
   }
 
   mark(event: FileEvent, attendee: Attendee): void {
-    if (++this.marks > LIMITS.importMarks) throw tooMany('marks', LIMITS.importMarks);
+    if (++this.marks > IMPORT_LIMITS.marks) throw tooMany('marks', IMPORT_LIMITS.marks);
     event.attendees.add(attendee);
     attendee.lastDay = Math.max(attendee.lastDay ?? event.day, event.day);
   }
@@ -139,7 +140,7 @@ export class FileEvents {
     const key = `${when.day}\0${keyword(series ?? '')}\0${sourceId ?? apart}`;
     let event = this.events.get(key);
     if (!event) {
-      if (this.events.size >= LIMITS.importEvents) throw tooMany('events', LIMITS.importEvents);
+      if (this.events.size >= IMPORT_LIMITS.events) throw tooMany('events', IMPORT_LIMITS.events);
       this.events.set(
         key,
         (event = {

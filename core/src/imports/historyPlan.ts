@@ -94,6 +94,8 @@ export async function planHistory(
     if (studentIds.size + event.guests > 0)
       events.push({ ...event, series: event.series ?? chosen, studentIds });
   }
+  const days = events.map(({ day }) => day);
+  if (days.length > 0) plan.span = { from: isoDay(Math.min(...days)), to: isoDay(Math.max(...days)) };
   const onDay = new Map<Day, Gathering[]>();
   for (const gathering of snapshot.gatherings) append(onDay, gathering.day, gathering);
   const matches = await matchEvents(events, onDay, context);

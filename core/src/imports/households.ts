@@ -17,7 +17,8 @@ export interface Member {
 /** More than this under one name is a label such as "Members", not a family. */
 const MOST_PARENTS = 6;
 
-export const notAParent = (name: Named): string => `${fullName(name)} is not a student, or the parent of one`;
+export const notAParent = (name: Named): string =>
+  `${fullName(name)} is neither a student nor a student’s parent`;
 
 function groupBy(members: readonly Member[], keyOf: (member: Member) => string): Map<string, Member[]> {
   const groups = new Map<string, Member[]>();

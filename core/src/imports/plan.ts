@@ -32,6 +32,7 @@ export interface ImportPlan {
   };
   /** What the file's own id column calls each student, so that a later file can tell namesakes apart. */
   sourceIds: Map<string, string>;
+  span: ImportReview['span'];
   added: ImportReview['added'];
   /** How many of the file's students were already there. */
   matchedStudents: number;
@@ -58,6 +59,7 @@ export function emptyPlan(): ImportPlan {
     marks: new Map(),
     fills: { students: new Map(), parents: new Map(), events: new Map() },
     sourceIds: new Map(),
+    span: null,
     added: [],
     matchedStudents: 0,
     nameMatches: [],
@@ -117,6 +119,7 @@ export function reviewOf(plan: ImportPlan, findings: Findings): ImportReview {
       events: plan.events.length,
       marks: [...plan.marks.values()].reduce((sum, studentIds) => sum + studentIds.length, 0),
     },
+    span: plan.span,
     newSchools: plan.schools.map(({ name }) => name),
     newSeries: plan.series.map(({ name }) => name),
     matchedStudents: plan.matchedStudents,

@@ -2,6 +2,7 @@ import { ageOn } from '../calendar/birthdays';
 import { schoolYearOf } from '../calendar/days';
 import type { OrderRead } from '../contract/imports';
 import { LIMITS } from '../contract/limits';
+import { IMPORT_LIMITS } from './limits';
 import { invalid } from '../contract/refusal';
 import type { Gender } from '../contract/values';
 import { FIRST_GRADE, LAST_GRADE } from '../people/grades';
@@ -146,9 +147,9 @@ export async function readRoster(table: Table, setting: Setting): Promise<Roster
       'A roster needs a column headed “Name”, or two headed “First name” and “Last name”. None were found.',
       'file',
     );
-  if (table.rows.length > LIMITS.importPeople)
+  if (table.rows.length > IMPORT_LIMITS.people)
     throw invalid(
-      `A roster can have at most ${LIMITS.importPeople.toLocaleString('en-US')} rows. Split the file.`,
+      `A roster can have at most ${IMPORT_LIMITS.people.toLocaleString('en-US')} rows. Split the file.`,
       'file',
     );
   const findings = new Findings();

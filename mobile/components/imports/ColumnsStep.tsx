@@ -3,15 +3,15 @@ import { DATE_COLUMN, FIELDS_OF, type ImportKind, type Reading } from '@ymd/core
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
-import { MenuRow } from '@/components/ui/Menu';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import type { Draft, ImportFlow } from '@/hooks/useImportFlow';
+import { ColumnRow } from './ColumnRow';
 import { FileChoices } from './FileChoices';
 import { LongGroup } from './LongGroup';
 import { StepBar } from './StepBar';
-import { readingLabel } from './words';
+import { headerOf, readingLabel } from './words';
 
 const COLUMNS_SHOWN = 16;
 
@@ -27,18 +27,10 @@ export function ColumnsStep({
   const { t } = useTranslation();
   const [editing, setEditing] = useState<{ column?: ColumnRead; open: boolean }>({ open: false });
   const { columns, rows } = draft.read;
-  const headerOf = ({ header, position }: ColumnRead): string =>
-    header || t('imports.columns.unnamed', { position });
   const readings: Reading[] =
     kind === 'attendance' ? [DATE_COLUMN, ...FIELDS_OF[kind]] : [...FIELDS_OF[kind]];
   const row = (column: ColumnRead): ReactElement => (
-    <MenuRow
-      key={column.position}
-      label={headerOf(column)}
-      detail={column.examples.join(' · ') || t('imports.columns.empty')}
-      value={column.field ? readingLabel(column.field) : undefined}
-      onPress={() => setEditing({ column, open: true })}
-    />
+    <ColumnRow key={column.position} column={column} onPress={() => setEditing({ column, open: true })} />
   );
   return (
     <Screen

@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
+import { formatDay } from '@/lib/dates';
 import { LongGroup } from './LongGroup';
 import { shareCsv } from './shareCsv';
 import { createdPhrases } from './words';
@@ -19,8 +20,9 @@ const someOf = (names: string[]): string =>
 /** What an import adds, before or after it is confirmed. */
 export function Additions({ result }: { result: ImportResult }): ReactElement {
   const { t } = useTranslation();
-  const { created, matchedStudents, filled, linked, newSchools, newSeries } = result;
+  const { created, matchedStudents, filled, linked, newSchools, newSeries, span } = result;
   const lines = [
+    span && t('imports.review.span', { from: formatDay(span.from), to: formatDay(span.to) }),
     newSchools.length > 0 && t('imports.review.schools', { names: someOf(newSchools) }),
     newSeries.length > 0 && t('imports.review.series', { names: someOf(newSeries) }),
     linked > 0 && t('imports.review.linked', { count: linked }),

@@ -18,9 +18,10 @@ const ORDERS: DateOrder[] = ['monthFirst', 'dayFirst'];
 function NameMatches({ flow, choices: { split = [] }, result }: Props): ReactElement {
   const { t } = useTranslation();
   // A row that was split is no longer a match, but must stay listed so that it can be joined again.
-  const listed: { row: number; name: string; sameAsRow?: number | null }[] = [...result.nameMatches, ...result.added.filter(({ row }) => split.includes(row))].sort(
-    (a, b) => a.row - b.row,
-  );
+  const listed: { row: number; name: string; sameAsRow?: number | null }[] = [
+    ...result.nameMatches,
+    ...result.added.filter(({ row }) => split.includes(row)),
+  ].sort((a, b) => a.row - b.row);
   const detail = (match: (typeof listed)[number]): string => {
     const { row } = match;
     if (match.sameAsRow === undefined) return t('imports.review.splitRow', { row });

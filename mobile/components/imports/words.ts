@@ -1,6 +1,10 @@
-import type { ImportResult } from '@ymd/core/contract/imports';
+import type { ColumnRead, ImportResult } from '@ymd/core/contract/imports';
 import type { ParentPart, Reading } from '@ymd/core/imports/fields';
 import { t } from '@/lib/i18n';
+
+export function headerOf({ header, position }: ColumnRead): string {
+  return header || t('imports.columns.unnamed', { position });
+}
 
 export function readingLabel(reading: Reading): string {
   const [, slot, part] = /^parent(\d)(\w+)$/.exec(reading) ?? [];

@@ -3,6 +3,7 @@ import { byId } from '@ymd/core/memo';
 import { chunks } from '../../db/database';
 import type { EventRecord, Stored, StudentRecord } from '../../db/kinds';
 import type { NewRecord, RecordTable } from '../../db/records';
+import { editsOf, fillFields } from '../../db/fills';
 import type { Store } from '../../db/store';
 import { correctRecentMarks, studentMarker } from '../attendance';
 import type { Actor } from '../context';
@@ -27,9 +28,9 @@ export async function applyPlan(actor: Actor, store: Store, plan: ImportPlan): P
   }
   async function fill(kind: FilledKind): Promise<Trace['filled'][FilledKind]> {
     const filled: Trace['filled'][FilledKind] = {};
-    for (const [id, edits] of await store[kind].edits([...plan.fills[kind].keys()])) {
+    for (const [id, edits] of await editsOf(store[kind], [...plan.fills[kind].keys()])) {
       const values = plan.fills[kind].get(id) ?? {};
-      await store[kind].fill(id, values);
+      await fillFields(store[kind], id, values);
       filled[id] = { fields: Object.keys(values), edits };
       await pause();
     }

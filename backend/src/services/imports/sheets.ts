@@ -2,7 +2,7 @@ import { isUtf8 } from 'node:buffer';
 import { Readable } from 'node:stream';
 import { setImmediate } from 'node:timers/promises';
 import type { FileChoices } from '@ymd/core/contract/imports';
-import { LIMITS } from '@ymd/core/contract/limits';
+import { IMPORT_LIMITS } from '@ymd/core/imports/limits';
 import { invalid } from '@ymd/core/contract/refusal';
 import { tidyCell } from '@ymd/core/imports/cells';
 import type { ImportKind } from '@ymd/core/imports/fields';
@@ -47,7 +47,7 @@ function parseRows(text: string, delimiter: string): Promise<Row[]> {
   const tidied = new Map<string, string>();
   const tidy = (cell: string): string => {
     let clean = tidied.get(cell);
-    if (clean === undefined && tidied.size < LIMITS.importPeople * 5)
+    if (clean === undefined && tidied.size < IMPORT_LIMITS.people * 5)
       tidied.set(cell, (clean = tidyCell(cell)));
     return clean ?? tidyCell(cell);
   };
@@ -61,14 +61,14 @@ function parseRows(text: string, delimiter: string): Promise<Row[]> {
         `Row ${number} has a quotation mark that is not closed. Fix it, or save the file again from a spreadsheet.`,
         'file',
       );
-    if (data.length > LIMITS.importColumns)
+    if (data.length > IMPORT_LIMITS.columns)
       throw tooBig(
-        `A file can have at most ${LIMITS.importColumns.toLocaleString('en-US')} columns. Split it by year.`,
+        `A file can have at most ${IMPORT_LIMITS.columns.toLocaleString('en-US')} columns. Split it by year.`,
       );
     const cells = data.map(tidy);
-    if (cells.some(Boolean) && rows.push({ number, cells }) > LIMITS.importRows)
+    if (cells.some(Boolean) && rows.push({ number, cells }) > IMPORT_LIMITS.rows)
       throw tooBig(
-        `A file can have at most ${LIMITS.importRows.toLocaleString('en-US')} rows. Split it by year.`,
+        `A file can have at most ${IMPORT_LIMITS.rows.toLocaleString('en-US')} rows. Split it by year.`,
       );
   };
   return new Promise<Row[]>((resolve, reject) => {
@@ -91,7 +91,7 @@ function separatorOf(kind: ImportKind, text: string): string {
       preview: HEADING_ROWS,
       skipEmptyLines: 'greedy',
     });
-    const rows = data.map((cells, number) => ({ number, cells: cells.slice(0, LIMITS.importColumns) }));
+    const rows = data.map((cells, number) => ({ number, cells: cells.slice(0, IMPORT_LIMITS.columns) }));
     return findHeadings(kind, { name: '', rows }).known;
   };
   const separators = ['', ',', ';', '\t'];

@@ -4,6 +4,7 @@ import { conflict } from '@ymd/core/contract/refusal';
 import { BLANKS } from '@ymd/core/imports/plan';
 import { byId } from '@ymd/core/memo';
 import { chunks } from '../../db/database';
+import { editsOf, fillFields } from '../../db/fills';
 import type { Store } from '../../db/store';
 import type { Actor } from '../context';
 import { laterWork } from './laterWork';
@@ -39,9 +40,13 @@ async function emptyFills(store: Store, trace: Trace, importedAt: string): Promi
   const pause = takeTurns();
   for (const kind of FILLED_KINDS) {
     const filled = trace.filled[kind];
-    for (const [id, edits] of await store[kind].edits(Object.keys(filled))) {
+    for (const [id, edits] of await editsOf(store[kind], Object.keys(filled))) {
       const fields = filled[id]?.fields.filter((field) => edits[field] === filled[id]?.edits[field]) ?? [];
-      await store[kind].fill(id, Object.fromEntries(fields.map((field) => [field, BLANKS[field] ?? null])));
+      await fillFields(
+        store[kind],
+        id,
+        Object.fromEntries(fields.map((field) => [field, BLANKS[field] ?? null])),
+      );
       await blankOnMarks(store, id, fields, importedAt);
       await pause();
     }
@@ -94,7 +99,7 @@ export async function undoImport(actor: Actor, store: Store, id: string): Promis
   const pause = takeTurns();
   for (const kind of ['events', 'parents', 'students', 'series', 'schools'] as const) {
     // One that was merged away since has a tombstone that points to its survivor, which must stay.
-    const ids = [...(await store[kind].edits(trace.added[kind])).keys()];
+    const ids = [...(await editsOf(store[kind], trace.added[kind])).keys()];
     for (const chunk of chunks(ids, DELETE_AT_ONCE)) {
       await store[kind].removeMany(chunk);
       await pause();

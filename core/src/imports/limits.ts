@@ -1,0 +1,8 @@
+/** Beside the limits on a file's bytes: a small file can still ask for a great deal. */
+export const IMPORT_LIMITS = {
+  rows: 500_000,
+  columns: 2000,
+  people: 20_000,
+  events: 20_000,
+  marks: 2_000_000,
+} as const;
