@@ -1,16 +1,12 @@
-import type { Fields, Stored } from './kinds';
+import type { Stored } from './kinds';
 import type { Stamps } from './merge';
 import type { RecordTable } from './records';
 import { rowsAmong } from './scope';
 
 /** Sets fields without stamping them, so that a person's edit wins even if it is still on its way. */
-export async function fillFields<Item extends Stored>(
-  table: RecordTable<Item>,
-  id: string,
-  values: Partial<Fields<Item>>,
-): Promise<void> {
+export async function fillFields(table: RecordTable<Stored>, id: string, values: object): Promise<void> {
   const scope = table['scope'];
-  const columns = { ...table.kind.codec.toRow(values as Partial<Item>), rev: scope.revision };
+  const columns = { ...table.kind.codec.toRow(values), rev: scope.revision };
   await scope.update(table.kind.table).set(columns).where('id', '=', id).execute();
 }
 

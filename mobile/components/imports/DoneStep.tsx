@@ -1,4 +1,6 @@
+import { isoDay, parseDay } from '@ymd/core/calendar/days';
 import type { ImportResult } from '@ymd/core/contract/imports';
+import { LIMITS } from '@ymd/core/contract/limits';
 import type { ImportKind } from '@ymd/core/imports/fields';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -7,6 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import type { Draft, ImportFlow } from '@/hooks/useImportFlow';
 import { useUndoImport } from '@/hooks/useImports';
+import { useStatsChoice } from '@/hooks/useStatsChoice';
 import { Additions, Problems } from './Outcome';
 import { StepBar } from './StepBar';
 
@@ -21,6 +24,20 @@ interface Props {
 export function DoneStep({ id, kind, flow, draft, result }: Props): ReactElement {
   const { t } = useTranslation();
   const { undo, undoing, error } = useUndoImport();
+  const stats = useStatsChoice();
+  // Stats opens on recent weeks, where an old history would seem to be missing.
+  const seeTrends = (): void => {
+    if (result.span) {
+      const { from, to } = result.span;
+      const earliest = isoDay(parseDay(to) - LIMITS.trendYears * 365);
+      stats.choose({
+        range: { from: from > earliest ? from : earliest, to },
+        seriesId: undefined,
+        groupId: undefined,
+      });
+    }
+    router.dismissTo('/stats');
+  };
   return (
     <Screen
       title={t('imports.done.title')}
@@ -29,7 +46,7 @@ export function DoneStep({ id, kind, flow, draft, result }: Props): ReactElement
         <StepBar error={error}>
           <Button
             label={t(kind === 'roster' ? 'imports.done.seeStudents' : 'imports.done.seeStats')}
-            onPress={() => router.dismissTo(kind === 'roster' ? '/students' : '/stats')}
+            onPress={kind === 'roster' ? () => router.dismissTo('/students') : seeTrends}
             className="grow"
           />
         </StepBar>
