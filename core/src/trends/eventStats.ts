@@ -5,29 +5,30 @@ import type { Day } from '../calendar/days';
 import type { Dimension, EventStats, Share, Slice } from '../contract/trends';
 import { ratioText } from './ratio';
 import { Scope } from './scope';
-import { countSlices, slicingBy } from './slicings';
+import { countSlices, sliceAt, slicingBy } from './slicings';
 
 const EVENTS_COMPARED = 8;
 
 /** Percentages are of the students marked by name, since nothing is known about a guest. */
-function sharesOf({ snapshot, counts }: Scope, event: Gathering, by: Dimension): Share[] {
-  const slicing = slicingBy(by, snapshot);
-  return Array.from(countSlices(slicing, event, counts), (count, index) => ({
-    ...(slicing.slices[index] as Slice),
-    count,
-    percent: (100 * count) / event.roll.seats.length,
-  })).filter(({ count }) => count > 0);
+function sharesOf(scope: Scope, event: Gathering, by: Dimension): Share[] {
+  const slicing = slicingBy(by, scope.snapshot);
+  return countSlices(scope, slicing, event)
+    .map((count, index) => ({
+      ...(slicing.slices[index] as Slice),
+      count,
+      percent: (100 * count) / event.roll.seats.length,
+    }))
+    .filter(({ count }) => count > 0);
 }
 
 function presentAt(snapshot: Snapshot, event: Gathering): EventStats['present'] {
   const { roll } = event;
   const bySchool = slicingBy('school', snapshot);
-  const schools = bySchool.sort(event);
   return snapshot.students
     .filter(({ seat }) => isOnRoll(roll, seat))
     .map(({ id, gender, seat }) => {
       const position = lowerBound(roll.seats, seat);
-      const school = bySchool.slices[schools[position] as number]?.key as string | null;
+      const school = bySchool.slices[sliceAt(bySchool, event, position)]?.key as string | null;
       return { id, gender, grade: roll.grades[position] || null, school };
     });
 }

@@ -5,7 +5,7 @@ import { newcomersIn } from './newcomers';
 import { comparedRanges } from './ranges';
 import { byFrequency } from './reach';
 import type { Scope } from './scope';
-import { slicingBy } from './slicings';
+import { sliceAt, slicingBy } from './slicings';
 import { whoCame } from './turnout';
 
 type Asked = Pick<NamesQuery, 'figure' | 'by' | 'key'>;
@@ -18,9 +18,8 @@ function cameAs(scope: Scope, range: DayRange, { by, key }: Asked): number[] {
   if (wanted < 0) throw notFound(by);
   const came = new Uint8Array(scope.counts.length);
   for (const event of scope.held(range)) {
-    const sliceOf = slicing.sort(event);
     event.roll.seats.forEach((seat, position) => {
-      if (sliceOf[position] === wanted) came[seat] = 1;
+      if (sliceAt(slicing, event, position) === wanted) came[seat] = 1;
     });
   }
   return scope.seatsWhere((seat) => came[seat] === 1);

@@ -5,6 +5,7 @@ import { type Day, isoDay } from '../calendar/days';
 import type { CountedEvent, NamedStudent, Names } from '../contract/trends';
 import { memo } from '../memo';
 import { studentsPerAdult } from './ratio';
+import { addSeats, bitsOf, countShared, noSeats, rollBits, type SeatBits } from './seatBits';
 
 export interface Filters {
   /** Only this series' events; null for only the events that are in no series. */
@@ -23,6 +24,8 @@ export function named({ id, firstName, lastName, preferredName }: SeatedStudent)
 export class Scope {
   /** 1 for each seat that counts. Adding it up, in place of testing it, keeps the loops free of branches. */
   readonly counts: Uint8Array;
+  private readonly bits: SeatBits;
+  private readonly scratch: SeatBits;
   private readonly membersAt = new Map<Gathering, number>();
 
   constructor(
@@ -32,6 +35,13 @@ export class Scope {
   ) {
     this.counts = new Uint8Array(snapshot.seatCount).fill(filters.members ? 0 : 1);
     for (const { seat } of filters.members ?? []) this.counts[seat] = 1;
+    this.scratch = noSeats(snapshot.seatCount);
+    this.bits = filters.members
+      ? bitsOf(
+          filters.members.map(({ seat }) => seat),
+          snapshot.seatCount,
+        )
+      : noSeats(snapshot.seatCount).fill(-1);
   }
 
   covers(event: Gathering): boolean {
@@ -53,15 +63,22 @@ export class Scope {
 
   /** The headcount: students marked present, and guests. */
   studentsAt(event: Gathering): number {
-    const { seats } = event.roll;
-    if (!this.filters.members) return seats.length + event.guests;
+    if (!this.filters.members) return event.roll.seats.length + event.guests;
     let members = this.membersAt.get(event);
-    if (members === undefined) this.membersAt.set(event, (members = sumAt(this.counts, seats)));
+    if (members === undefined)
+      this.membersAt.set(event, (members = countShared(rollBits(event.roll), this.bits)));
     return members;
   }
 
   visitsAt(events: readonly Gathering[]): number {
     return events.reduce((sum, event) => sum + this.studentsAt(event), 0);
+  }
+
+  /** Each student once, however many of the events they came to. Guests have no seat, so they are not among them. */
+  differentStudentsAt(events: readonly Gathering[]): number {
+    const came = this.scratch.fill(0);
+    for (const { roll } of events) addSeats(came, rollBits(roll));
+    return countShared(came, this.bits);
   }
 
   /** All visits over all events, never an average of averages. */
@@ -110,10 +127,4 @@ export class Scope {
       .slice(lowerBound(days, from), lowerBound(days, to + 1))
       .filter((event) => this.covers(event));
   }
-}
-
-function sumAt(values: Uint8Array, seats: Uint32Array): number {
-  let sum = 0;
-  for (let i = 0; i < seats.length; i++) sum += values[seats[i] as number] as number;
-  return sum;
 }

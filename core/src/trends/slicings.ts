@@ -1,24 +1,18 @@
+import type { Roll } from '../attendance/roll';
 import type { Gathering, SeatedSchool, SeatedStudent, Snapshot } from '../attendance/snapshot';
 import type { Series } from '../contract/events';
 import type { Dimension, Slice } from '../contract/trends';
 import { memo } from '../memo';
 import { FIRST_GRADE, GRADES } from '../people/grades';
+import type { Scope } from './scope';
 
 /** One way to split a roll. Each ends with the slice for those it knows nothing about. */
 export interface Slicing {
   slices: readonly Slice[];
-  /** For each student on the event's roll, the position of their slice. */
-  sort(event: Gathering): Uint32Array;
-}
-
-/** Looks each code up in a table, and answers `unknown` for those past its end. */
-function lookUp(codes: Uint8Array | Uint32Array, table: Uint32Array, unknown: number): Uint32Array {
-  const found = new Uint32Array(codes.length);
-  for (let i = 0; i < codes.length; i++) {
-    const code = codes[i] as number;
-    found[i] = code < table.length ? (table[code] as number) : unknown;
-  }
-  return found;
+  /** For each student on the event's roll, the code that `table` turns into their slice. */
+  codes(roll: Roll): Uint8Array | Uint32Array;
+  /** Positions in `slices`, by code. A code past its end is in the last slice. */
+  table(event: Gathering): Uint32Array;
 }
 
 /** A table from each record's seat to a slice, with `unknown` at the seats that nobody has now. */
@@ -42,7 +36,8 @@ const GRADE_TABLE = Uint32Array.from({ length: FIRST_GRADE + GRADES.length }, (_
 );
 const BY_GRADE: Slicing = {
   slices: [...GRADES.map((key) => ({ key, label: `Grade ${key}` })), { key: null, label: 'No grade' }],
-  sort: ({ roll }) => lookUp(roll.grades, GRADE_TABLE, GRADES.length),
+  codes: ({ grades }) => grades,
+  table: () => GRADE_TABLE,
 };
 
 const bySchool = memo((schools: readonly SeatedSchool[]): Slicing => {
@@ -50,7 +45,8 @@ const bySchool = memo((schools: readonly SeatedSchool[]): Slicing => {
   const table = seatTable(sorted, sorted.length, (_, index) => index);
   return {
     slices: [...sorted.map(({ id, name }) => ({ key: id, label: name })), { key: null, label: 'No school' }],
-    sort: ({ roll }) => lookUp(roll.schools, table, sorted.length),
+    codes: (roll) => roll.schools,
+    table: () => table,
   };
 });
 
@@ -64,7 +60,7 @@ const byGender = memo((students: readonly SeatedStudent[]): Slicing => {
   const table = seatTable(students, unspecified, ({ gender }) =>
     GENDER_SLICES.findIndex(({ key }) => key === gender),
   );
-  return { slices: GENDER_SLICES, sort: ({ roll }) => lookUp(roll.seats, table, unspecified) };
+  return { slices: GENDER_SLICES, codes: ({ seats }) => seats, table: () => table };
 });
 
 const bySeries = memo((series: readonly Series[]): Slicing => {
@@ -72,11 +68,12 @@ const bySeries = memo((series: readonly Series[]): Slicing => {
     ...inNameOrder(series).map(({ id, name }) => ({ key: id, label: name })),
     { key: null, label: 'Other events' },
   ];
-  const positions = new Map(slices.map(({ key }, index) => [key, index]));
+  // Whatever a student's grade, the event's series decides.
+  const tables = new Map(slices.map(({ key }, index) => [key, GRADE_TABLE.map(() => index)]));
   return {
     slices,
-    sort: ({ roll, seriesId }) =>
-      new Uint32Array(roll.seats.length).fill(positions.get(seriesId) ?? series.length),
+    codes: ({ grades }) => grades,
+    table: ({ seriesId }) => tables.get(seriesId) ?? new Uint32Array(),
   };
 });
 
@@ -93,12 +90,35 @@ export function slicingBy(dimension: Dimension, snapshot: Snapshot): Slicing {
   }
 }
 
-/** How many of an event's students fall in each slice, of those whose seat counts. */
-export function countSlices(slicing: Slicing, event: Gathering, counts: Uint8Array): Uint32Array {
-  const sliceOf = slicing.sort(event);
+/** The position in `slices` of the student at a position on the event's roll. */
+export function sliceAt(slicing: Slicing, event: Gathering, position: number): number {
+  return slicing.table(event)[slicing.codes(event.roll)[position] as number] ?? slicing.slices.length - 1;
+}
+
+function tally(slicing: Slicing, event: Gathering, counts: Uint8Array): number[] {
   const { seats } = event.roll;
-  const totals = new Uint32Array(slicing.slices.length);
-  for (let i = 0; i < seats.length; i++)
-    totals[sliceOf[i] as number]! += counts[seats[i] as number] as number;
+  const codes = slicing.codes(event.roll);
+  const table = slicing.table(event);
+  const last = slicing.slices.length - 1;
+  const totals = new Array<number>(last + 1).fill(0);
+  for (let i = 0; i < seats.length; i++) {
+    const code = codes[i] as number;
+    totals[code < table.length ? (table[code] as number) : last]! += counts[seats[i] as number] as number;
+  }
+  return totals;
+}
+
+const wholeTallies = memo((_slicing: Slicing) => new WeakMap<Gathering, number[]>());
+
+/** How many of an event's students fall in each slice. With no group the answer is the same for everyone, and is kept. */
+export function countSlices(
+  { counts, filters }: Scope,
+  slicing: Slicing,
+  event: Gathering,
+): readonly number[] {
+  if (filters.members) return tally(slicing, event, counts);
+  const known = wholeTallies(slicing);
+  let totals = known.get(event);
+  if (!totals) known.set(event, (totals = tally(slicing, event, counts)));
   return totals;
 }

@@ -4,7 +4,7 @@ import type { Day } from '../calendar/days';
 import type { Dimension, LeadershipSummary, Trend } from '../contract/trends';
 import { breakDown } from './breakdown';
 import { compare } from './comparison';
-import { weeklyFigures } from './points';
+import { pointsOf, summaryOf } from './points';
 import { daysEarlier, isoRange, YEAR_DAYS } from './ranges';
 import { Scope } from './scope';
 import { slicingBy } from './slicings';
@@ -12,8 +12,9 @@ import { slicingBy } from './slicings';
 export function trendOf(scope: Scope, range: DayRange, by?: Dimension): Trend {
   return {
     range: isoRange(range),
-    ...weeklyFigures(scope, range),
-    yearAgo: weeklyFigures(scope, daysEarlier(range, YEAR_DAYS)).points,
+    points: pointsOf(scope, range),
+    yearAgo: pointsOf(scope, daysEarlier(range, YEAR_DAYS)),
+    summary: summaryOf(scope, range),
     comparison: compare(scope, range),
     ...(by && breakDown(scope, range, by)),
   };

@@ -1,9 +1,9 @@
 import { type DayRange, HABIT_WEEKS, historyOf } from '../attendance/history';
 import { type Day, weekOf } from '../calendar/days';
 import { invalid } from '../contract/refusal';
-import type { TrendPoint, Week } from '../contract/trends';
+import type { Week } from '../contract/trends';
 import { newcomersIn } from './newcomers';
-import { weeklyFigures } from './points';
+import { pointOf } from './points';
 import { weekWithin } from './ranges';
 import type { Scope } from './scope';
 import { turnoutAt, whoCame } from './turnout';
@@ -40,7 +40,7 @@ export function weekBehind(
   const held = scope.held(days);
   const present = scope.namesOf(whoCame(scope, held));
   return {
-    point: weeklyFigures(scope, days).points[0] as TrendPoint,
+    point: pointOf(scope, monday, range),
     events: held.map((event) => scope.counted(event)),
     eventsWithoutRoll: scope.withoutRoll(days).map((event) => scope.counted(event)),
     present: present.items,
