@@ -10,7 +10,7 @@ import type {
   Week,
 } from '@ymd/core/contract/trends';
 import { parseDay } from '@ymd/core/calendar/days';
-import { groupMembers } from '@ymd/core/groups/members';
+import { evaluationOf } from '@ymd/core/groups/evaluation';
 import { byId } from '@ymd/core/memo';
 import { eventStats } from '@ymd/core/trends/eventStats';
 import { namesBehind } from '@ymd/core/trends/names';
@@ -33,7 +33,7 @@ async function scopeOf(store: Store, { seriesId, groupId }: TrendQuery): Promise
   const snapshot = await store.snapshot();
   return new Scope(snapshot, store.today, {
     seriesId: seriesId && found(snapshot.series, seriesId, 'series').id,
-    members: groupId === undefined ? undefined : groupMembers(snapshot, groupId, store.today),
+    members: groupId === undefined ? undefined : evaluationOf(snapshot, store.today).seatsIn(groupId),
   });
 }
 

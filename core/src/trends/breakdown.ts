@@ -16,15 +16,13 @@ export function breakDown(
 ): { breakdown: BreakdownLine[]; changes: SliceChange[] } {
   const slicing = slicingBy(by, scope.snapshot);
   const parts = [...slicing.slices, { key: GUESTS, label: 'Guests' }];
-  const counted = new Map<Gathering, readonly number[]>();
 
   /** The held events of some days, and each part's visits to them. */
   const totalsIn = (days?: DayRange): { held: Gathering[]; visits: number[] } => {
     const held = days ? scope.held(days) : [];
     const visits = parts.map(() => 0);
     for (const event of held) {
-      const counts = counted.get(event) ?? countSlices(scope, slicing, event);
-      counted.set(event, counts);
+      const counts = countSlices(scope, slicing, event);
       for (let part = 0; part < counts.length; part++) visits[part]! += counts[part] as number;
       visits[counts.length]! += scope.guestsAt(event);
     }

@@ -10,8 +10,8 @@ import { addSeats, bitsOf, countShared, noSeats, rollBits, type SeatBits } from 
 export interface Filters {
   /** Only this series' events; null for only the events that are in no series. */
   seriesId?: string | null;
-  /** Only these students, and no guests. */
-  members?: readonly { seat: number }[];
+  /** Only the students with a 1 at their seat, and no guests. It must never change, as counts are kept by it. */
+  members?: Uint8Array;
 }
 
 const daysOf = memo((gatherings: readonly Gathering[]) => Int32Array.from(gatherings, ({ day }) => day));
@@ -33,15 +33,15 @@ export class Scope {
     readonly today: Day,
     readonly filters: Filters = {},
   ) {
-    this.counts = new Uint8Array(snapshot.seatCount).fill(filters.members ? 0 : 1);
-    for (const { seat } of filters.members ?? []) this.counts[seat] = 1;
-    this.scratch = noSeats(snapshot.seatCount);
+    const { seatCount } = snapshot;
+    this.counts = filters.members ?? new Uint8Array(seatCount).fill(1);
     this.bits = filters.members
       ? bitsOf(
-          filters.members.map(({ seat }) => seat),
-          snapshot.seatCount,
+          this.seatsWhere(() => true),
+          seatCount,
         )
-      : noSeats(snapshot.seatCount).fill(-1);
+      : noSeats(seatCount).fill(-1);
+    this.scratch = noSeats(seatCount);
   }
 
   covers(event: Gathering): boolean {

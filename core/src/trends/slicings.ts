@@ -100,24 +100,24 @@ function tally(slicing: Slicing, event: Gathering, counts: Uint8Array): number[]
   const codes = slicing.codes(event.roll);
   const table = slicing.table(event);
   const last = slicing.slices.length - 1;
-  const totals = new Array<number>(last + 1).fill(0);
+  const totals = new Int32Array(last + 1);
   for (let i = 0; i < seats.length; i++) {
     const code = codes[i] as number;
     totals[code < table.length ? (table[code] as number) : last]! += counts[seats[i] as number] as number;
   }
-  return totals;
+  return Array.from(totals);
 }
 
-const wholeTallies = memo((_slicing: Slicing) => new WeakMap<Gathering, number[]>());
+const EVERYONE = {};
+const tallies = memo((_members: object) => memo((_slicing: Slicing) => new WeakMap<Gathering, number[]>()));
 
-/** How many of an event's students fall in each slice. With no group the answer is the same for everyone, and is kept. */
+/** How many of an event's students fall in each slice. It is kept until the event, the slices or the members change. */
 export function countSlices(
   { counts, filters }: Scope,
   slicing: Slicing,
   event: Gathering,
 ): readonly number[] {
-  if (filters.members) return tally(slicing, event, counts);
-  const known = wholeTallies(slicing);
+  const known = tallies(filters.members ?? EVERYONE)(slicing);
   let totals = known.get(event);
   if (!totals) known.set(event, (totals = tally(slicing, event, counts)));
   return totals;

@@ -100,7 +100,9 @@ describe('attendance', () => {
     const members = ministry.crowd(3);
     ministry.event('2026-10-07', { present: [...members, ...ministry.crowd(20)], guests: 4 });
     ministry.event('2026-10-11', { present: ministry.crowd(5) });
-    expect(trend(ministry, { weeks: 4, members }).points[2]).toMatchObject({
+    const seats = new Uint8Array(ministry.snapshot().seatCount);
+    for (const { seat } of members) seats[seat] = 1;
+    expect(trend(ministry, { weeks: 4, members: seats }).points[2]).toMatchObject({
       attendance: 1.5,
       uniqueStudents: 3,
     });
