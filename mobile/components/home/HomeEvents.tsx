@@ -11,13 +11,12 @@ import { Section } from '@/components/ui/Section';
 import { useEvents } from '@/hooks/useEvents';
 import { useCan } from '@/hooks/useMe';
 
-const UPCOMING_SHOWN = 2;
-
 export function HomeEvents({ today, upcoming }: Record<'today' | 'upcoming', MinistryEvent[]>): ReactElement {
   const { t } = useTranslation();
   const events = useEvents();
   const mayAdd = useCan('manageEvents');
-  const shown = [...today, ...upcoming.slice(0, UPCOMING_SHOWN)];
+  // Few enough that birthdays start on the first screen.
+  const shown = [...today, ...upcoming.slice(0, today.length > 0 ? 1 : 2)];
   const seeAll = { label: t('common.seeAll'), onPress: () => router.navigate('/events') };
   return (
     <Section

@@ -1,6 +1,6 @@
 import type { Parent } from '@ymd/core/contract/roster';
 import { byId } from '@ymd/core/memo';
-import { displayName } from '@ymd/core/people/names';
+import { byName, displayName } from '@ymd/core/people/names';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import UsersRound from 'lucide-react-native/icons/users-round';
@@ -30,6 +30,7 @@ export function ParentsScreen(): ReactElement {
     ({ studentIds }: Parent) =>
       studentIds
         .flatMap((id) => roster.get(id) ?? [])
+        .sort(byName)
         .map(displayName)
         .join(', '),
     [roster],

@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { Platform, View } from 'react-native';
+import { ListCell } from './ListCell';
 import { useRefreshControl } from './useRefreshControl';
 
 type Passed = 'data' | 'keyExtractor' | 'getItemType' | 'extraData' | 'onScroll';
@@ -31,6 +32,7 @@ export function List<Item>(props: ListProps<Item> & { band?: ReactNode }): React
   return (
     <FlashList
       {...list}
+      CellRendererComponent={ListCell}
       renderItem={({ item, index }) => (
         <View className={rowClass(rows, index === 0, index === lastIndex)}>
           {renderItem({ item, index, last: index === lastIndex })}

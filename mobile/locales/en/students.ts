@@ -63,7 +63,7 @@ export const students = {
   manage: {
     title: 'Record',
     archive: 'Archive',
-    archiveHint: 'Leaves groups and rolls, keeps their history',
+    archiveHint: 'Keeps their history',
     archivedToast: '{{name}} archived',
     restore: 'Restore',
     restoredToast: '{{name}} restored',
