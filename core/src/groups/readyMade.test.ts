@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { TODAY } from '../../testing/example';
 import { GroupedMinistry } from '../../testing/groups';
 import { checkRules } from './check';
-import { READY_MADE, readyMadeCounts, readyMadeMembers } from './readyMade';
+import { READY_MADE, readyMadeCounts, readyMadeLike, readyMadeMembers } from './readyMade';
 
 const names = (ministry: GroupedMinistry, key: string) =>
   readyMadeMembers(ministry.snapshot(), key, TODAY).map(({ firstName }) => firstName);
@@ -87,6 +87,17 @@ it('New this month, Birthdays this week and Missing details', () => {
   expect(names(ministry, 'newThisMonth')).toEqual(['Ava']);
   expect(names(ministry, 'birthdaysThisWeek')).toEqual(['Ava']);
   expect(names(ministry, 'missingDetails')).toEqual(['Ben']);
+});
+
+it('knows a ready-made group by its rules, until one is changed', () => {
+  const { match, rules } = READY_MADE[0]!;
+  expect(readyMadeLike({ match, rules: rules.map((rule) => ({ weeks: null, ...rule })) })?.key).toBe(
+    'drifting',
+  );
+  expect(readyMadeLike({ match: 'any', rules })).toBeUndefined();
+  expect(
+    readyMadeLike({ match, rules: rules.map((rule) => ({ ...rule, seriesId: 'sunday' })) }),
+  ).toBeUndefined();
 });
 
 it('offers eight groups that any ministry can save, even an empty one', () => {

@@ -91,6 +91,19 @@ export const READY_MADE: readonly ReadyMadeGroup[] = [
   },
 ];
 
+const signature = ({ match, rules }: RuleSet): string =>
+  JSON.stringify([
+    match,
+    rules.map(({ field, op, value, weeks, seriesId }) => [field, op, value, weeks, seriesId]),
+  ]);
+
+const BY_SIGNATURE = new Map(READY_MADE.map((group) => [signature(group), group]));
+
+/** The ready-made group that has exactly these rules. Its description says them better than a list does. */
+export function readyMadeLike(ruleSet: RuleSet): ReadyMadeGroup | undefined {
+  return BY_SIGNATURE.get(signature(ruleSet));
+}
+
 export function readyMadeCounts(snapshot: Snapshot, today: Day): ReadyMadeCount[] {
   const evaluation = evaluationOf(snapshot, today);
   return READY_MADE.map((group) => ({ ...group, memberCount: countSeats(evaluation.matching(group)) }));

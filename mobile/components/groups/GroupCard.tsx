@@ -1,5 +1,6 @@
 import type { Group } from '@ymd/core/contract/groups';
 import type { Catalog } from '@ymd/core/groups/catalog';
+import { readyMadeLike } from '@ymd/core/groups/readyMade';
 import { summaryOf } from '@ymd/core/groups/sentence';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -10,7 +11,7 @@ import { IconTile } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useUnsentRules } from '@/hooks/useGroups';
-import { GROUP_LOOKS } from './looks';
+import { lookOf } from './looks';
 import { PinButton } from './PinButton';
 
 export function GroupCard({ group, catalog }: { group: Group; catalog: Catalog }): ReactElement {
@@ -24,7 +25,7 @@ export function GroupCard({ group, catalog }: { group: Group; catalog: Catalog }
         onPress={() => router.push(`/groups/${id}`)}
         className="flex-1 flex-row items-center gap-3 py-3.5 pl-4 pr-1"
       >
-        <IconTile {...GROUP_LOOKS[type]} size={44} />
+        <IconTile {...lookOf(group)} size={44} />
         <View className="flex-1 gap-0.5">
           <Text variant="row" weight="bold">
             {name}
@@ -37,7 +38,7 @@ export function GroupCard({ group, catalog }: { group: Group; catalog: Catalog }
           </Text>
           {type === 'smart' && (
             <Text variant="meta" numberOfLines={2}>
-              {summaryOf(group, catalog)}
+              {readyMadeLike(group)?.description ?? summaryOf(group, catalog)}
             </Text>
           )}
         </View>

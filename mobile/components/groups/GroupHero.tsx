@@ -1,7 +1,9 @@
 import type { Group } from '@ymd/core/contract/groups';
-import { sentenceOf } from '@ymd/core/groups/sentence';
+import { readyMadeLike } from '@ymd/core/groups/readyMade';
+import { sentenceOf, summaryOf } from '@ymd/core/groups/sentence';
 import { router } from 'expo-router';
-import Check from 'lucide-react-native/icons/check';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Pencil from 'lucide-react-native/icons/pencil';
 import UserRoundSearch from 'lucide-react-native/icons/user-round-search';
 import { type ReactElement, useState } from 'react';
@@ -10,42 +12,40 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { useCan } from '@/hooks/useMe';
 import { useCatalog } from '@/hooks/useRules';
 
-const RULES_SHOWN = 4;
 const glass = { small: true, variant: 'glass', className: 'grow' } as const;
 
-function Rules({ group: { match, rules } }: { group: Group }): ReactElement {
+/** A line or two, so that the members stay in view. A tap lists every rule. */
+function Rules({ group }: { group: Group }): ReactElement {
   const { t } = useTranslation();
   const catalog = useCatalog();
-  const [all, setAll] = useState(false);
-  const shown = all ? rules : rules.slice(0, RULES_SHOWN);
+  const [open, setOpen] = useState(false);
+  const lines = open
+    ? group.rules.map((rule) => sentenceOf(rule, catalog))
+    : [readyMadeLike(group)?.description ?? summaryOf(group, catalog)];
   return (
-    <View className="gap-1.5 rounded-2xl bg-glass p-3">
-      {rules.length > 1 && (
-        <Text variant="label" tone="on-header-muted">
-          {t(`groups.check.${match}`)}
-        </Text>
-      )}
-      {shown.map((rule, index) => (
-        <View key={index} className="flex-row gap-2">
-          <View className="pt-[3px]">
-            <Icon as={Check} size={16} tone="gold" />
-          </View>
-          <Text tone="on-header" className="flex-1">
-            {sentenceOf(rule, catalog)}
+    <Touchable
+      aria-expanded={open}
+      onPress={() => setOpen(!open)}
+      className="min-h-11 flex-row gap-2 rounded-xl bg-glass px-3 py-2.5"
+    >
+      <View className="flex-1 gap-2">
+        {open && lines.length > 1 && (
+          <Text variant="label" tone="gold">
+            {t(`groups.check.${group.match}`)}
           </Text>
-        </View>
-      ))}
-      {shown.length < rules.length && (
-        <Button
-          {...glass}
-          label={t('groups.detail.moreRules', { count: rules.length - shown.length })}
-          onPress={() => setAll(true)}
-        />
-      )}
-    </View>
+        )}
+        {lines.map((line, index) => (
+          <Text key={index} tone="on-header" numberOfLines={open ? undefined : 2}>
+            {line}
+          </Text>
+        ))}
+      </View>
+      <Icon as={open ? ChevronUp : ChevronDown} tone="on-header-muted" />
+    </Touchable>
   );
 }
 

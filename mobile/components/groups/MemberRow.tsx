@@ -17,12 +17,12 @@ interface Props {
 
 export function MemberRow({ student, reason, onWhy, last }: Props): ReactElement {
   const { t } = useTranslation();
+  const lastContact = useLastContact(student.id);
   const label = t('groups.check.why', { name: displayName(student) });
   return (
     <StudentRow
       student={student}
-      detail={reason ?? undefined}
-      note={useLastContact(student.id)}
+      note={[reason, lastContact].filter(Boolean).join('\n')}
       last={last}
       trailing={
         onWhy && <IconButton icon={ListChecks} variant="plain" label={label} onPress={() => onWhy(student)} />

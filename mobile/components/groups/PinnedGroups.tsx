@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MenuGroup, MenuRow } from '@/components/ui/Menu';
 import { useGroups, usePins } from '@/hooks/useGroups';
-import { GROUP_LOOKS } from './looks';
+import { lookOf } from './looks';
 
 export function PinnedGroups(): ReactElement {
   const { t } = useTranslation();
@@ -11,13 +11,13 @@ export function PinnedGroups(): ReactElement {
   const groups = useGroups().items.filter(({ id }) => pinned.includes(id));
   return (
     <MenuGroup title={t('groups.pinned')}>
-      {groups.map(({ id, name, type, memberCount }) => (
+      {groups.map((group) => (
         <MenuRow
-          key={id}
-          {...GROUP_LOOKS[type]}
-          label={name}
-          value={t('groups.members', { count: memberCount })}
-          onPress={() => router.push(`/groups/${id}`)}
+          key={group.id}
+          {...lookOf(group)}
+          label={group.name}
+          value={t('groups.members', { count: group.memberCount })}
+          onPress={() => router.push(`/groups/${group.id}`)}
         />
       ))}
     </MenuGroup>

@@ -1,5 +1,6 @@
 import type { Group } from '@ymd/core/contract/groups';
 import type { FieldDefinition } from '@ymd/core/groups/fields/definition';
+import { readyMadeLike } from '@ymd/core/groups/readyMade';
 import Cake from 'lucide-react-native/icons/cake';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import DoorOpen from 'lucide-react-native/icons/door-open';
@@ -40,3 +41,8 @@ export const READY_MADE_LOOKS: Record<string, Look> = {
   birthdaysThisWeek: { icon: Cake, tint: 'pink' },
   missingDetails: { icon: FilePenLine, tint: 'grey' },
 };
+
+/** A group that still has a ready-made one's rules keeps its icon. */
+export function lookOf(group: Group): Look {
+  return READY_MADE_LOOKS[readyMadeLike(group)?.key ?? ''] ?? GROUP_LOOKS[group.type];
+}

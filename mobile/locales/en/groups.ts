@@ -98,8 +98,6 @@ export const groups = {
       smart: 'Students join by themselves as soon as they fit the rules.',
       managed: 'Members are picked by hand.',
     },
-    moreRules_one: 'Show {{count}} more rule',
-    moreRules_other: 'Show {{count}} more rules',
   },
   sort: {
     title: 'Sort members',
