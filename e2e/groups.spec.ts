@@ -4,18 +4,16 @@ import { parseDay } from '@ymd/core/calendar/days';
 import { instantAt } from '@ymd/core/calendar/zones';
 import type { Rule } from '@ymd/core/contract/groups';
 import { openAs } from './support/app';
+import { addStudent, button, field } from './support/roster';
 import { expect, expectAccessible, test } from './support/test';
 
 const NINTH_UP: Rule = { field: 'grade', op: 'gte', value: 9 };
 
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: typeof name === 'string' });
 const option = (page: Page, name: string | RegExp) => page.getByRole('dialog').getByRole('radio', { name });
 const shown = (page: Page, text: string) => page.getByText(text, { exact: true }).filter({ visible: true });
 
 async function roster(admin: Member) {
-  const add = (firstName: string, grade: number | null) =>
-    admin.call('students.create', { body: { firstName, lastName: 'Reyes', grade } });
+  const add = (name: string, grade: number | null) => addStudent(admin, `${name} Reyes`, { grade });
   return {
     ava: await add('Ava', 9),
     ben: await add('Ben', 8),
@@ -36,9 +34,9 @@ const smart = (admin: Member, name: string, rules: Rule[]) =>
   admin.call('groups.create', { body: { name, type: 'smart', rules } });
 const savedGroups = async (admin: Member) => (await admin.call('groups.list')).items;
 
-async function addRule(page: Page, field: string) {
+async function addRule(page: Page, label: string) {
   await button(page, 'Add a rule').click();
-  await page.getByRole('dialog', { name: 'Add a rule' }).getByText(field, { exact: true }).click();
+  await page.getByRole('dialog', { name: 'Add a rule' }).getByText(label, { exact: true }).click();
 }
 
 test('Drifting is four taps from Home, says why, and is then an ordinary group', async ({ page, admin }) => {
@@ -82,7 +80,7 @@ test('Acceptance check 6: a grade-9 student marked present today joins a group b
   await openAs(page, admin, '/groups');
   await button(page, 'New group').click();
   await button(page, /^Smart group/).click();
-  await page.getByLabel('Name', { exact: true }).fill('High school');
+  await field(page, 'Name').fill('High school');
 
   await addRule(page, 'Grade');
   await expect(shown(page, '2 of 4 students')).toBeVisible();
@@ -131,7 +129,7 @@ test('Acceptance check 12: the Students list shows only a smart group’s member
   await expect(names).toHaveText(['Cal Reyes']);
 
   await button(page, /smart group/i).click();
-  await page.getByLabel('Name', { exact: true }).fill('Juniors');
+  await field(page, 'Name').fill('Juniors');
   await button(page, 'Save').click();
   await expect(button(page, /^Cal Reyes.*In High school/)).toBeVisible();
   expect((await savedGroups(admin))[1]?.rules).toContainEqual({
@@ -206,7 +204,7 @@ test('a managed group is picked with select-all, changed, duplicated and deleted
   await openAs(page, admin, '/groups');
   await button(page, 'Make your first group').click();
   await button(page, /^Managed group/).click();
-  await page.getByLabel('Name', { exact: true }).fill('Band');
+  await field(page, 'Name').fill('Band');
   await button(page, 'Choose students').click();
   await button(page, 'Select all').click();
   await button(page, 'Done').click();

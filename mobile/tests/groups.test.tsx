@@ -1,7 +1,9 @@
 import type { Member } from '@ymd/backend/testing/client';
 import type { Rule } from '@ymd/core/contract/groups';
+import { byId } from '@ymd/core/memo';
 import { router } from 'expo-router';
 import { act, screen, waitFor } from 'expo-router/testing-library';
+import { memberOrders, sortMembers } from '@/components/groups/memberOrders';
 import { listKey } from '@/lib/queryKeys';
 import { account } from '@/stores/session';
 import { setSignal } from './fakes/network';
@@ -71,13 +73,10 @@ test('a volunteer can ask why through nested groups, but cannot edit', async () 
   expect(screen.queryByRole('button', { name: 'Edit rules' })).toBeNull();
 });
 
-test('members are sorted, searched, and copied into a managed group', async () => {
+test('all members are copied into a managed group, whatever the search shows', async () => {
   const { admin, older, ava, cal } = await ministry();
   const names = () => screen.getAllByText(/^(Ava Young|Cal Adams)$/).map(({ props }) => props.children);
   await openAs(admin, `/groups/${older.id}`);
-  await press('Sort members');
-  await press('Last name', 'radio');
-  await waitFor(() => expect(names()).toEqual(['Cal Adams', 'Ava Young']));
   await type('Search members', 'you');
   await waitFor(() => expect(names()).toEqual(['Ava Young']));
 
@@ -106,4 +105,30 @@ test('without a signal, a group never opened shows its last members and their ti
   await screen.findByText(/^Last updated Wed, Oct 14/);
   await act(async () => router.push(`/students/${ava.id}`));
   await screen.findByRole('button', { name: /^Older.*Grade 9/ });
+});
+
+test('members can be sorted by a figure that the rules compare, with unknowns last', async () => {
+  const { admin } = await ministry();
+  await admin.call('students.create', {
+    body: { firstName: 'Dee', lastName: 'Ávila', birthDate: '2010-01-01' },
+  });
+  await admin.call('students.create', {
+    body: { firstName: 'Eli', lastName: 'Zane', birthDate: '2013-01-01' },
+  });
+  const rules: Rule[] = [{ field: 'age', op: 'gte', value: 12 }, NINTH_UP];
+  const matches = byId((await admin.call('groups.preview', { body: { match: 'any', rules } })).items);
+  const students = (await admin.call('students.list')).items.filter(({ id }) => matches.has(id));
+  const sorted = memberOrders(rules).map(({ value, label }) => [
+    label,
+    sortMembers(students, value, matches)
+      .map(({ firstName }) => firstName)
+      .join(' '),
+  ]);
+  expect(Object.fromEntries(sorted)).toEqual({
+    'First name': 'Ava Cal Dee Eli',
+    'Last name': 'Cal Dee Ava Eli',
+    Grade: 'Ava Cal Dee Eli',
+    'Age, high to low': 'Dee Eli Ava Cal',
+    'Age, low to high': 'Eli Dee Ava Cal',
+  });
 });

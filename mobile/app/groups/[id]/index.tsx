@@ -1,9 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { GroupScreen } from '@/components/groups/GroupScreen';
-import { WithGroup } from '@/components/groups/WithGroup';
+import { WithRecord } from '@/components/ui/WithRecord';
+import { useGroup } from '@/hooks/useGroups';
 
 export default function GroupDetail(): ReactElement {
   const { id, show } = useLocalSearchParams<{ id: string; show?: string }>();
-  return <WithGroup id={id}>{(group) => <GroupScreen group={group} show={show} />}</WithGroup>;
+  return <WithRecord query={useGroup(id)}>{(group) => <GroupScreen group={group} show={show} />}</WithRecord>;
 }

@@ -1,15 +1,17 @@
 import { groupFields } from '@ymd/core/contract/groups';
 import { LIMITS } from '@ymd/core/contract/limits';
 import { READY_MADE } from '@ymd/core/groups/readyMade';
+import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LastUpdated } from '@/components/sync/LastUpdated';
 import { MenuGroup, MenuRow } from '@/components/ui/Menu';
 import { Screen } from '@/components/ui/Screen';
+import { WithRecord } from '@/components/ui/WithRecord';
 import { useApiQuery } from '@/hooks/useApiQuery';
-import { draftOf, type GroupDraft } from '@/hooks/useGroups';
+import { draftOf, type GroupDraft, useGroup } from '@/hooks/useGroups';
+import { useCan } from '@/hooks/useMe';
 import { GROUP_LOOKS, READY_MADE_LOOKS } from '../looks';
-import { WithGroup } from '../WithGroup';
 import { GroupEditor } from './GroupEditor';
 
 const BLANK: GroupDraft = { name: '', type: 'smart', match: 'all', rules: [], memberIds: [] };
@@ -56,26 +58,24 @@ function StartingPoints({ onPick }: { onPick: (draft: GroupDraft) => void }): Re
   );
 }
 
-interface Props {
-  /** Rules as JSON, from the filters of the Students list. */
-  rules?: string;
-  /** The id of a group to duplicate. */
-  copy?: string;
-}
-
-export function NewGroupScreen({ rules, copy }: Props): ReactElement {
+/** Opens on the starting points, unless the link brings `rules` as JSON or the id of a group to `copy`. */
+export function NewGroupScreen(): ReactElement {
   const { t } = useTranslation();
+  const { rules, copy } = useLocalSearchParams<{ rules?: string; copy?: string }>();
+  const allowed = useCan('manageGroups');
+  const original = useGroup(copy);
   const [start, setStart] = useState<GroupDraft | null>(null);
-  if (rules) return <GroupEditor initial={{ ...BLANK, rules: rulesFrom(rules) }} />;
-  if (copy)
+
+  if (copy || !allowed)
     return (
-      <WithGroup id={copy}>
+      <WithRecord query={original} allowed={allowed}>
         {(group) => {
           const name = t('groups.editor.copyName', { name: group.name }).slice(0, LIMITS.nameLength);
           return <GroupEditor initial={{ ...draftOf(group), name }} />;
         }}
-      </WithGroup>
+      </WithRecord>
     );
+  if (rules) return <GroupEditor initial={{ ...BLANK, rules: rulesFrom(rules) }} />;
   if (start) return <GroupEditor initial={start} onUntouchedBack={() => setStart(null)} />;
   return <StartingPoints onPick={setStart} />;
 }
