@@ -39,10 +39,11 @@ export function printedPage({ title, subtitle, body, landscape = false }: PagePa
   .number { text-align: right; }
   .mark { text-align: center; }
   .report { font-size: 9pt; }
-  .report .muted { font-size: 7.5pt; font-weight: normal; }
-  .report .tally { width: 1%; font-size: 9pt; }
+  .report .mark { padding-inline: 2pt; }
+  .event { display: block; max-width: 29pt; margin: auto; overflow: hidden; font-size: 6pt; font-weight: normal; white-space: nowrap; text-overflow: ellipsis; }
+  .report .tally { width: 1%; }
   td.tally, td.phone, td.date { white-space: nowrap; }
-  td.email, td.longText { overflow-wrap: anywhere; }
+  td.longText { min-width: 120pt; overflow-wrap: anywhere; }
 </style>
 </head>
 <body><header><h1>${title}</h1><p class="muted">${subtitle}</p></header>${body}</body>

@@ -24,11 +24,13 @@ function sheetsOf(columns: readonly ReportColumn[]): ReportColumn[][] {
   return sheets;
 }
 
-function inked(value: Cell, kind: Kind, region: string): string | null {
+function inked(value: Cell, kind: Kind, region: string): Html | string | null {
   if (value === null) return null;
   if (kind === 'tick') return value ? '☑' : '☐';
   if (kind === 'mark') return value ? '✓' : null;
-  return cellText(value, kind, region);
+  const text = cellText(value, kind, region);
+  // An address that must wrap does so at its @, not in the middle of a word.
+  return kind === 'email' ? html`${text.split(/(?=@)/).map((part) => html`${part}<wbr />`)}` : text;
 }
 
 // prettier-ignore
@@ -38,7 +40,7 @@ function table(rows: readonly ReportRow[], columns: readonly ReportColumn[], reg
     return { ...column, ...headingOf(column), kind, style: COLUMN_SHAPES[kind].centred ? 'mark' : kind };
   });
   const head = styled.map(({ title, detail = null, style }) =>
-    html`<th class="${style}">${title}${detail && html`<br><span class="muted">${detail}</span>`}</th>`);
+    html`<th class="${style}">${title}${detail && html`<span class="event muted">${detail}</span>`}</th>`);
   const body = rows.map((row, at) => {
     const cells = styled.map(({ key, kind, style }) => html`<td class="${style}">${inked(row[key] ?? null, kind, region)}</td>`);
     return html`<tr><td class="tally muted">☐ ${at + 1}</td>${cells}</tr>`;

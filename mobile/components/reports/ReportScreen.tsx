@@ -54,7 +54,13 @@ export function ReportScreen({ list }: { list: NameList }): ReactElement {
       scroll={false}
       title={title}
       subtitle={subtitle}
-      actions={<IconButton icon={Columns3} label={t('reports.columns.title')} onPress={() => setChoosingColumns(true)} />}
+      actions={
+        <IconButton
+          icon={Columns3}
+          label={t('reports.columns.title')}
+          onPress={() => setChoosingColumns(true)}
+        />
+      }
       bottomBar={query.data && total > 0 && <ReportBar view={view} heading={heading} stale={stale} />}
     >
       <View className="gap-1 px-4 pt-3">

@@ -1,5 +1,7 @@
+import ChevronsRight from 'lucide-react-native/icons/chevrons-right';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
 import { useWidth } from '@/hooks/useWidth';
 import { columnWindow, WINDOW_STEP } from './columnWindow';
 import { Frozen, TwoWayList } from './TwoWayList';
@@ -36,7 +38,8 @@ export function Table<Row>({
   isHighlighted,
 }: Props<Row>): ReactElement {
   const [room, onLayout] = useWidth();
-  const [offset, setOffset] = useState(0);
+  // Null until the table is first scrolled sideways.
+  const [offset, setOffset] = useState<number | null>(null);
   const textScale = Math.min(2, Math.max(1, useWindowDimensions().fontScale));
 
   const frozenWidth = Math.round(
@@ -44,7 +47,8 @@ export function Table<Row>({
   );
   const scale = Math.max(textScale, (room - frozenWidth) / sum(columns.map(({ width }) => width)));
   const widths = columns.map(({ width }) => Math.floor(width * scale));
-  const { first, end, before } = columnWindow(widths, offset, room);
+  const { first, end, before } = columnWindow(widths, offset ?? 0, room);
+  const width = Math.max(room, frozenWidth + sum(widths));
 
   const line = (
     role: 'columnheader' | 'cell',
@@ -75,7 +79,7 @@ export function Table<Row>({
     <View className="flex-1 overflow-hidden rounded-card border border-line bg-card">
       <View role="table" aria-label={label} className="flex-1" onLayout={onLayout}>
         <TwoWayList
-          width={Math.max(room, frozenWidth + sum(widths))}
+          width={width}
           rows={rows}
           rowKey={rowKey}
           header={line('columnheader', 'bg-card', 'border-b border-outline', ({ header }) => header)}
@@ -85,9 +89,17 @@ export function Table<Row>({
             )
           }
           footer={line('cell', 'bg-card', 'border-t border-outline', ({ footer }) => footer)}
-          onSideways={(x) => setOffset(Math.round(x / WINDOW_STEP) * WINDOW_STEP)}
+          onSideways={(x) =>
+            (x > 0 || offset !== null) && setOffset(Math.round(x / WINDOW_STEP) * WINDOW_STEP)
+          }
         />
       </View>
+      {/* Columns can end exactly at the card's edge, which would hide that there are more. */}
+      {width > room && offset === null && (
+        <View pointerEvents="none" className="absolute right-0 top-9 rounded-l-full bg-primary py-1 pl-0.5">
+          <Icon as={ChevronsRight} size={16} tone="on-primary" />
+        </View>
+      )}
     </View>
   );
 }
