@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { MomentForm } from '@/components/moments/MomentForm';
 import { MomentRow } from '@/components/moments/MomentRow';
 import { Card } from '@/components/ui/Card';
-import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
+import { WithRecord } from '@/components/ui/WithRecord';
 import { findIn } from '@/hooks/useList';
 import { useMe } from '@/hooks/useMe';
 import { useMoments } from '@/hooks/useMoments';
@@ -14,17 +14,19 @@ export default function MomentScreen(): ReactElement {
   const { t } = useTranslation();
   const me = useMe();
   const found = findIn(useMoments(), useLocalSearchParams<{ id: string }>().id);
-  if (found.data && (found.data.staffId === me.id || me.role === 'admin'))
-    return <MomentForm moment={found.data} />;
   return (
-    <Screen title={t('moments.one')}>
-      <QueryState query={found}>
-        {(moment) => (
-          <Card flush>
-            <MomentRow whole last moment={moment} />
-          </Card>
-        )}
-      </QueryState>
-    </Screen>
+    <WithRecord query={found}>
+      {(moment) =>
+        moment.staffId === me.id || me.role === 'admin' ? (
+          <MomentForm moment={moment} />
+        ) : (
+          <Screen title={t('moments.one')}>
+            <Card flush>
+              <MomentRow whole last moment={moment} />
+            </Card>
+          </Screen>
+        )
+      }
+    </WithRecord>
   );
 }

@@ -7,8 +7,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Badge } from '@/components/ui/Badge';
-import { IconTile } from '@/components/ui/Icon';
+import { Icon, IconTile } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useMe } from '@/hooks/useMe';
@@ -37,11 +36,13 @@ export function MomentRow({ moment, studentId, whole, last }: Props): ReactEleme
   const type = t(`moments.types.${moment.type}`);
   const others = moment.studentIds.flatMap((id) => (id !== studentId && students.get(id)) || []);
   const names = fewNames(others.map(displayName));
+  const isPrivate = moment.visibility === 'private';
   const details = [
     studentId === undefined && type,
     formatRelativeDay(moment.occurredOn, isoDay(today)),
     moment.staffId === me.id ? t('moments.you') : author && displayName(author),
     studentId !== undefined && names && t('moments.with', { names }),
+    isPrivate && t('moments.visibilities.private'),
   ];
 
   const box = `flex-row gap-3 px-4 py-3 ${last ? '' : 'border-b border-line'}`;
@@ -49,13 +50,11 @@ export function MomentRow({ moment, studentId, whole, last }: Props): ReactEleme
     <>
       <IconTile {...MOMENT_LOOKS[moment.type]} />
       <View className="flex-1 gap-0.5">
-        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+        <View className="flex-row items-start justify-between gap-2">
           <Text variant="row" weight="semibold" className="shrink">
             {studentId === undefined ? names : type}
           </Text>
-          {moment.visibility === 'private' && (
-            <Badge icon={Lock} label={t('moments.visibilities.private')} className="-my-0.5" />
-          )}
+          {isPrivate && <Icon as={Lock} size={16} />}
         </View>
         <Text variant="meta">{details.filter(Boolean).join(' · ')}</Text>
         <Text numberOfLines={whole ? undefined : 3}>{moment.body}</Text>

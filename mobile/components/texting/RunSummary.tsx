@@ -2,15 +2,16 @@ import { type Run, setStopped, tally } from '@ymd/core/texting/run';
 import { router } from 'expo-router';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import Pause from 'lucide-react-native/icons/pause';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { BottomBar } from '@/components/ui/BottomBar';
 import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { IconTile } from '@/components/ui/Icon';
 import { MenuGroup, MenuRow } from '@/components/ui/Menu';
 import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
 import { useNameActions } from '@/hooks/useNameActions';
 import { fewNames } from '@/lib/fewNames';
 import { goBack } from '@/lib/navigation';
@@ -53,10 +54,12 @@ export function RunSummary({ run }: { run: Run }): ReactElement {
 
   return (
     <Screen title={title} bottomBar={bar}>
-      <EmptyState
-        icon={parts.left.length > 0 ? Pause : CheckCheck}
-        title={t('texting.run.texted', { count: reached.studentIds.length })}
-      />
+      <View className="items-center gap-3 py-6">
+        <IconTile icon={CheckCheck} tint={parts.texted.length > 0 ? 'green' : 'grey'} size={72} />
+        <Text variant="heading" role="heading" className="text-center">
+          {t('texting.run.texted', { count: reached.studentIds.length })}
+        </Text>
+      </View>
       <LastStep run={run} />
       <MenuGroup>
         {rows.map(

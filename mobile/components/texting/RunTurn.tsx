@@ -121,6 +121,13 @@ export function RunTurn({ run, text, directory }: Props): ReactElement {
       ) : (
         <Notice tone="warning" message={t('texting.run.outdated')} />
       )}
+      {at + 1 < total && (
+        <Text variant="meta" className="px-1">
+          {t('texting.run.upNext', {
+            names: fewNames(run.texts.slice(at + 1).flatMap(({ names }) => names)),
+          })}
+        </Text>
+      )}
     </Screen>
   );
 }

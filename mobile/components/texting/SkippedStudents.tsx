@@ -1,5 +1,5 @@
 import type { Student } from '@ymd/core/contract/roster';
-import { displayName } from '@ymd/core/people/names';
+import { calledName, displayName } from '@ymd/core/people/names';
 import {
   type Addressing,
   type Directory,
@@ -22,6 +22,7 @@ import { Text } from '@/components/ui/Text';
 import { useCan } from '@/hooks/useMe';
 import { useNameActions } from '@/hooks/useNameActions';
 import type { Recipients } from '@/hooks/useRecipients';
+import { fewNames } from '@/lib/fewNames';
 import { t } from '@/lib/i18n';
 
 const SHOWN = 4;
@@ -68,7 +69,7 @@ export function SkippedStudents({
       to.audience === 'students' ? findLines(directory, { studentIds, audience: 'parents' }).lines : [];
     return {
       students: studentsNamed(directory, studentIds),
-      viaParents: [...new Set(lines.map(({ student }) => student.id))],
+      viaParents: [...new Set(lines.map(({ student }) => student))],
     };
   }, [directory, skipped, to.audience]);
   if (students.length === 0) return null;
@@ -99,8 +100,10 @@ export function SkippedStudents({
         <Button
           small
           variant="secondary"
-          label={t('texting.skipped.textParents', { count: viaParents.length })}
-          onPress={() => openComposer({ title, studentIds: viaParents }, { audience: 'parents' })}
+          label={t('texting.skipped.textParents', { names: fewNames(viaParents.map(calledName)) })}
+          onPress={() =>
+            openComposer({ title, studentIds: viaParents.map(({ id }) => id) }, { audience: 'parents' })
+          }
         />
       )}
       <Sheet tall open={listing} onClose={() => setListing(false)} title={heading}>
