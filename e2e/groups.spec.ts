@@ -53,7 +53,7 @@ test('Drifting is four taps from Home, says why, and is then an ordinary group',
   await button(page, 'New group').click();
   await button(page, /^Drifting.* 1$/).click();
   await button(page, 'Save').click();
-  await expect(button(page, /^Ava Reyes, .*, Came 6 of 8 weeks, then missed 3$/)).toBeVisible();
+  await expect(button(page, 'Ava Reyes, Came 6 of 8 weeks, then missed 3')).toBeVisible();
   await expectAccessible(page);
 
   await button(page, 'Pin Drifting to Home').click();
@@ -63,7 +63,7 @@ test('Drifting is four taps from Home, says why, and is then an ordinary group',
   await expect(button(page, '1 would join')).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Save').click();
-  await expect(button(page, /^Ben Reyes, .*, Came 8 of 8 weeks$/)).toBeVisible();
+  await expect(button(page, 'Ben Reyes, Came 8 of 8 weeks')).toBeVisible();
 
   await button(page, 'Back').click();
   await page.getByRole('tab', { name: 'Home' }).click();
@@ -89,7 +89,7 @@ test('Acceptance check 6: a grade-9 student marked present today joins a group b
   await expect(shown(page, 'Since Wed, Sep 16')).toBeVisible();
   await expect(shown(page, '1 of 4 students')).toBeVisible();
   await button(page, 'Save').click();
-  await expect(button(page, /^Cal Reyes, .*, Grade 11 · Last came 28 days ago$/)).toBeVisible();
+  await expect(button(page, 'Cal Reyes, Grade 11 · Last came 28 days ago')).toBeVisible();
   expect(await savedGroups(admin)).toMatchObject([
     { match: 'all', rules: [NINTH_UP, { field: 'attendedLastNWeeks', op: 'eq', value: 4 }] },
   ]);
@@ -109,7 +109,7 @@ test('Acceptance check 6: a grade-9 student marked present today joins a group b
   await button(page, 'Back').click();
   await page.getByRole('tab', { name: 'Groups' }).click();
   await button(page, /^High school, 2 members/).click();
-  await expect(button(page, /^Ava Reyes, .*, Grade 9 · Last came today$/)).toBeVisible();
+  await expect(button(page, 'Ava Reyes, Grade 9 · Last came today')).toBeVisible();
 });
 
 test('Acceptance check 12: the Students list shows only a smart group’s members', async ({ page, admin }) => {
@@ -146,7 +146,7 @@ test('a cycle made by two phones is refused on replay and lands in Needs attenti
   await roster(admin);
   const [older, band] = [await smart(admin, 'Older', [NINTH_UP]), await smart(admin, 'Band', [NINTH_UP])];
   await openAs(page, admin, `/groups/${older.id}`);
-  await expect(button(page, /^Ava Reyes, .*, Grade 9$/)).toBeVisible();
+  await expect(button(page, 'Ava Reyes, Grade 9')).toBeVisible();
 
   await page.context().setOffline(true);
   await expect(page.getByText(/^Last updated Wed, Oct 14, 12:0/)).toBeVisible();

@@ -101,7 +101,7 @@ test('without a signal, a group never opened shows its last members and their ti
   await act(async () => setSignal(false));
 
   await press(/^Older, 2 members/);
-  await screen.findByRole('button', { name: /^Cal Adams, .*, Grade 11$/ });
+  await screen.findByRole('button', { name: 'Cal Adams, Grade 11' });
   await screen.findByText(/^Last updated Wed, Oct 14/);
   await act(async () => router.push(`/students/${ava.id}`));
   await screen.findByRole('button', { name: /^Older.*Grade 9/ });

@@ -22,6 +22,7 @@ export function MemberRow({ student, reason, onWhy, last }: Props): ReactElement
   return (
     <StudentRow
       student={student}
+      detail={reason ? '' : undefined}
       note={[reason, lastContact].filter(Boolean).join('\n')}
       last={last}
       trailing={

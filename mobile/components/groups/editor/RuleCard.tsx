@@ -99,7 +99,11 @@ export function RuleCard(props: Props): ReactElement {
             className="-ml-3"
           />
         )}
-        {since && <Text variant="meta">{t('groups.editor.since', { date: since })}</Text>}
+        {since && (
+          <Text variant="meta" className="py-2">
+            {t('groups.editor.since', { date: since })}
+          </Text>
+        )}
       </View>
     </Card>
   );
