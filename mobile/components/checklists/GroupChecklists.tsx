@@ -28,7 +28,7 @@ function ChecklistCard({ checklist }: { checklist: StoredChecklist }): ReactElem
       label={t('checklists.open')}
       aria-label={t('checklists.openNamed', { title })}
       onPress={() => router.push(`/checklists/${id}`)}
-      className="mr-1"
+      className="mr-1 mt-2"
     />
   );
   return (
