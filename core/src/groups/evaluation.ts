@@ -8,7 +8,14 @@ import { FIELDS } from './fields/table';
 import { valuesOf } from './values';
 
 const activeOf = memo((students: readonly SeatedStudent[]) => students.filter(({ active }) => active));
-const seatsOf = memo((students: readonly SeatedStudent[]) => Uint32Array.from(students, ({ seat }) => seat));
+
+/** One field for all students. They share few distinct values, and a rule judges each of those once. */
+interface Column {
+  /** Starts with unknown, which is also what an archived student's or an empty seat has. */
+  distinct: readonly Actual[];
+  /** By seat, a position in `distinct`. */
+  positions: Uint32Array;
+}
 
 /** Whether a student's own value passes a rule. Unknown fails every comparison, `neq` too. */
 export function judge(rule: Rule): (actual: Actual) => boolean {
@@ -28,8 +35,7 @@ export function judge(rule: Rule): (actual: Actual) => boolean {
 export class Evaluation implements Scene {
   /** The active students, in name order. Nobody else is in any group. */
   readonly students: readonly SeatedStudent[];
-  private readonly seats: Uint32Array;
-  private readonly columns = new Map<string, Actual[]>();
+  private readonly columns = new Map<string, Column>();
   private readonly groups = new Map<string, Uint8Array>();
 
   constructor(
@@ -37,7 +43,6 @@ export class Evaluation implements Scene {
     readonly today: Day,
   ) {
     this.students = activeOf(snapshot.students);
-    this.seats = seatsOf(this.students);
   }
 
   group(groupId: string): StoredGroup {
@@ -66,33 +71,40 @@ export class Evaluation implements Scene {
   }
 
   passing(rule: Rule): Uint8Array {
-    const { seats } = this;
-    const actuals = this.actuals(rule);
-    const passes = judge(rule);
+    const { distinct, positions } = this.column(rule);
+    const verdicts = Uint8Array.from(distinct.map(judge(rule)), Number);
     const result = this.nobody();
-    for (let i = 0; i < seats.length; i++) {
-      const seat = seats[i] as number;
-      if (passes(actuals[seat] as Actual)) result[seat] = 1;
-    }
+    for (let seat = 0; seat < result.length; seat++) result[seat] = verdicts[positions[seat]!]!;
     return result;
   }
 
-  /** Each active student's own value for a rule, by seat. */
-  actuals(rule: Rule): readonly Actual[] {
+  /** Gives an active student's own value for a rule, by seat. */
+  actuals(rule: Rule): (seat: number) => Actual {
+    const { distinct, positions } = this.column(rule);
+    return (seat) => distinct[positions[seat] as number] as Actual;
+  }
+
+  studentsAt(seats: Uint8Array): SeatedStudent[] {
+    return this.students.filter(({ seat }) => seats[seat] === 1);
+  }
+
+  private column(rule: Rule): Column {
     const { asks, read } = FIELDS[rule.field];
     const key = [rule.field, rule.seriesId, rule.weeks, asks && rule.value].join('|');
     let column = this.columns.get(key);
     if (!column) {
       const actualOf = read(this, rule);
-      column = new Array<Actual>(this.snapshot.seatCount).fill(null);
-      for (const student of this.students) column[student.seat] = actualOf(student);
-      this.columns.set(key, column);
+      const seen = new Map<Actual, number>([[null, 0]]);
+      const positions = new Uint32Array(this.snapshot.seatCount);
+      for (const student of this.students) {
+        const actual = actualOf(student);
+        let position = seen.get(actual);
+        if (position === undefined) seen.set(actual, (position = seen.size));
+        positions[student.seat] = position;
+      }
+      this.columns.set(key, (column = { distinct: [...seen.keys()], positions }));
     }
     return column;
-  }
-
-  studentsAt(seats: Uint8Array): SeatedStudent[] {
-    return this.students.filter(({ seat }) => seats[seat] === 1);
   }
 
   private picked(studentIds: readonly string[]): Uint8Array {

@@ -32,14 +32,14 @@ export function previewRules(snapshot: Snapshot, draft: RuleSet, today: Day, gro
 function leftOut(evaluation: Evaluation, { match, rules }: RuleSet, members: Uint8Array): Preview['leftOut'] {
   const checks = rules.map((rule) => ({
     reason: FIELDS[rule.field].unknown as string,
-    actuals: evaluation.actuals(rule),
+    actualAt: evaluation.actuals(rule),
     passes: judge(rule),
   }));
   const byReason = new Map<string, Set<string>>();
   for (const { id, seat } of evaluation.students) {
     if (members[seat]) continue;
-    const failed = checks.filter(({ actuals, passes }) => !passes(actuals[seat] ?? null));
-    const unknown = failed.filter(({ actuals }) => actuals[seat] === null);
+    const failed = checks.filter(({ actualAt, passes }) => !passes(actualAt(seat)));
+    const unknown = failed.filter(({ actualAt }) => actualAt(seat) === null);
     if (match === 'all' && unknown.length < failed.length) continue;
     for (const { reason } of unknown)
       byReason.set(reason, (byReason.get(reason) ?? new Set<string>()).add(id));

@@ -14,15 +14,15 @@ export function withReasons(
 ): Member[] {
   const checks = rules.map((rule) => ({
     field: rule.field,
-    actuals: evaluation.actuals(rule),
+    actualAt: evaluation.actuals(rule),
     passes: judge(rule),
     tell: FIELDS[rule.field].tell(evaluation, rule),
   }));
   return students.map((student) => {
     const matched: Member['matched'] = [];
     const words = new Set<string>();
-    for (const { field, actuals, passes, tell } of checks) {
-      const actual = actuals[student.seat] ?? null;
+    for (const { field, actualAt, passes, tell } of checks) {
+      const actual = actualAt(student.seat);
       if (!passes(actual)) continue;
       matched.push({ field, actual });
       words.add(tell(student));

@@ -102,12 +102,15 @@ export const STUDENT_FIELDS = {
     initial: { op: 'lte', value: 6 },
     sentence: 'Birthday is in {op} {value}',
     unknown: 'no birth date',
-    ...reading(
-      ({ today }) =>
-        ({ birthDate }) =>
-          birthDate === null ? null : nextBirthday(birthDate, today) - today,
-      birthdayWords,
-    ),
+    ...reading(({ today }) => {
+      const byMonthAndDay = new Map<string, number>();
+      return ({ birthDate }) => {
+        if (birthDate === null) return null;
+        const key = birthDate.slice(5);
+        if (!byMonthAndDay.has(key)) byMonthAndDay.set(key, nextBirthday(birthDate, today) - today);
+        return byMonthAndDay.get(key) as number;
+      };
+    }, birthdayWords),
   },
   missing: {
     label: 'Missing details',
