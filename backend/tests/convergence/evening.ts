@@ -21,6 +21,7 @@ export class Evening {
   private readonly trusted = [true, true, true];
   /** By the minute in which each was done. No two share one. */
   private readonly deeds = new Map<number, Deed>();
+  private readonly byCommand = new Map<string, Deed>();
   private readonly accepted = new Set<Deed>();
   private readonly discarded = new Set<Deed>();
 
@@ -98,7 +99,7 @@ export class Evening {
     else if (roll < 93 && refused[0]) {
       phone.queue.discard([dice.pick(refused)]);
       for (const each of unsent)
-        if (!phone.disk.has(each.id)) this.discarded.add(this.deeds.get(Number(each.label))!);
+        if (!phone.disk.has(each.id)) this.discarded.add(this.byCommand.get(each.id)!);
     } else if (roll < 96) {
       // The true time of a write cannot be recovered once the clock has been changed twice under it.
       if (unsent.every(({ stamp }) => Date.parse(stamp) <= world.time.now)) phone.skew += 365 * DAY_MS;
@@ -124,7 +125,8 @@ export class Evening {
       phone: at,
     } as Deed;
     this.deeds.set(deed.at, deed);
-    phone.queue.add([{ ...writeFor(deed, this.cast), label: String(deed.at) }]);
+    phone.queue.add([{ ...writeFor(deed, this.cast), label: deed.kind }]);
+    this.byCommand.set(phone.queue.state().unsent.at(-1)!.id, deed);
     this.world.time.now += 100;
   }
 
@@ -146,17 +148,16 @@ export class Evening {
       (each: any) => each?.updatedAt,
     );
     const minuteOf = (stamp: string) => Math.round(Date.parse(stamp) / MINUTE) * MINUTE;
-    const deleted = (deed: Deed) =>
-      deed.kind === 'deleteEvent' && deed.phone === phone && config.url?.endsWith(deed.id);
+    const key = String(config.headers['Idempotency-Key']);
+    // Deleting a record needs no stamp.
     const deeds = stamps[0]
       ? stamps.map((stamp) => this.deeds.get(minuteOf(stamp)))
-      : [...this.deeds.values()].filter(deleted).slice(-1);
+      : [this.byCommand.get(key)];
     ok(
       deeds.every((deed) => deed?.phone === phone),
       `${config.url} is stamped ${stamps}, when nothing was done`,
     );
 
-    const key = String(config.headers['Idempotency-Key']);
     const expected = this.model.arrive(key, deeds as Deed[], this.trusted[phone]);
     equal(status < 300 ? 200 : status, expected, `${config.method} ${config.url} ${config.data}`);
     this.count(`answered ${expected}`);
@@ -186,7 +187,7 @@ export class Evening {
     for (const deed of all) {
       const waiting = this.phones[deed.phone].queue
         .state()
-        .unsent.find(({ label }) => label === String(deed.at));
+        .unsent.find(({ id }) => this.byCommand.get(id) === deed);
       const overtaken = all.some(
         (later) =>
           later.at > deed.at && element(deed) && element(later) === element(deed) && this.accepted.has(later),

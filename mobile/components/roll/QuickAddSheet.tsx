@@ -55,7 +55,7 @@ interface Props {
 export function QuickAddSheet({ event, open, typed, onClose, onMarked }: Props): ReactElement {
   const { t } = useTranslation();
   const schools = useSchools().items;
-  // A sheet whose height changes as it slides away stops halfway, so nothing in it changes once it is closed.
+  // As the sheet slides away, the student who was just added must not show as their own namesake.
   const roster = useStudents().items;
   const [students, setStudents] = useState(roster);
   if (open && students !== roster) setStudents(roster);

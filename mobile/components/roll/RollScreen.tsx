@@ -99,7 +99,7 @@ export function RollScreen({ event }: { event: MinistryEvent }): ReactElement {
       <QuickAddSheet
         event={event}
         open={adding}
- typed={query}
+        typed={query}
         onClose={() => setAdding(false)}
         onMarked={() => setQuery('')}
       />
