@@ -60,6 +60,9 @@ export function EventCard({ event }: { event: MinistryEvent }): ReactElement {
           </Text>
           <Text variant="meta">{[dayText, time].join(' · ')}</Text>
           {location ? <Text variant="meta">{location}</Text> : null}
+          {day === today && count === 0 && (
+            <Badge className="mt-1" tint="gold" label={t('events.takeRoll')} />
+          )}
           {turnout ? (
             <Badge
               className="mt-1"

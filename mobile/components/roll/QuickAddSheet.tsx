@@ -1,10 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { MinistryEvent } from '@ymd/core/contract/events';
-import { type Student, studentFields } from '@ymd/core/contract/roster';
-import { displayName, foldName, type Named } from '@ymd/core/people/names';
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { studentFields } from '@ymd/core/contract/roster';
+import { displayName, type Named } from '@ymd/core/people/names';
+import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
 import { describeStudent } from '@/components/students/describeStudent';
 import { genderOptions, gradeOptions, schoolOptions } from '@/components/students/studentOptions';
 import { Button } from '@/components/ui/Button';
@@ -17,6 +18,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { marking } from '@/hooks/useAttendance';
 import { useSchools } from '@/hooks/useSchools';
 import { studentWrites, useStudents } from '@/hooks/useStudents';
+import { namesakes } from '@/lib/namesakes';
 import type { Write } from '@/services/sync/command';
 import { attempt } from '@/stores/attempt';
 import { toast } from '@/stores/overlays';
@@ -31,16 +33,6 @@ const schema = studentFields.pick({
   schoolId: true,
 });
 const BLANK = { firstName: '', lastName: '', gender: 'unspecified', grade: null, schoolId: null } as const;
-
-function namesakes(students: readonly Student[], firstName: string, lastName: string): Student[] {
-  const [first, last] = [foldName(firstName), foldName(lastName)];
-  if (!first || !last) return [];
-  return students.filter(
-    (each) =>
-      foldName(each.lastName) === last &&
-      [each.firstName, each.preferredName ?? ''].some((name) => foldName(name) === first),
-  );
-}
 
 interface Props {
   event: MinistryEvent;
@@ -61,16 +53,17 @@ export function QuickAddSheet({ event, open, typed, onClose, onMarked }: Props):
   if (open && students !== roster) setStudents(roster);
   const startedFrom = useRef<string>(undefined);
   const { control, handleSubmit, reset } = useForm({ resolver: zodResolver(schema), defaultValues: BLANK });
-  const same = namesakes(students, ...useWatch({ control, name: ['firstName', 'lastName'] }));
+  const [firstName, lastName] = useWatch({ control, name: ['firstName', 'lastName'] });
+  const same = useMemo(() => namesakes({ firstName, lastName }, students), [firstName, lastName, students]);
 
   useEffect(() => {
     if (!open || startedFrom.current === typed) return;
     startedFrom.current = typed;
-    const [firstName = '', ...rest] = typed
+    const [first = '', ...rest] = typed
       .trim()
       .split(/\s+/)
       .map((word) => word.charAt(0).toUpperCase() + word.slice(1));
-    reset({ ...BLANK, firstName, lastName: rest.join(' ') });
+    reset({ ...BLANK, firstName: first, lastName: rest.join(' ') });
   }, [open, typed, reset]);
 
   function mark(student: Named & { id: string }, ...before: Write[]): void {
@@ -83,10 +76,10 @@ export function QuickAddSheet({ event, open, typed, onClose, onMarked }: Props):
     onMarked();
   }
 
-  const add = handleSubmit((fields) => {
+  function add(fields: z.output<typeof schema>): void {
     const create = studentWrites.creating(fields);
     mark({ ...fields, id: create.body.id }, create);
-  });
+  }
 
   return (
     <Sheet
@@ -97,7 +90,7 @@ export function QuickAddSheet({ event, open, typed, onClose, onMarked }: Props):
         <Button
           variant={same.length > 0 ? 'secondary' : 'primary'}
           label={t(same.length > 0 ? 'events.quickAdd.saveAnyway' : 'events.quickAdd.save')}
-          onPress={add}
+          onPress={() => handleSubmit(add)()}
         />
       }
     >

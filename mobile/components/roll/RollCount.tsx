@@ -23,7 +23,7 @@ export function RollCount({ event: { id, guests }, students, staff }: Props): Re
   const step = (by: number) => () => attempt(() => eventWrites.update(id, { guests: guests + by }));
   return (
     <BottomBar>
-      <View role="status" aria-live="polite" className="grow">
+      <View role="status" aria-live="polite" className="grow basis-24">
         <Text variant="cardTitle">{t('events.roll.count', { count: students + guests })}</Text>
         <Text variant="meta">{t('events.roll.staffCount', { count: staff })}</Text>
       </View>

@@ -2,6 +2,7 @@ import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { BottomBar } from '@/components/ui/BottomBar';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -71,19 +72,21 @@ export function AttentionScreen(): ReactElement {
           )}
         </>
       }
-      renderItem={({ item }) => (
-        <MenuRow
-          label={item.label}
-          detail={formatDayAndTime(item.stamp, timeZone)}
-          trailing={
-            <IconButton
-              icon={Trash}
-              variant="plain"
-              label={t('sync.attention.discardNamed', { label: item.label })}
-              onPress={() => discardWrites([item])}
-            />
-          }
-        />
+      renderItem={({ item, last }) => (
+        <View className={last ? '' : 'border-b border-line'}>
+          <MenuRow
+            label={item.label}
+            detail={formatDayAndTime(item.stamp, timeZone)}
+            trailing={
+              <IconButton
+                icon={Trash}
+                variant="plain"
+                label={t('sync.attention.discardNamed', { label: item.label })}
+                onPress={() => discardWrites([item])}
+              />
+            }
+          />
+        </View>
       )}
       empty={
         refused.length === 0 && (

@@ -6,6 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { useMinistry } from '@/hooks/useMe';
+import { useCatalog } from '@/hooks/useRules';
 import { formatDayAndTime } from '@/lib/dates';
 import { type Command, dependents } from '@/services/sync/command';
 import { useQueue } from '@/stores/queue';
@@ -21,6 +22,7 @@ function Labels({ commands }: { commands: readonly Command[] }): ReactElement {
 export function RefusedCard({ commands }: { commands: [Command, ...Command[]] }): ReactElement {
   const { t } = useTranslation();
   const { timeZone } = useMinistry();
+  const catalog = useCatalog();
   const [first, ...others] = commands;
   const { label, refusal, stamp } = first;
   const held = dependents(
@@ -40,7 +42,7 @@ export function RefusedCard({ commands }: { commands: [Command, ...Command[]] })
         tone="error"
         message={refusal?.status === 403 ? t('sync.attention.notAllowed') : (refusal?.message ?? '')}
       />
-      {writeContent(first).map((field) => (
+      {writeContent(first, catalog).map((field) => (
         <View key={field.label} className="flex-row flex-wrap gap-x-3">
           <Text tone="muted" className="min-w-24">
             {field.label}

@@ -1,5 +1,5 @@
 export const events = {
-  subtitle: 'Gatherings and attendance',
+  subtitle: 'Your gatherings',
   upcoming: 'Upcoming',
   past: 'Past',
   add: 'Add event',
@@ -9,6 +9,7 @@ export const events = {
   statsFor: 'Stats for {{name}}, {{day}}',
   came: '{{count, number}} came',
   here: '{{count, number}} here',
+  takeRoll: 'Take attendance',
   noRoll: 'No attendance taken',
   empty: {
     upcoming: 'Nothing coming up',
@@ -21,7 +22,7 @@ export const events = {
     name: 'Name',
     series: 'Series',
     noSeries: 'No series',
-    seriesHint: 'A series keeps Wednesdays and Sundays apart in trends.',
+    seriesHint: 'Trends can follow each series on its own.',
     startDate: 'Start date',
     startTime: 'Start time',
     endDate: 'End date',
