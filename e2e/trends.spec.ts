@@ -33,6 +33,14 @@ test('Acceptance check 4: 6 girls, 4 boys and 2 staff show as 60%, 40% and 1:5',
   await expect(text(page, /^Girl No/)).toHaveCount(0);
 });
 
+test('an empty ministry is told how to get its first trend', async ({ page, admin }) => {
+  await openAs(page, admin, '/stats');
+  await expect(text(page, 'There is too little attendance here to call a trend.')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Go to Events').click();
+  await expect(page).toHaveURL(/\/events$/);
+});
+
 test('from Stats to a week, to its names, to a saved group', async ({ page, admin }) => {
   const { dev, eli } = await seedAutumn(admin);
   await openAs(page, admin, '/stats');
@@ -182,4 +190,28 @@ test('the summary prints on one page with no student names, and its weeks downlo
   await expect(paper.getByRole('row', { name: 'Events with no roll, left out 1' })).toBeVisible();
   await expect(paper.locator('body')).not.toContainText('Example');
   expect((await paper.pdf()).toString('latin1').match(/\/Type \/Page\b/g)).toHaveLength(1);
+});
+
+test('Home, a student and a group each show their own trend', async ({ page, admin }) => {
+  const { ava, dev, noor } = await seedAutumn(admin);
+  const memberIds = [ava!.id, dev!.id];
+  const group = await admin.call('groups.create', { body: { name: 'Band', type: 'managed', memberIds } });
+
+  await openAs(page, admin);
+  await button(page, /^Attendance averages 3.4.* Open Stats$/).click();
+  await expect(page.getByRole('img', { name: /Chart of Staff ratio/ })).toBeVisible();
+
+  await openAs(page, admin, `/students/${noor!.id}`);
+  await expect(text(page, 'Came to 3 of the last 4 events')).toBeVisible();
+  await expect(text(page, '75%')).toBeVisible();
+  await expect(
+    page.getByRole('img', { name: 'Last 52 weeks: came in 3 of the 3 with a roll' }),
+  ).toBeVisible();
+
+  await openAs(page, admin, `/groups/${group.id}`);
+  await page.getByRole('radio', { name: 'Trend' }).click();
+  await expect(text(page, /^Attendance averages 1.5/)).toBeVisible();
+  await button(page, 'Open Stats').click();
+  await expect(text(page, /^Band averages 1.5/)).toBeVisible();
+  await expect(text(page, /leaves guests out/)).toBeVisible();
 });

@@ -84,12 +84,12 @@ export class Plot {
       .flat();
   }
 
-  /** At most so many weeks to label, evenly spaced and ending with the last. */
+  /** At most so many weeks to label, spread from the first to the last. */
   labelledWeeks(most: number): number[] {
-    const step = Math.max(1, Math.ceil((this.weeks - 1) / Math.max(1, most - 1)));
-    const weeks = [];
-    for (let week = this.weeks - 1; week >= 0; week -= step) weeks.unshift(week);
-    return weeks;
+    const count = Math.min(most, this.weeks);
+    return Array.from({ length: count }, (_, label) =>
+      Math.round((label * (this.weeks - 1)) / Math.max(1, count - 1)),
+    );
   }
 
   private through(run: readonly number[], values: Values): string {

@@ -30,10 +30,10 @@ export function percentChange(now: number | null, before: number | null): number
   return now < before && percent > 0 ? -percent : percent;
 }
 
-/** As `percentChange`, but null unless both periods have enough weeks, and the earlier at least half as many. */
+/** As `percentChange`, but null unless both periods have enough weeks, the earlier at least half as many, and they share none. */
 export function fairChange(current: Period, earlier: Period): number | null {
   const enough = Math.min(current.heldWeeks, earlier.heldWeeks) >= FEWEST_WEEKS;
-  const alike = 2 * earlier.heldWeeks >= current.heldWeeks;
+  const alike = 2 * earlier.heldWeeks >= current.heldWeeks && earlier.to < current.from;
   return enough && alike ? percentChange(current.average, earlier.average) : null;
 }
 

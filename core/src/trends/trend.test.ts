@@ -217,6 +217,13 @@ describe('the verdict', () => {
     expect(verdict({ 60: [0, 1, 2], 80: [53, 54, 55] })).toMatchObject({ kind: 'tooLittle' });
   });
 
+  it('does not compare two years with themselves', () => {
+    const ministry = new ExampleMinistry();
+    for (let ago = 1; ago <= 104; ago++) ministry.event(TODAY - 7 * ago, { guests: 60 });
+    const { comparison } = trend(ministry, { from: '2024-10-14', to: '2026-10-11' });
+    expect(verdictOf(comparison)).toEqual({ kind: 'alone', average: 60 });
+  });
+
   it('does not set a full term against a few weeks of last year', () => {
     expect(verdict({ 60: [1, 2, 3, 4, 5, 6, 7, 8], 80: [53, 54, 55] }, 12)).toMatchObject({
       kind: 'alone',

@@ -8,7 +8,7 @@ import { type ChartData, type ChartLine, STROKES } from './chartLine';
 
 /** Past this many weeks, a dot on each would only thicken the line. */
 const MOST_DOTS = 16;
-const LABEL_WIDTH = 72;
+const LABEL_WIDTH = 80;
 
 interface SeriesProps {
   plot: Plot;
