@@ -12,6 +12,7 @@ import {
   snapshotWithGroup,
   updateGroup,
 } from '../services/groups';
+import { listed } from '../services/lists';
 import type { Handlers } from './handler';
 
 export const groupHandlers: Handlers<typeof groupRoutes> = {
@@ -23,9 +24,8 @@ export const groupHandlers: Handlers<typeof groupRoutes> = {
   'groupMembers.add': ({ store, params, body }) => setMember(store, params, true, body?.updatedAt),
   'groupMembers.remove': ({ store, params, query }) => setMember(store, params, false, query.updatedAt),
 
-  'groupMembers.list': async ({ store, params: { id } }) => ({
-    items: membersWithReasons(await snapshotWithGroup(store, id), id, store.today),
-  }),
+  'groupMembers.list': async ({ store, params: { id } }) =>
+    listed(membersWithReasons(await snapshotWithGroup(store, id), id, store.today)),
   'groups.preview': async ({ store, body: { match = 'all', rules, groupId } }) =>
     previewRules(await store.snapshot(), { match, rules }, store.today, groupId),
   'groups.explain': async ({ store, params: { id, studentId } }) =>

@@ -2,7 +2,7 @@ import type { SeatedStudent, Snapshot } from '../attendance/snapshot';
 import type { Day } from '../calendar/days';
 import type { Member, Rule, StudentGroup } from '../contract/groups';
 import { notFound } from '../contract/refusal';
-import { byId } from '../memo';
+import { byId, memo } from '../memo';
 import { type Evaluation, evaluationOf, judge } from './evaluation';
 import { FIELDS } from './fields/table';
 
@@ -32,10 +32,17 @@ export function withReasons(
   });
 }
 
+const memberLists = memo((_evaluation: Evaluation) => new Map<string, Member[]>());
+
+/** The same list is given until something changes, so the server encodes it once for all the phones that ask. */
 export function membersWithReasons(snapshot: Snapshot, groupId: string, today: Day): Member[] {
   const evaluation = evaluationOf(snapshot, today);
-  const members = evaluation.studentsAt(evaluation.seatsIn(groupId));
-  return withReasons(evaluation, evaluation.group(groupId).rules, members);
+  const lists = memberLists(evaluation);
+  if (!lists.has(groupId)) {
+    const members = evaluation.studentsAt(evaluation.seatsIn(groupId));
+    lists.set(groupId, withReasons(evaluation, evaluation.group(groupId).rules, members));
+  }
+  return lists.get(groupId) as Member[];
 }
 
 export function groupsOfStudent(snapshot: Snapshot, studentId: string, today: Day): StudentGroup[] {
