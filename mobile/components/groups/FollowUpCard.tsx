@@ -1,16 +1,16 @@
 import { byId } from '@ymd/core/memo';
-import { displayName } from '@ymd/core/people/names';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { StudentAvatar } from '@/components/photos/StudentAvatar';
+import { StudentRow } from '@/components/students/StudentRow';
 import { LastUpdated } from '@/components/sync/LastUpdated';
 import { Card } from '@/components/ui/Card';
 import { Icon, IconTile } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useApiQuery } from '@/hooks/useApiQuery';
+import { useRosterCovers } from '@/hooks/useGroups';
 import { useNameActions } from '@/hooks/useNameActions';
 import { useActiveStudents } from '@/hooks/useStudents';
 import { namesWithReasons } from './nameLists';
@@ -23,6 +23,7 @@ export function FollowUpCard(): ReactElement | null {
   const { openNames } = useNameActions();
   const roster = byId(useActiveStudents().items);
   const query = useApiQuery('readyMadeGroups.members', { params: { key: 'followUp' } }, { persist: true });
+  useRosterCovers(query.data?.items);
   if (!query.data || roster.size === 0) return null;
 
   const members = query.data.items;
@@ -42,17 +43,25 @@ export function FollowUpCard(): ReactElement | null {
         </View>
         {count > 0 && <Icon as={ChevronRight} size={18} tone="outline" />}
       </View>
-      {members.slice(0, NAMES_SHOWN).map((member) => (
-        <View key={member.id} className="flex-row items-center gap-3">
-          <StudentAvatar student={roster.get(member.id) ?? member} size={40} />
-          <View className="flex-1">
-            <Text tone="strong" weight="medium">
-              {displayName(member)}
-            </Text>
-            <Text variant="meta">{member.reason}</Text>
-          </View>
+      {count > 0 && (
+        <View className="-mx-4 -my-2">
+          {members.slice(0, NAMES_SHOWN).map(({ id, reason }) => {
+            const student = roster.get(id);
+            return (
+              student && (
+                <StudentRow
+                  key={id}
+                  last
+                  student={student}
+                  detail=""
+                  note={reason ?? ''}
+                  onPress={undefined}
+                />
+              )
+            );
+          })}
         </View>
-      ))}
+      )}
       {count > NAMES_SHOWN && (
         <Text tone="link" weight="semibold">
           {t('groups.andMore', { count: count - NAMES_SHOWN })}
