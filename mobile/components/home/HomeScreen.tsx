@@ -7,6 +7,7 @@ import Sun from 'lucide-react-native/icons/sun';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FollowUpCard } from '@/components/groups/FollowUpCard';
 import { PinnedGroups } from '@/components/groups/PinnedGroups';
 import { RecentMoments } from '@/components/moments/RecentMoments';
 import { NoStudents } from '@/components/students/NoStudents';
@@ -73,6 +74,7 @@ export function HomeScreen(): ReactElement {
         </Card>
       )}
       <HomeEvents today={today} upcoming={upcoming} />
+      <FollowUpCard />
       <PinnedGroups />
       <HomeSparkline />
       <RecentMoments />
