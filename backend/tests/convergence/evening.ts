@@ -22,6 +22,7 @@ export class Evening {
   /** By the minute in which each was done. No two share one. */
   private readonly deeds = new Map<number, Deed>();
   private readonly byCommand = new Map<string, Deed>();
+  private readonly sentUnder = new Map<string, string>();
   private readonly accepted = new Set<Deed>();
   private readonly discarded = new Set<Deed>();
 
@@ -158,6 +159,8 @@ export class Evening {
       `${config.url} is stamped ${stamps}, when nothing was done`,
     );
 
+    equal(this.sentUnder.get(key) ?? config.data, config.data, 'a key was used again for other content');
+    this.sentUnder.set(key, config.data);
     const expected = this.model.arrive(key, deeds as Deed[], this.trusted[phone]);
     equal(status < 300 ? 200 : status, expected, `${config.method} ${config.url} ${config.data}`);
     this.count(`answered ${expected}`);
