@@ -1,5 +1,6 @@
 import type { Member } from '@ymd/backend/testing/client';
 import { DAY_MS } from '@ymd/core/calendar/days';
+import { router } from 'expo-router';
 import { act, screen, waitFor } from 'expo-router/testing-library';
 import { studentWrites } from '@/hooks/useStudents';
 import { listKey } from '@/lib/queryKeys';
@@ -9,7 +10,7 @@ import { writeValue } from '@/stores/values';
 import { setAppState } from './fakes/appState';
 import { setSignal } from './fakes/network';
 import { disk, storedText } from './fakes/storage';
-import { allSent, launch, openAs, standIn } from './support/app';
+import { allSent, launch, openAs, press, standIn } from './support/app';
 
 const server = standIn();
 const names = async (member: Member) =>
@@ -137,4 +138,13 @@ test('a phone forgets what its owner is no longer allowed to read', async () => 
   await setSignal(false);
   await setSignal(true);
   await waitFor(() => expect(storedText()).not.toMatch(/Told in confidence|sleeping bag/));
+});
+
+test('signing out leaves no screen to go back to', async () => {
+  await openAs(await server.signUp(), '/events');
+  await press('Series');
+  await screen.findByText('No series yet');
+  await act(signOut);
+  await waitFor(() => expect(screen).toHavePathname('/sign-in'));
+  expect(router.canGoBack()).toBe(false);
 });
