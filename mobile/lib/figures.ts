@@ -1,4 +1,5 @@
-import type { Comparison } from '@ymd/core/contract/trends';
+import type { Comparison, TrendPoint } from '@ymd/core/contract/trends';
+import type { Values } from '@ymd/core/trends/chart';
 import { verdictOf } from '@ymd/core/trends/comparison';
 import { formatDay } from './dates';
 import { t } from './i18n';
@@ -24,7 +25,15 @@ export function axisDate(weeks: readonly { weekStart: string }[], week: number):
   return formatDay(weeks[week]?.weekStart as string, weeks.length > WEEKS_IN_A_YEAR ? 'monthYear' : 'short');
 }
 
-export type Direction = 'up' | 'down' | 'level';
+/** Last year's line for a chart. In a range of over a year it would only repeat this one, so it is empty. */
+export function lastYearOf(
+  yearAgo: readonly TrendPoint[],
+  figure: 'attendance' | 'newStudents' | 'ratio',
+): Values {
+  return yearAgo.length > WEEKS_IN_A_YEAR ? [] : yearAgo.map((point) => point[figure]);
+}
+
+type Direction = 'up' | 'down' | 'level';
 
 export function directionOf(change: number): Direction {
   return change > 0 ? 'up' : change < 0 ? 'down' : 'level';

@@ -2,10 +2,10 @@ import type { LeadershipSummary } from '@ymd/core/contract/trends';
 import { type Html, html } from '@ymd/core/reports/html';
 import { Plot } from '@ymd/core/trends/chart';
 import { palettes } from '@/constants/theme';
-import { axisDate, formatRange, headlineOf } from '@/lib/figures';
+import { axisDate, formatRange, headlineOf, lastYearOf } from '@/lib/figures';
 import { t } from '@/lib/i18n';
 import { type PrintedPage, printedPage } from '@/lib/printedPage';
-import { averageRows, factsOf } from './summaryFigures';
+import { averageRows, type Fact, factsOf } from './summaryFigures';
 
 const ink = palettes.light;
 const FRAME = { left: 40, right: 670, top: 10, bottom: 190 };
@@ -15,7 +15,7 @@ const DATES_ON_AXIS = 7;
 function chart({ points, yearAgo }: LeadershipSummary): Html {
   const all = points.map(({ attendance }) => attendance);
   const settled = points.map(({ attendance, partial }) => (partial ? null : attendance));
-  const before = yearAgo.map(({ attendance }) => attendance);
+  const before = lastYearOf(yearAgo, 'attendance');
   const plot = new Plot(FRAME, points.length, [all, before]);
   const dot = (week: number, value: number | null | undefined, stroke: string, fill = stroke): Html | null =>
     value == null ? null : html`<circle cx="${plot.x(week)}" cy="${plot.y(value)}" r="3" stroke="${stroke}" fill="${fill}"/>`;
@@ -37,6 +37,9 @@ const row = (label: string, ...figures: (string | number)[]): Html =>
     ${figures.map((figure) => html`<td class="number">${figure}</td>`)}
   </tr>`;
 
+// prettier-ignore
+const factTable = (facts: Fact[]): Html => html`<table><tbody>${facts.map(({ label, value }) => row(label, value))}</tbody></table>`;
+
 /** The page for church leadership. `html` escapes every name that goes into it. */
 export function summaryPage(summary: LeadershipSummary, ministryName: string): PrintedPage {
   const { sentence, basis } = headlineOf(summary.comparison);
@@ -46,6 +49,8 @@ export function summaryPage(summary: LeadershipSummary, ministryName: string): P
     t('trends.summary.previous'),
     t('trends.lastYear'),
   ];
+  const facts = factsOf(summary);
+  const half = Math.ceil(facts.length / 2);
   // prettier-ignore
   const body = html`<h2>${sentence}</h2><p class="muted">${basis}</p>
 <h2>${t('trends.summary.averages')}</h2>
@@ -54,7 +59,7 @@ export function summaryPage(summary: LeadershipSummary, ministryName: string): P
 <p class="muted">${t('trends.summary.finishedWeeks')}</p>
 <h2>${t('trends.summary.byWeek')}</h2>${chart(summary)}<p class="muted">${t('trends.summary.legend')}</p>
 <h2>${t('trends.summary.atAGlance')}</h2>
-<table><tbody>${factsOf(summary).map(({ label, value }) => row(label, value))}</tbody></table>`;
+<div style="display: flex; gap: 18pt">${[facts.slice(0, half), facts.slice(half)].map(factTable)}</div>`;
   const subtitle = t('trends.summary.subtitle', { range: formatRange(summary.range) });
   return printedPage({ title: ministryName, subtitle, body });
 }

@@ -12,14 +12,14 @@ import { Chip, ChipRow } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
 import type { ColorName } from '@/constants/theme';
 import type { Chosen } from '@/hooks/useStatsChoice';
-import { formatFigure, formatRatio } from '@/lib/figures';
+import { formatFigure, formatRatio, lastYearOf } from '@/lib/figures';
 import { t as translate } from '@/lib/i18n';
 import { openWeek } from '@/lib/statsLinks';
 
 const FIGURES = {
   attendance: { title: 'trends.attendance', color: 'link', format: formatFigure },
   newStudents: { title: 'trends.newStudents', color: 'teal', format: formatFigure },
-  ratio: { title: 'trends.staffRatio', color: 'violet', format: formatRatio },
+  ratio: { title: 'trends.staffRatio', color: 'violet', format: formatRatio, lastYearOf },
 } as const satisfies Record<string, { color: ColorName; [other: string]: unknown }>;
 
 /** One figure of a trend, with last year beside it if there was a last year. */
@@ -33,7 +33,7 @@ export function trendChart(
   const lines: ChartLine[] = [
     { label: title, values: points.map((point) => point[figure]), color, stroke: 'main' },
   ];
-  const before = yearAgo.map((point) => point[figure]);
+  const before = lastYearOf(yearAgo, figure);
   if (before.some(Boolean))
     lines.push({ label: translate('trends.lastYear'), values: before, color: 'outline', stroke: 'dashed' });
   return { title, weeks: points, lines, format, onOpenWeek: (weekStart) => openWeek(weekStart, query) };

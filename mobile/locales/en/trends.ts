@@ -198,12 +198,12 @@ export const trends = {
       'Averages cover finished weeks. A percentage is left out where there are too few weeks to compare.',
     atAGlance: 'At a glance',
     different: 'Different students',
-    returned: 'New students who came back within {{days, number}} days',
-    tooRecent: 'New students too recent to tell',
+    returned: 'New, and back within {{days, number}} days',
+    tooRecent: 'New, and too recent to tell',
     withoutRoll: 'Events with no roll, left out',
     byWeek: 'Attendance by week',
     legend:
-      'Solid: this period. Dashed: the same weeks last year. A gap is a week with no roll, and a hollow point is a week still under way.',
+      'A dashed line is the same weeks last year. A gap is a week with no roll, and a hollow point is a week still under way.',
     columns: {
       weekStart: 'Week of',
       attendance: 'Attendance',
