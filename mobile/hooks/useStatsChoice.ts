@@ -7,7 +7,7 @@ import { usePreference } from './usePreference';
 import { useSeries } from './useSeries';
 import { useToday } from './useToday';
 
-export interface StatsChoice {
+interface StatsChoice {
   range: RangeChoice;
   seriesId?: string;
   groupId?: string;

@@ -55,7 +55,7 @@ export function weekWithin(monday: Day, { from, to }: DayRange): DayRange {
   return { from: Math.max(monday, from), to: Math.min(monday + 6, to) };
 }
 
-export interface ComparedRanges {
+interface ComparedRanges {
   current: DayRange;
   previous: DayRange;
   yearAgo: DayRange;

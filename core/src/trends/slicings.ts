@@ -7,7 +7,7 @@ import { FIRST_GRADE, GRADES } from '../people/grades';
 import type { Scope } from './scope';
 
 /** One way to split a roll. Each ends with the slice for those it knows nothing about. */
-export interface Slicing {
+interface Slicing {
   slices: readonly Slice[];
   /** For each student on the event's roll, the code that `table` turns into their slice. */
   codes(roll: Roll): Uint8Array | Uint32Array;

@@ -2,7 +2,7 @@ import type { Gathering } from '../attendance/snapshot';
 import { weekOf } from '../calendar/days';
 import type { Scope } from './scope';
 
-export interface Turnout {
+interface Turnout {
   /** By seat. */
   visits: Uint32Array;
   /** By seat: how many different weeks they came in. */

@@ -6,7 +6,7 @@ import { RETURN_DAYS } from '@ymd/core/trends/newcomers';
 import { directionOf, formatFigure, formatRatio } from '@/lib/figures';
 import { t } from '@/lib/i18n';
 
-export interface AverageRow {
+interface AverageRow {
   label: string;
   events: number;
   average: string;
