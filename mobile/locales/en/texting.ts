@@ -157,7 +157,7 @@ export const texting = {
     by: '{{what}} by {{who}}',
     you: 'you',
     someone: 'a leader',
-    outcome: { sent: 'Sent', opened: 'Opened' },
+    outcome: { sent: 'Sent', opened: 'Opened in Messages' },
     others_one: 'with {{count, number}} other',
     others_other: 'with {{count, number}} others',
     undo: 'Undo: {{entry}}',
