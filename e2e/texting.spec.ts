@@ -72,6 +72,51 @@ test('a computer says that it cannot text, and copies numbers and emails', async
 test.describe('on a phone', () => {
   test.use(ANDROID_BROWSER);
 
+  test('from Home, texting each student who needs a follow-up empties the card', async ({ page, admin }) => {
+    const { ids } = await band(admin);
+    for (let week = 1; week <= 9; week++) {
+      const start = Date.parse('2026-10-15T00:00:00Z') - week * 7 * 86_400_000;
+      const [startAt, endAt] = [start, start + 3_600_000].map((at) => new Date(at).toISOString()) as [
+        string,
+        string,
+      ];
+      const { id } = await admin.call('events.create', { body: { name: 'Youth night', startAt, endAt } });
+      const marks = ids
+        .slice(week > 4 ? 0 : 2)
+        .map((personId) => ({ personId, personType: 'student' as const, present: true }));
+      await admin.call('attendance.mark', { params: { id }, body: { marks } });
+    }
+    const texts = await watchTexts(page);
+    await openAs(page, admin);
+    await button(page, /^Needs a follow-up/).click();
+    await button(page, 'Text').click();
+    await button(page, 'Templates').click();
+    await button(page, /^We missed you/).click();
+    await button(page, 'Start 2 texts').click();
+    await button(page, 'Text Ava Reyes').click();
+    await expect(page.getByRole('heading', { name: '2 of 2' })).toBeVisible();
+    await expectAccessible(page);
+
+    await button(page, 'Next: text Ben Reyes').click();
+    await expect(page.getByText('2 students reached')).toBeVisible();
+    expect(texts).toMatchObject(
+      ['Ava', 'Ben'].map((name, at) => ({
+        to: [PHONES[at]],
+        body: expect.stringContaining(`Hi ${name}, it’s Pat`),
+      })),
+    );
+    await expectAccessible(page);
+
+    await button(page, 'Add moment').click();
+    await expect(button(page, 'Students: Ava Reyes and Ben Reyes')).toBeVisible();
+    await page.getByRole('textbox', { name: 'What happened' }).fill('Both have football until November');
+    await button(page, 'Save').click();
+    await button(page, 'Done').click();
+    await button(page, 'Back').click();
+    await expect(page.getByText('Nobody is slipping away unnoticed')).toBeVisible();
+    await expect(page.getByText('Both have football until November')).toBeVisible();
+  });
+
   test('a run outlasts a reload, and a text that was not sent can be taken back', async ({ page, admin }) => {
     const { ids, composer } = await band(admin);
     const logged = async () =>
