@@ -58,7 +58,7 @@ export function useImportFlow(kind: ImportKind): ImportFlow {
   });
   const step = useMutation({
     mutationFn: (next: () => Promise<Draft | null>) => next(),
-    onSuccess: setDraft,
+    onSuccess: (next) => setDraft(next),
     onSettled: () => setProgress(null),
   });
   const document = draft?.document;
