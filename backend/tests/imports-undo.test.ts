@@ -1,5 +1,5 @@
 import { afterEach, expect, test, vi } from 'vitest';
-import { AttendanceTable } from '../src/db/attendance';
+import { RecordTable } from '../src/db/records';
 import type { Member } from '../testing/client';
 import { everything, importHistory, importRoster, lines, rosterOf, undo } from './importSupport';
 import { addEvent, addStudent, mark, presentAt, useServer } from './support';
@@ -183,11 +183,11 @@ test.each(LATER_WORK)('Undo refuses, saying “%s”', async (reason, file, work
 test('a failure halfway leaves nothing behind', async () => {
   const { admin } = await established();
   const before = await everything(admin);
-  const change = AttendanceTable.prototype.change;
-  vi.spyOn(AttendanceTable.prototype, 'change')
-    .mockImplementationOnce(change)
-    .mockRejectedValueOnce(Object.assign(new Error('disk'), { code: 'SQLITE_FULL' }));
+  // The import's own record is written after its students, events and marks.
+  const full = Object.assign(new Error('disk'), { code: 'SQLITE_FULL' });
+  const create = vi.spyOn(RecordTable.prototype, 'create').mockRejectedValueOnce(full);
   await expect(importHistory(admin, HISTORY)).rejects.toThrow(/answered 5/);
+  expect(create.mock.calls).toMatchObject([[{ summary: { created: { marks: 4 } } }]]);
   expect(await everything(admin)).toEqual(before);
   expect((await admin.call('imports.list')).items).toEqual([]);
 });

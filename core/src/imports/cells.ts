@@ -13,7 +13,7 @@ export function tidyCell(cell: string): string {
 }
 
 export function oneLine(cell: string): string {
-  return cell.replace(/\s+/g, ' ');
+  return cell && cell.replace(/\s+/g, ' ');
 }
 
 /** A word or a name, such as a school's, however it was typed. */

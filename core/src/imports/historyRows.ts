@@ -107,10 +107,10 @@ async function readGrid({ table, setting, findings, dates, events, attendees }: 
       findings.leaveOut(table.headingRow, `the column ${quote(heading)} ${when}`, heading);
 }
 
-function whenOf(reader: RowReader, { dates, setting }: Reading): When | null {
+function whenOf(reader: RowReader, dateIn: (cell: string) => DateReading): When | null {
   const cell = reader.text('date');
   if (!cell) return reader.leaveOut('it has no date', 'date');
-  const when = heldOn(dates.read(cell), setting.today);
+  const when = dateIn(cell);
   if (typeof when === 'string') return reader.leaveOut(`${quote(cell)} ${when}`, 'date');
   return {
     day: when.day,
@@ -128,18 +128,20 @@ function readHeadcount(reader: RowReader, when: When, events: FileEvents): void 
 }
 
 /** One row for each visit or, where a row has a count and no name, for each event. */
-async function readRows(reading: Reading): Promise<void> {
-  const { table, setting, findings, dates, events, attendees } = reading;
-  let last = '';
-  for (const row of table.rows) {
-    if (table.cell(row, 'date') === last) continue;
-    dates.see((last = table.cell(row, 'date')));
+async function readRows({ table, setting, findings, dates, events, attendees }: Reading): Promise<void> {
+  for (const cell of new Set(table.rows.map((row) => table.cell(row, 'date')))) {
+    dates.see(cell);
     await setting.pause();
   }
+  const read = new Map<string, DateReading>();
+  const dateIn = (cell: string): DateReading => {
+    if (!read.has(cell)) read.set(cell, heldOn(dates.read(cell), setting.today));
+    return read.get(cell) as DateReading;
+  };
   for (const row of table.rows) {
     await setting.pause();
     const reader = new RowReader(table, row, findings);
-    const when = reader.isData() ? whenOf(reader, reading) : null;
+    const when = reader.isData() ? whenOf(reader, dateIn) : null;
     if (!when) continue;
     const nameless =
       !table.hasNames ||

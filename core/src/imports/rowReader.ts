@@ -114,8 +114,8 @@ export class RowReader {
       return false;
     }
     const first = cells.findIndex(Boolean);
-    const isHeading = (cell: string, at: number): boolean => foldName(cell) === foldName(headings[at] ?? '');
-    if (cells[first]?.length === headings[first]?.length && cells.every(isHeading))
+
+    if (cells[first] === headings[first] && cells.every((cell, at) => cell === headings[at] || !cell))
       this.passOver('The headings again');
     else if (TOTALS.test(cells[first] ?? '') && !this.isOwn) this.passOver('A row of totals');
     else return true;

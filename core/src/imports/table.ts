@@ -30,6 +30,7 @@ const countFilled = (cells: readonly unknown[]): number => cells.filter(Boolean)
 export function findHeadings(kind: ImportKind, { rows }: Sheet): { at: number; known: number } {
   let best = { at: 0, known: 0, filled: 0 };
   rows.slice(0, HEADING_ROWS).forEach(({ cells }, at) => {
+    if (countFilled([...new Set(cells)]) <= best.known) return;
     const readings = readHeadings(kind, cells);
     const fields = countFilled(readings.filter((reading) => reading !== DATE_COLUMN));
     // A date with another under it is data, and so is one in the last row. A lone date is part of a title.

@@ -3,7 +3,7 @@ import { byId } from '@ymd/core/memo';
 import { chunks } from '../../db/database';
 import type { EventRecord, Stored, StudentRecord } from '../../db/kinds';
 import type { NewRecord, RecordTable } from '../../db/records';
-import { editsOf, fillFields } from '../../db/fills';
+import { editsOf, fillFields, newMarkWriter } from '../../db/imports';
 import type { Store } from '../../db/store';
 import { correctRecentMarks, studentMarker } from '../attendance';
 import type { Actor } from '../context';
@@ -60,17 +60,14 @@ export async function applyPlan(actor: Actor, store: Store, plan: ImportPlan): P
     await pause();
   }
 
+  const markPresent = newMarkWriter(store.attendance);
   const marks: Trace['marks'] = {};
   for (const [eventId, studentIds] of plan.marks) {
     const marker = studentMarker(actor, store, events.get(eventId) as EventRecord, schools);
-    const present = studentIds.map((id) => students.get(id) as StudentRecord);
-    for (const chunk of chunks(present)) {
-      await store.attendance.change(
-        eventId,
-        chunk.map((student) => Object.assign(marker(student), { present: true })),
-      );
-      await pause();
-    }
+    // In the order of the table's key, so that its pages fill one after another.
+    const present = studentIds.sort().map((id) => students.get(id) as StudentRecord);
+    await markPresent(eventId, present.map(marker));
+    await pause();
     marks[eventId] = present.map(({ seat }) => seat);
   }
 

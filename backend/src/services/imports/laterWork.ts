@@ -3,7 +3,7 @@ import { isoDay } from '@ymd/core/calendar/days';
 import { groupsNaming } from '@ymd/core/groups/references';
 import { byId } from '@ymd/core/memo';
 import { displayName } from '@ymd/core/people/names';
-import { editsOf } from '../../db/fills';
+import { editsOf } from '../../db/imports';
 import type { Store } from '../../db/store';
 import { ADDED_KINDS, type AddedKind, FILLED_KINDS, type Trace, traceOf } from './trace';
 

@@ -83,19 +83,22 @@ function parseRows(text: string, delimiter: string): Promise<Row[]> {
   }).finally(() => source.destroy());
 }
 
-/** The separator under which most headings are known. Titles mislead the parser's own guess (''), so it only settles ties. */
+/** The separator under which most headings are known. Titles mislead the parser's own guess, so it only settles ties. */
 function separatorOf(kind: ImportKind, text: string): string {
-  const known = (delimiter: string): number => {
-    const { data } = Papa.parse<string[]>(text.slice(0, SLICE), {
-      delimiter,
-      preview: HEADING_ROWS,
-      skipEmptyLines: 'greedy',
-    });
-    const rows = data.map((cells, number) => ({ number, cells: cells.slice(0, IMPORT_LIMITS.columns) }));
+  const start = text.slice(0, SLICE);
+  const preview = (delimiter: string): Papa.ParseResult<string[]> =>
+    Papa.parse(start, { delimiter, preview: HEADING_ROWS, skipEmptyLines: 'greedy' });
+  const separators = [
+    ...new Set([preview('').meta.delimiter, ...[',', ';', '\t'].filter((each) => start.includes(each))]),
+  ];
+  const known = (separator: string): number => {
+    const rows = preview(separator).data.map((cells, number) => ({
+      number,
+      cells: cells.slice(0, IMPORT_LIMITS.columns),
+    }));
     return findHeadings(kind, { name: '', rows }).known;
   };
-  const separators = ['', ',', ';', '\t'];
-  const scores = separators.map(known);
+  const scores = separators.length > 1 ? separators.map(known) : [0];
   return separators[scores.indexOf(Math.max(...scores))] as string;
 }
 

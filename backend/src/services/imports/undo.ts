@@ -4,7 +4,7 @@ import { conflict } from '@ymd/core/contract/refusal';
 import { BLANKS } from '@ymd/core/imports/plan';
 import { byId } from '@ymd/core/memo';
 import { chunks } from '../../db/database';
-import { editsOf, fillFields } from '../../db/fills';
+import { editsOf, fillFields } from '../../db/imports';
 import type { Store } from '../../db/store';
 import type { Actor } from '../context';
 import { laterWork } from './laterWork';
