@@ -97,6 +97,16 @@ test('each headcount is an event, two on one date included, and zeros are passed
   expect((await importHistory(admin, file)).created).toEqual(NOTHING);
 });
 
+test('a count under “Students” is a headcount, and an event under “Name” does not become a student', async () => {
+  const admin = await api.signUp();
+  await importHistory(admin, lines('Date,Students,Leaders,Total', '2026-09-02,40,6,46'));
+  expect(await weekly(admin, '2026-09-02', '2026-09-02')).toEqual([40]);
+  expect(await importHistory(admin, lines('Date,Name,Count', '2026-09-09,Youth Night,40'))).toMatchObject({
+    created: NOTHING,
+    problems: [{ row: 2, leftOut: true }],
+  });
+});
+
 test('a headcount fills a planned event that has no roll', async () => {
   const admin = await api.signUp();
   await addEvent(admin, '2026-09-02');

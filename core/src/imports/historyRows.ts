@@ -150,6 +150,13 @@ async function readRows({ table, setting, findings, dates, events, attendees }: 
       readHeadcount(reader, when, events);
       continue;
     }
+    if (table.has('headcount') && (readWholeNumber(reader.text('headcount')) ?? 0) > 1) {
+      reader.leaveOut(
+        'it has both a name and a headcount. If the name is the event’s, read that column as the event name',
+        'headcount',
+      );
+      continue;
+    }
     const present = table.has('present') ? readYesNo(reader.text('present')) : true;
     if (present === undefined)
       reader.leaveOut(`${quote(reader.text('present'))} is neither present nor absent`, 'present');

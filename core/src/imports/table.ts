@@ -1,7 +1,7 @@
 import type { ColumnRead, Mapping } from '../contract/imports';
 import { invalid } from '../contract/refusal';
 import { foldName } from '../people/names';
-import { oneLine } from './cells';
+import { oneLine, readWholeNumber } from './cells';
 import { looksLikeDate } from './dates';
 import { DATE_COLUMN, type Field, FIELDS_OF, type ImportKind, type Reading } from './fields';
 import { readHeadings } from './headings';
@@ -71,6 +71,7 @@ export class Table {
       throw invalid('This file has no rows under its headings. Check that it is the right one.', 'file');
     this.readings = readHeadings(kind, this.headings);
     this.findUnheadedNames();
+    if (this.readings.includes('date')) this.findCountOfStudents();
     for (const [column, reading] of Object.entries(mapping)) this.correct(kind, column, reading);
     this.readings.forEach((reading, place) => this.places.set(reading, place));
   }
@@ -114,6 +115,17 @@ export class Table {
       (reading, at) => !reading && /\p{L},? \p{L}/u.test(cells[at] ?? ''),
     );
     if (place >= 0) this.readings[place] = 'name';
+  }
+
+  /** Beside dates, a column headed "Students" may hold how many came. A total beside it may count leaders too. */
+  private findCountOfStudents(): void {
+    const place = this.readings.indexOf('name');
+    const cells = this.rows.slice(0, EXAMPLE_ROWS).flatMap((row) => row.cells[place] || []);
+    const numbers = cells.filter((cell) => readWholeNumber(cell) !== undefined);
+    if (numbers.length <= cells.length / 2) return;
+    const other = this.readings.findIndex((reading) => reading === 'headcount' || reading === 'present');
+    if (other >= 0) this.readings[other] = null;
+    this.readings[place] = 'headcount';
   }
 
   private correct(kind: ImportKind, column: string, reading: Reading | null): void {
