@@ -20,7 +20,7 @@ export interface HistoryContext extends PlanContext {
 }
 
 /** The series for the events whose rows name none: one that exists, or a new one. */
-export interface HistoryChoices {
+interface HistoryChoices {
   seriesId?: string;
   seriesName?: string;
 }

@@ -17,7 +17,7 @@ export interface HistoryFile {
   dateOrder: OrderRead | null;
 }
 
-export interface HistorySetting extends Setting {
+interface HistorySetting extends Setting {
   /** The year of a grid's first date, when its headings have none. */
   firstYear?: number;
 }

@@ -59,7 +59,7 @@ export function mergeRepeats(
   return students;
 }
 
-export interface StudentMatch extends Candidate<StudentRow, SeatedStudent> {
+interface StudentMatch extends Candidate<StudentRow, SeatedStudent> {
   /** Something besides the name says that they are the same. */
   proven: boolean;
 }

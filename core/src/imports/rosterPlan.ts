@@ -19,7 +19,7 @@ import {
 } from './plan';
 import { AGES, type RosterFile, type StudentRow } from './rosterRows';
 
-export interface RosterChoices {
+interface RosterChoices {
   /** Rows that are someone new, although their name matches. */
   split?: readonly number[];
   leaveOutByAge?: boolean;

@@ -15,7 +15,7 @@ import { type OpenedFile, openFile } from './sheets';
 import { type Summary, summaryOf, traceOf } from './trace';
 
 /** A file that has been read. Reading is the slow part and needs no lock; planning needs the ministry to stand still. */
-export interface ReadFile {
+interface ReadFile {
   kind: ImportKind;
   columns: ImportResult['columns'];
   findings: Findings;
