@@ -75,3 +75,27 @@ test('a moment about two students is written without a signal, then edited and d
   await expect(page.getByText('No moments yet')).toBeVisible();
   await expect.poll(stored).toEqual([]);
 });
+
+test('a volunteer connects only themselves, and an admin connects anyone', async ({ page, admin }) => {
+  const [ava, ben] = [(await addStudent(admin, 'Ava Reyes')).id, (await addStudent(admin, 'Ben Reyes')).id];
+  const volunteer = await admin.invite();
+  await admin.call('connections.create', { body: { studentId: ava } });
+  const theirs = async () =>
+    (await admin.call('connections.list')).items.flatMap((one) =>
+      one.staffId === volunteer.staff.id ? one.studentId : [],
+    );
+
+  await openAs(page, volunteer, `/students/${ava}`);
+  await button(page, 'Connect me').click();
+  await expect(button(page, /^Disconnect /)).toHaveAccessibleName('Disconnect Val Volunteer');
+  await expect.poll(theirs).toEqual([ava]);
+
+  await button(page, 'Disconnect Val Volunteer').click();
+  await button(page, 'Disconnect').click();
+  await expect.poll(theirs).toEqual([]);
+
+  await openAs(page, admin, `/students/${ben}`);
+  await button(page, 'Connect staff').click();
+  await page.getByRole('radio', { name: 'Val Volunteer' }).click();
+  await expect.poll(theirs).toEqual([ben]);
+});
