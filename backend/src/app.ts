@@ -12,6 +12,7 @@ import { Stores } from './db/stores';
 import { serveBrowserApp } from './middleware/browserApp';
 import { bindRoutes } from './middleware/dispatch';
 import { answerErrors, describeFailure, noSuchRoute, sendRefusal } from './middleware/errors';
+import { serveLinkPage } from './middleware/linkPage';
 import { serveOpenApi } from './middleware/openapi';
 import { protect } from './middleware/protections';
 import type { AnyHandler } from './routes/handler';
@@ -88,6 +89,7 @@ export async function buildApp(options: AppOptions): Promise<{ app: FastifyInsta
   });
   await serveOpenApi(app);
   bindRoutes(app, server, routes, handlers as unknown as Record<string, AnyHandler>);
+  serveLinkPage(app);
   await serveBrowserApp(app, options.browserBuild);
   return { app, server };
 }

@@ -21,6 +21,34 @@ export class AccountTable {
     return (row as Row).queue_key as string;
   }
 
+  async passwordHash(staffId: string): Promise<string | null> {
+    const row = (await this.scope
+      .select('accounts')
+      .select('password_hash')
+      .where('staff_id', '=', staffId)
+      .executeTakeFirst()) as Row | undefined;
+    return (row?.password_hash ?? null) as string | null;
+  }
+
+  /** Ends every other way in: the person's other sign-ins, and their unspent links. */
+  async setPassword(staffId: string, passwordHash: string, keptSessionId: string): Promise<void> {
+    const { scope } = this;
+    await scope
+      .update('accounts')
+      .set({ password_hash: passwordHash })
+      .where('staff_id', '=', staffId)
+      .execute();
+    await scope.delete('sessions').where('staff_id', '=', staffId).where('id', '!=', keptSessionId).execute();
+    await scope.update('sessions').set({ by_link: 0 }).where('id', '=', keptSessionId).execute();
+    await this.dropLinks(staffId);
+  }
+
+  /** Sign-ins stay, since they are how the person's phones learn to wipe themselves. */
+  async close(staffId: string): Promise<void> {
+    await this.scope.delete('accounts').where('staff_id', '=', staffId).execute();
+    await this.dropLinks(staffId);
+  }
+
   async startSession(staffId: string, tokenHash: string, byLink: boolean): Promise<string> {
     const id = randomUUID();
     const { now } = this.scope;
@@ -38,6 +66,13 @@ export class AccountTable {
     return id;
   }
 
+  /** When a session began, and whether a link began it. Undefined once it has ended. */
+  async session(id: string): Promise<{ startedAt: number; byLink: boolean } | undefined> {
+    const row = (await this.scope.select('sessions').selectAll().where('id', '=', id).executeTakeFirst()) as
+      Row | undefined;
+    return row && { startedAt: row.created_at as number, byLink: row.by_link === 1 };
+  }
+
   /** Moves a session on to its next token. Nothing changes if it has moved on already. */
   async rotateSession(id: string, fromHash: string, toHash: string): Promise<void> {
     await this.scope
@@ -53,7 +88,12 @@ export class AccountTable {
   }
 
   async addLink(staffId: string, tokenHash: string, expiresAt: number): Promise<void> {
+    await this.scope.delete('links').where('expires_at', '<=', this.scope.now).execute();
     await this.scope.insert('links', [{ token_hash: tokenHash, staff_id: staffId, expires_at: expiresAt }]);
+  }
+
+  async dropLinks(staffId: string): Promise<void> {
+    await this.scope.delete('links').where('staff_id', '=', staffId).execute();
   }
 
   /** Deletes a link, and gives whose it was if it was still good. */

@@ -67,6 +67,12 @@ export class Lookups {
     return { staff: KINDS.staff.codec.fromRow(row), state: ministryState(ministry as Row) };
   }
 
+  /** Whether the server has this ministry or, without an id, any. */
+  async hasMinistry(id?: string): Promise<boolean> {
+    const any = this.database.reader.selectFrom('ministries').select('id').limit(1);
+    return (await (id === undefined ? any : any.where('id', '=', id)).executeTakeFirst()) !== undefined;
+  }
+
   async account(email: string): Promise<(Owner & { passwordHash: string | null }) | undefined> {
     const row = await this.database.reader
       .selectFrom('staff')

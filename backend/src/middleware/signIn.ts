@@ -14,6 +14,8 @@ export async function identify(server: Server, request: FastifyRequest): Promise
   const claims = await request.jwtVerify<AccessClaims>().catch(() => undefined);
   const caller = claims && (await server.lookups.caller(claims.ministryId, claims.sessionId));
   if (caller && !caller.staff.active) throw deactivated();
+  // The phones of a deleted ministry must wipe its records too.
+  if (claims && !caller && !(await server.lookups.hasMinistry(claims.ministryId))) throw deactivated();
   if (!caller || claims.exp * 1000 <= server.clock()) throw signInAgain();
   return { actor: caller.staff, sessionId: claims.sessionId, state: caller.state };
 }

@@ -1,8 +1,20 @@
 import { z } from 'zod';
 import { isTimeZone } from '../calendar/zones';
+import { isEasilyGuessed } from '../people/passwords';
 import { isRegion } from '../people/phones';
 import { defineRoutes } from './route';
-import { email, firstName, id, instant, itemsOf, lastName, requiredText, stored } from './values';
+import {
+  email,
+  firstName,
+  id,
+  instant,
+  itemsOf,
+  lastName,
+  requiredText,
+  stamped,
+  stored,
+  typedPhone,
+} from './values';
 
 export const ministryFields = z.object({
   name: requiredText('Enter the ministry’s name'),
@@ -37,7 +49,8 @@ export type Staff = z.infer<typeof staff>;
 export const password = z
   .string('Enter a password')
   .min(8, 'Use at least 8 characters')
-  .max(200, 'Use at most 200 characters');
+  .max(200, 'Use at most 200 characters')
+  .refine((value) => !isEasilyGuessed(value), 'That password is too easy to guess. Try a few words');
 const token = z.string().min(1).max(200);
 
 export const session = z.object({
@@ -52,6 +65,16 @@ export const session = z.object({
   ministry,
 });
 export type Session = z.infer<typeof session>;
+
+/** A form extends these with `phoneIn(region)`, as the server does. */
+export const profileFields = z.object({ firstName, lastName, phone: typedPhone });
+export const staffFields = profileFields.extend({ email, role, permissions, active: flag });
+const staffChanges = staffFields.extend({ permissions: permissions.partial() }).partial();
+
+const signInLink = z.object({ staff, link: z.string(), token, mailed: flag });
+export type SignInLink = z.infer<typeof signInLink>;
+
+const currentPassword = z.string().max(200).optional().describe('Needed when GET /auth/password says so');
 
 const signsIn = { method: 'POST', access: 'public', reply: session } as const;
 
@@ -86,6 +109,21 @@ export const accountRoutes = defineRoutes({
     summary: 'Trade a refresh token for new tokens',
     body: z.object({ refreshToken: token }),
   },
+  'auth.options': {
+    method: 'GET',
+    path: '/auth/options',
+    summary: 'Say whether this server mails sign-in links, and takes new ministries',
+    access: 'public',
+    reply: z.object({ mail: flag, signup: flag }),
+  },
+  'auth.requestLink': {
+    method: 'POST',
+    path: '/auth/magic-link',
+    summary: 'Mail a sign-in link. The answer is the same whether or not the address has an account',
+    access: 'public',
+    body: z.object({ email }),
+    status: 202,
+  },
   'auth.verifyLink': {
     ...signsIn,
     path: '/auth/magic-link/verify',
@@ -100,19 +138,42 @@ export const accountRoutes = defineRoutes({
     access: 'staff',
     reply: z.object({ staff, ministry }),
   },
+  'auth.updateMe': {
+    method: 'PATCH',
+    path: '/auth/me',
+    summary: 'Change the caller’s own name or phone',
+    access: 'staff',
+    body: profileFields.partial().extend(stamped),
+    reply: staff,
+    onRepeat: { read: 'staff.get' },
+  },
+  'auth.deleteMe': {
+    method: 'DELETE',
+    path: '/auth/me',
+    summary: 'Delete the caller’s account; the last admin cannot',
+    access: 'staff',
+  },
+  'auth.password': {
+    method: 'GET',
+    path: '/auth/password',
+    summary: 'Say whether the caller has a password, and must give it to change it',
+    access: 'staff',
+    reply: z.object({ isSet: flag, needsCurrent: flag }),
+  },
+  'auth.setPassword': {
+    method: 'PUT',
+    path: '/auth/password',
+    summary: 'Set the caller’s password, which ends their other sign-ins and links',
+    access: 'staff',
+    body: z.object({ password, currentPassword }),
+  },
   'auth.invite': {
     method: 'POST',
     path: '/auth/invite',
     summary: 'Add a staff member and make their sign-in link',
     access: 'admin',
-    body: z.object({
-      firstName,
-      lastName,
-      email,
-      role: role.optional(),
-      permissions: permissions.partial().optional(),
-    }),
-    reply: z.object({ staff, link: z.string(), token }),
+    body: staffChanges.omit({ active: true }).extend({ firstName, lastName, email }),
+    reply: signInLink,
     status: 201,
     onRepeat: 'runAgain',
   },
@@ -129,5 +190,57 @@ export const accountRoutes = defineRoutes({
     summary: 'Read one staff member',
     access: 'staff',
     reply: staff,
+  },
+  'staff.update': {
+    method: 'PATCH',
+    path: '/staff/:id',
+    summary: 'Change a staff member’s details, role, permissions or status',
+    access: 'admin',
+    body: staffChanges.extend(stamped),
+    reply: staff,
+    onRepeat: { read: 'staff.get' },
+  },
+  'staff.remove': {
+    method: 'DELETE',
+    path: '/staff/:id',
+    summary: 'Delete a staff member’s account; what they recorded stays, without their name',
+    access: 'admin',
+  },
+  'staff.link': {
+    method: 'POST',
+    path: '/staff/:id/link',
+    summary: 'Make a fresh sign-in link for a staff member, in place of any earlier one',
+    access: 'admin',
+    reply: signInLink,
+    status: 201,
+    onRepeat: 'runAgain',
+  },
+  'ministry.get': {
+    method: 'GET',
+    path: '/ministry',
+    summary: 'Read the ministry’s settings',
+    access: 'staff',
+    reply: ministry,
+  },
+  'ministry.update': {
+    method: 'PATCH',
+    path: '/ministry',
+    summary: 'Change the ministry’s name, time zone or region',
+    access: 'admin',
+    body: ministryFields.partial().extend(stamped),
+    reply: ministry,
+    onRepeat: { read: 'ministry.get' },
+  },
+  'ministry.remove': {
+    method: 'POST',
+    path: '/ministry/deletion',
+    summary: 'Delete the ministry and all its data; only its last admin can',
+    access: 'admin',
+    body: z.object({
+      name: ministryFields.shape.name.describe('The ministry’s name, to confirm'),
+      currentPassword,
+    }),
+    // No ministry is left to hold a receipt.
+    onRepeat: 'runAgain',
   },
 });

@@ -17,6 +17,7 @@ export const auditAction = z.enum([
   'invite',
   'signInLink',
   'permissions',
+  'accountDeleted',
 ]);
 export type AuditAction = z.infer<typeof auditAction>;
 

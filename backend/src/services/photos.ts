@@ -1,0 +1,54 @@
+import { randomUUID } from 'node:crypto';
+import { PHOTO_PIXELS, PHOTO_QUALITY } from '@ymd/core/contract/photos';
+import { invalid, notFound } from '@ymd/core/contract/refusal';
+import type { Store } from '../db/store';
+import { Download } from './download';
+
+/** A small file can unpack to a huge picture. This is above any phone's ordinary photo. */
+const MOST_PIXELS = 64_000_000;
+
+/** Loaded on the first upload, as it would slow every start. Its decoders for other formats are never reached. */
+async function loadSharp() {
+  const { default: sharp } = await import('sharp');
+  sharp.block({ operation: ['VipsForeignLoad'] });
+  sharp.unblock({ operation: ['Jpeg', 'Png', 'Webp'].map((format) => `VipsForeignLoad${format}Buffer`) });
+  return sharp;
+}
+let loading: ReturnType<typeof loadSharp> | undefined;
+
+/** Draws the picture afresh, upright and square, which leaves behind its metadata and with it where it was taken. */
+export async function cleanPhoto(bytes: Buffer): Promise<Buffer> {
+  const sharp = await (loading ??= loadSharp());
+  try {
+    const image = sharp(bytes, { limitInputPixels: MOST_PIXELS, autoOrient: true, failOn: 'error' });
+    const { width, height } = await image.metadata();
+    const side = Math.min(width, height, PHOTO_PIXELS);
+    return await image
+      .resize(side, side)
+      .flatten({ background: 'white' })
+      .jpeg({ quality: PHOTO_QUALITY * 100 })
+      .toBuffer();
+  } catch {
+    throw invalid('That file is not a photo. Use a JPEG, PNG or WebP of up to 64 megapixels', 'photo');
+  }
+}
+
+/** Null removes the photo. As with any field, a change made before the one that stands is passed over. */
+export async function setPhoto(
+  store: Store,
+  studentId: string,
+  jpeg: Buffer | null,
+  updatedAt: string | undefined,
+): Promise<{ photoKey: string | null }> {
+  const key = randomUUID();
+  const { photoKey } = await store.students.update(studentId, { photoKey: jpeg && key, updatedAt });
+  if (photoKey === null) await store.photos.remove(studentId);
+  else if (jpeg && photoKey === key) await store.photos.put(studentId, key, jpeg);
+  return { photoKey };
+}
+
+export async function readPhoto(store: Store, key: string): Promise<Download> {
+  const jpeg = await store.photos.find(key);
+  if (!jpeg) throw notFound('photo');
+  return new Download('image/jpeg', jpeg);
+}
