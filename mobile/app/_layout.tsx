@@ -1,5 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
+import { SignedInServices } from '@/components/auth/SignedInServices';
+import { UnlockGate } from '@/components/auth/UnlockGate';
 import { AccountProvider, WithAccount } from '@/components/sync/AccountProvider';
 import { ScreenGuard } from '@/components/sync/ScreenGuard';
 import { SyncBanner } from '@/components/sync/SyncBanner';
@@ -13,21 +15,26 @@ deleteExports();
 
 export default function RootLayout(): ReactElement {
   return (
-    <AccountProvider>
-      <UiProviders>
-        <AppFrame
-          banner={
-            <WithAccount>
-              <SyncBanner />
-            </WithAccount>
-          }
-        >
-          <Stack
-            screenOptions={{ headerShown: false }}
-            screenLayout={({ route, children }) => <ScreenGuard name={route.name}>{children}</ScreenGuard>}
-          />
-        </AppFrame>
-      </UiProviders>
-    </AccountProvider>
+    <UnlockGate>
+      <AccountProvider>
+        <UiProviders>
+          <AppFrame
+            banner={
+              <WithAccount>
+                <SyncBanner />
+              </WithAccount>
+            }
+          >
+            <Stack
+              screenOptions={{ headerShown: false }}
+              screenLayout={({ route, children }) => <ScreenGuard name={route.name}>{children}</ScreenGuard>}
+            />
+          </AppFrame>
+          <WithAccount>
+            <SignedInServices />
+          </WithAccount>
+        </UiProviders>
+      </AccountProvider>
+    </UnlockGate>
   );
 }

@@ -1,0 +1,15 @@
+import { useEffect } from 'react';
+import { useBirthdayNotifications } from '@/hooks/useBirthdayNotifications';
+import { useMe } from '@/hooks/useMe';
+import { reportCrashesAs } from '@/services/device/crashReports';
+
+/** What runs in the background for as long as someone is signed in. */
+export function SignedInServices(): null {
+  const { id } = useMe();
+  useEffect(() => {
+    reportCrashesAs(id);
+    return () => reportCrashesAs(null);
+  }, [id]);
+  useBirthdayNotifications();
+  return null;
+}
