@@ -1,11 +1,38 @@
 import type { Page } from '@playwright/test';
 import type { Member } from '@ymd/backend/testing/client';
-import { openAs } from './support/app';
+import { openAs, visit } from './support/app';
 import { addStudent, answer, button, field } from './support/roster';
 import { expect, expectAccessible, test } from './support/test';
 
 const roster = async (member: Member) => (await member.call('students.list')).items;
 const rows = (page: Page) => page.getByRole('button', { name: /, (Archived · )?(Grade \d+|No grade)/ });
+
+test('Acceptance check 1: a new admin creates a ministry and is invited to add a student', async ({
+  page,
+  server,
+}) => {
+  await visit(page, server.url, '/');
+  await button(page, 'Create a ministry').click();
+  await field(page, 'Ministry name').fill('Harbour Youth');
+  await field(page, 'First name').fill('Pat');
+  await field(page, 'Last name').fill('Pastor');
+  await field(page, 'Email').fill('pat@example.org');
+  await field(page, 'Password').fill('a quiet harbour at dusk');
+  await button(page, 'Create ministry').click();
+
+  await expect(page.getByRole('heading', { name: 'Hi, Pat' })).toBeVisible();
+  await expect(page.getByText('No upcoming events')).toBeVisible();
+  await expect(page.getByText('No birthdays today')).toBeVisible();
+  await expect(page.getByText('No moments yet')).toBeVisible();
+  await expectAccessible(page);
+
+  await page.getByRole('tab', { name: 'Students' }).click();
+  await expect(page.getByRole('heading', { name: 'Students' })).toBeVisible();
+  await expect(page.getByText('No students yet – add your first').last()).toBeVisible();
+  await expect(button(page, 'Import a roster')).toBeVisible();
+  await button(page, 'Add your first student').click();
+  await expect(page.getByRole('heading', { name: 'New student' })).toBeVisible();
+});
 
 test('Acceptance check 3: a birth date in the future blocks the save with an error', async ({
   page,

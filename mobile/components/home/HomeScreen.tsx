@@ -7,6 +7,7 @@ import Sun from 'lucide-react-native/icons/sun';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BirthdayCard } from '@/components/birthdays/BirthdayCard';
 import { FollowUpCard } from '@/components/groups/FollowUpCard';
 import { PinnedGroups } from '@/components/groups/PinnedGroups';
 import { RecentMoments } from '@/components/moments/RecentMoments';
@@ -74,6 +75,7 @@ export function HomeScreen(): ReactElement {
         </Card>
       )}
       <HomeEvents today={today} upcoming={upcoming} />
+      <BirthdayCard />
       <FollowUpCard />
       <PinnedGroups />
       <HomeSparkline />

@@ -15,7 +15,7 @@ import Upload from 'lucide-react-native/icons/upload';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { signOut } from '@/stores/session';
+import { useSignOut } from '@/components/auth/useSignOut';
 import { Card } from '@/components/ui/Card';
 import type { IconType } from '@/components/ui/Icon';
 import { MenuGroup, MenuRow } from '@/components/ui/Menu';
@@ -60,6 +60,7 @@ export function MoreScreen(): ReactElement {
   const { t } = useTranslation();
   const me = useMe();
   const ministry = useMinistry();
+  const signOut = useSignOut();
   return (
     <TabScreen title={t('common.tabs.more')} subtitle={ministry.name} subtitleIcon={Church}>
       <Card flush>

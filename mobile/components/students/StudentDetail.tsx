@@ -8,6 +8,8 @@ import { StudentConnections } from '@/components/connections/StudentConnections'
 import { StudentGroupsCard } from '@/components/groups/StudentGroupsCard';
 import { StudentMoments } from '@/components/moments/StudentMoments';
 import { StudentParents } from '@/components/parents/StudentParents';
+import { PhotoRetry } from '@/components/photos/PhotoRetry';
+import { StudentAvatar } from '@/components/photos/StudentAvatar';
 import { ContactButtons } from '@/components/texting/ContactButtons';
 import { StudentContactLog } from '@/components/texting/StudentContactLog';
 import { StudentAttendanceCard } from '@/components/trends/StudentAttendanceCard';
@@ -30,6 +32,7 @@ export function StudentDetail({ student }: { student: Student }): ReactElement {
     <DetailScreen
       title={displayName(student)}
       subtitle={describeStudent(student, schools)}
+      leading={<StudentAvatar student={student} size={84} />}
       actions={
         mayEdit && (
           <IconButton
@@ -46,6 +49,7 @@ export function StudentDetail({ student }: { student: Student }): ReactElement {
       }
     >
       {!student.active && <Notice message={t('students.detail.archivedNotice')} />}
+      <PhotoRetry studentId={id} />
       <StudentFacts student={student} />
       <StudentParents studentId={id} />
       <StudentAttendanceCard studentId={id} />

@@ -6,9 +6,11 @@ import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { hasChanges, NO_LINK_CHANGES, ParentLinks, saveParentLinks } from '@/components/parents/ParentLinks';
+import { PhotoField } from '@/components/photos/PhotoField';
 import { FormScreen } from '@/components/ui/form/FormScreen';
 import { changedFields } from '@/hooks/recordWrites';
-import { useMinistry } from '@/hooks/useMe';
+import { useCan, useMinistry } from '@/hooks/useMe';
+import { type PhotoChange, savePhoto } from '@/hooks/usePhotos';
 import { studentWrites, useStudents } from '@/hooks/useStudents';
 import { useToday } from '@/hooks/useToday';
 import { namesakes } from '@/lib/namesakes';
@@ -23,10 +25,12 @@ export function StudentForm({ student }: { student?: Student }): ReactElement {
   const { t } = useTranslation();
   const { region } = useMinistry();
   const today = useToday();
+  const mayEdit = useCan('editStudents');
   const { items: roster } = useStudents();
   // Changes are measured from the record as it was opened, so that another phone's edits meanwhile are kept.
   const [opened] = useState(student);
   const [id] = useState(() => student?.id ?? newId());
+  const [photo, setPhoto] = useState<PhotoChange>();
   const [links, setLinks] = useState(NO_LINK_CHANGES);
   const form = useForm({
     resolver: zodResolver(studentSchema(region, today)),
@@ -52,6 +56,7 @@ export function StudentForm({ student }: { student?: Student }): ReactElement {
       });
     else return false;
     saveParentLinks(id, links);
+    savePhoto(id, photo);
 
     toast(t('students.form.saved', { name: displayName(draft) }));
     if (opened) goBack();
@@ -63,9 +68,10 @@ export function StudentForm({ student }: { student?: Student }): ReactElement {
     <FormScreen
       form={form}
       title={t(opened ? 'students.edit' : 'students.new')}
-      changed={hasChanges(links)}
+      changed={photo !== undefined || hasChanges(links)}
       onSave={onSave}
     >
+      {mayEdit && <PhotoField student={student} value={photo} onChange={setPhoto} />}
       <StudentFields
         control={form.control}
         belowName={!opened && <SameNameWarning control={form.control} studentId={id} />}

@@ -2,6 +2,7 @@ import type { Student } from '@ymd/core/contract/roster';
 import { displayName } from '@ymd/core/people/names';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { StudentAvatar } from '@/components/photos/StudentAvatar';
 import { PersonRow, type PersonRowProps } from '@/components/ui/PersonRow';
 import { useSchools } from '@/hooks/useSchools';
 import { describeStudent } from './describeStudent';
@@ -15,6 +16,7 @@ export function StudentRow({ student, detail, ...row }: Props): ReactElement {
     <PersonRow
       name={displayName(student)}
       detail={detail ?? describeStudent(student, schools)}
+      avatar={<StudentAvatar student={student} />}
       onPress={() => router.push(`/students/${student.id}`)}
       {...row}
     />
