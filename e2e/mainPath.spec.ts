@@ -1,8 +1,12 @@
 import { readFile } from 'node:fs/promises';
-import { openAs } from './support/app';
+import { PASSWORD } from '@ymd/backend/testing/client';
+import { visit } from './support/app';
 import { chooseFile } from './support/files';
 import { button, field } from './support/roster';
 import { expect, test } from './support/test';
+
+// A new ministry takes its zone from the device.
+test.use({ timezoneId: 'America/Chicago' });
 
 const ROSTER = `First Name,Last Name,Gender,Grade,School,Parent Name,Parent Phone
 Meg,Hale,F,9,Ridge High,Nora Hale,312-555-0190
@@ -19,7 +23,18 @@ test('from a new ministry and a roster file to attendance, stats, a smart group 
   const tab = (name: string) => page.getByRole('tab', { name }).click();
   const shown = (text: string | RegExp) => page.getByText(text).filter({ visible: true });
 
-  await openAs(page, await server.signUp());
+  await test.step('create a ministry', async () => {
+    await visit(page, server.url, '/create-ministry');
+    const answers = {
+      'Ministry name': 'Harbor Youth',
+      'First name': 'Pat',
+      'Last name': 'Pastor',
+      Email: 'pat@example.org',
+    };
+    for (const [label, text] of Object.entries(answers)) await field(page, label).fill(text);
+    await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
+    await button(page, 'Create ministry').click();
+  });
 
   await test.step('import the roster', async () => {
     await tab('Students');
