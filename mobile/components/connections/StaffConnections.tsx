@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StudentAvatar } from '@/components/photos/StudentAvatar';
 import { StudentPicker } from '@/components/students/StudentPicker';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -68,6 +69,7 @@ export function StaffConnections({ staffId }: { staffId: string }): ReactElement
           key={student.id}
           connection={connection}
           name={displayName(student)}
+          avatar={<StudentAvatar student={student} />}
           onPress={() => router.push(`/students/${student.id}`)}
         />
       ))}

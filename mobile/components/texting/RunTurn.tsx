@@ -8,6 +8,7 @@ import Send from 'lucide-react-native/icons/send';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { StudentAvatar } from '@/components/photos/StudentAvatar';
 import { Avatar } from '@/components/ui/Avatar';
 import { BottomBar } from '@/components/ui/BottomBar';
 import { Button } from '@/components/ui/Button';
@@ -42,7 +43,11 @@ function Recipient({ text, directory }: Omit<Props, 'run'>): ReactElement {
   const lastContact = useLastContact(text.phones.length === 1 ? student?.id : undefined);
   return (
     <View className="flex-row items-center gap-3">
-      <Avatar name={name} size={56} />
+      {student && text.names.length === 1 && !toParent ? (
+        <StudentAvatar student={student} size={56} />
+      ) : (
+        <Avatar name={name} size={56} />
+      )}
       <View className="flex-1">
         <Text variant="cardTitle" role="heading">
           {name}

@@ -12,6 +12,7 @@ import {
 } from '@ymd/core/texting/recipients';
 import { router } from 'expo-router';
 import { type ReactElement, useMemo, useState } from 'react';
+import { StudentAvatar } from '@/components/photos/StudentAvatar';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { List } from '@/components/ui/List';
@@ -83,7 +84,16 @@ export function SkippedStudents({
     };
     const label = t('texting.skipped.fixFor', { fix, name });
     const button = mayEdit && <Button small variant="link" label={fix} aria-label={label} onPress={edit} />;
-    return <PersonRow key={student.id} name={name} detail={why} trailing={button} last={last} />;
+    return (
+      <PersonRow
+        key={student.id}
+        name={name}
+        avatar={<StudentAvatar student={student} />}
+        detail={why}
+        trailing={button}
+        last={last}
+      />
+    );
   };
 
   const heading = t('texting.skipped.count', { count: students.length });
