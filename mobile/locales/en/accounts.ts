@@ -76,7 +76,6 @@ export const accounts = {
     count_one: '{{count}} active',
     count_other: '{{count}} active',
     search: 'Search staff',
-    you: '{{name}} (you)',
     role: 'Role',
     roles: { admin: 'Admin', staff: 'Staff' },
     roleHints: {
@@ -140,6 +139,7 @@ export const accounts = {
       'Your name, contact details and connections go for good. Moments that you recorded stay with the ministry, without your name.',
     lastAdmin:
       'You are the only admin of {{ministry}}. Hand it over to someone else, or delete it with your account.',
+    forGood: 'This cannot be undone.',
     handOver: 'Hand over',
     handOverTo: 'Choose a new admin',
     nobody: 'Invite someone first',
@@ -195,12 +195,11 @@ export const accounts = {
       accountDeleted: 'Deleted an account',
     },
     about: '{{action}}: {{subject}}',
-    on: '{{name}} on',
     off: '{{name}} off',
     figure: '{{name}}: {{count, number}}',
     details: {
       admin: 'Admin',
-      active: 'Account',
+      active: 'Active',
       emailChanged: 'New email address',
       fromServer: 'From the server’s command line',
       promoted: 'Moved up',

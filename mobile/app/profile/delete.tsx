@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DeleteMinistry, HandOver } from '@/components/profile/LastAdminChoices';
+import { toastFailure } from '@/components/staff/toastFailure';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
+import { useMe, useMinistry } from '@/hooks/useMe';
+import { useStaff } from '@/hooks/useStaff';
+import { confirm, toast } from '@/stores/overlays';
+import { account, leave } from '@/stores/session';
+
+export default function DeleteAccountScreen(): ReactElement {
+  const { t } = useTranslation();
+  const me = useMe();
+  const ministry = useMinistry().name;
+  const others = useStaff().items.filter(({ id, active }) => active && id !== me.id);
+  const title = t('accounts.profile.delete');
+
+  const deleteAccount = async (): Promise<void> => {
+    if (
+      !(await confirm({
+        title,
+        message: t('accounts.profile.forGood'),
+        confirmLabel: t('common.delete'),
+        destructive: true,
+      }))
+    )
+      return;
+    const { api, queue } = account();
+    await queue.flush();
+    await api.call('auth.deleteMe');
+    await leave('signedOut');
+    toast(t('accounts.staff.deleted'));
+  };
+
+  return me.role === 'admin' && !others.some(({ role }) => role === 'admin') ? (
+    <Screen title={title}>
+      <Notice message={t('accounts.profile.lastAdmin', { ministry })} />
+      <HandOver others={others} />
+      <DeleteMinistry />
+    </Screen>
+  ) : (
+    <Screen title={title}>
+      <Notice tone="warning" message={t('accounts.profile.deleteMessage')} />
+      <Button variant="destructive" label={title} onPress={() => deleteAccount().catch(toastFailure)} />
+    </Screen>
+  );
+}

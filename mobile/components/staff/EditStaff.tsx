@@ -1,0 +1,62 @@
+import type { Staff } from '@ymd/core/contract/accounts';
+import { displayName } from '@ymd/core/people/names';
+import { router } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { changedFields } from '@/hooks/recordWrites';
+import { useApiMutation } from '@/hooks/useApiMutation';
+import { useMe } from '@/hooks/useMe';
+import { goBack } from '@/lib/navigation';
+import { confirm, toast } from '@/stores/overlays';
+import { StaffForm, type StaffValues } from './StaffForm';
+import { toastFailure } from './toastFailure';
+
+export function EditStaff({ staff }: { staff: Staff }): ReactElement {
+  const { t } = useTranslation();
+  const me = useMe();
+  const update = useApiMutation('staff.update');
+  const remove = useApiMutation('staff.remove');
+  const [opened] = useState(staff);
+  const params = { id: staff.id };
+
+  // Only what was changed here, so that saving cannot hand back a permission that another admin just took away.
+  const save = async ({ permissions, ...values }: StaffValues): Promise<void> => {
+    const body = {
+      ...changedFields(opened, values),
+      permissions: changedFields(opened.permissions, permissions),
+    };
+    await update.mutateAsync({ params, body });
+    toast(t('common.saved'));
+    goBack();
+  };
+
+  const deleteAccount = async (): Promise<void> => {
+    const title = t('accounts.staff.deleteTitle', { name: displayName(staff) });
+    if (
+      !(await confirm({
+        title,
+        message: t('accounts.staff.deleteMessage'),
+        confirmLabel: t('common.delete'),
+        destructive: true,
+      }))
+    )
+      return;
+    await remove.mutateAsync({ params });
+    toast(t('accounts.staff.deleted'));
+    router.dismissTo('/staff');
+  };
+
+  return (
+    <StaffForm staff={opened} onSave={save}>
+      {staff.id !== me.id && (
+        <Button
+          variant="destructive"
+          label={t('accounts.staff.delete')}
+          loading={remove.isPending}
+          onPress={() => deleteAccount().catch(toastFailure)}
+        />
+      )}
+    </StaffForm>
+  );
+}
