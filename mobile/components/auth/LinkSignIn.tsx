@@ -29,7 +29,7 @@ export function LinkFailure({ message, onRetry }: { message: string; onRetry?: (
       {onRetry && <Button label={t('common.retry')} onPress={onRetry} />}
       <Button
         variant="secondary"
-        label={t(signedIn ? 'common.goHome' : 'accounts.link.toSignIn')}
+        label={t(signedIn ? 'accounts.link.toHome' : 'accounts.link.toSignIn')}
         onPress={() => router.dismissTo('/')}
       />
     </>
@@ -55,7 +55,7 @@ export function LinkSignIn({ server, token }: { server: string; token: string })
     return (
       <LinkFailure message={failure.message} onRetry={failure instanceof Unreachable ? go : undefined} />
     );
-  if (tries > 0) return <Button loading label={t('accounts.link.working')} />;
+  if (tries > 0) return <Button loading onPress={go} label={t('accounts.link.working')} />;
   return (
     <>
       {otherServer && <Notice tone="warning" message={t('accounts.link.otherServer', { address: server })} />}

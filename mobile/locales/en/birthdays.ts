@@ -1,9 +1,9 @@
 export const birthdays = {
   title: 'Birthdays',
   comingUp: 'Next 30 days',
-  turnsToday: 'Turns {{age}} today',
-  turned: 'Turned {{age}} yesterday',
-  turns: 'Turns {{age}} · {{when}}',
+  turnsToday: 'Turns {{age, number}} today',
+  turned: 'Turned {{age, number}} yesterday',
+  turns: 'Turns {{age, number}} · {{when}}',
   noneToday: 'No birthdays today.',
   next: 'None today. Next is {{name}}, on {{date}}.',
   empty: 'No birthdays in the next 30 days',
