@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import type { Member } from '@ymd/backend/testing/client';
+import { type Member, PASSWORD } from '@ymd/backend/testing/client';
 import { openAs } from './support/app';
 import { answer, button } from './support/roster';
 import { expect, expectAccessible, test } from './support/test';
@@ -138,4 +138,31 @@ test('a refused change waits in Needs attention with its content, to be retried 
   await answer(page, 'Discard');
   await expect(page.getByText('Everything is sent')).toBeVisible();
   expect(await present()).toBe(2);
+});
+
+test('a sign-in that expires during the roll keeps its marks for when the person signs in again', async ({
+  page,
+  server,
+  admin,
+}) => {
+  const { event, roll } = await tonight(admin);
+  await openAs(page, admin, '/events');
+  await button(page, /^Youth night/).click();
+  await expect(page).toHaveURL(new RegExp(roll));
+  await expect(row(page, 'Ava')).toBeVisible();
+  await page.context().setOffline(true);
+  await row(page, 'Ava').click();
+  server.faults.inject({ status: 401 }, { times: Infinity });
+  await page.context().setOffline(false);
+  await expect(page).toHaveURL(/sign-in/);
+  await expect(page.getByText('Quillfeather')).toHaveCount(0);
+
+  server.faults.clear();
+  await page.getByLabel('Email').fill(admin.staff.email);
+  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
+  await button(page, 'Sign in').click();
+  await expect(page.getByRole('tab', { name: 'Events' })).toBeVisible();
+  await expect
+    .poll(async () => (await admin.call('events.get', { params: { id: event.id } })).studentsPresent)
+    .toBe(1);
 });

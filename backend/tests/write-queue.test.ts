@@ -246,6 +246,7 @@ test('a queue saved by the first release opens and replays, and a newer versionâ
   expect(zoe).toMatchObject({
     grade: 10,
     createdAt: '2026-10-08T00:01:00.000Z',
+    photoKey: expect.any(String),
   });
   expect((await admin.call('events.list')).items).toMatchObject([
     { name: 'Youth night', studentsPresent: 2 },

@@ -19,7 +19,7 @@ export async function createWorld() {
   const database = openSqlite(IN_MEMORY);
   await migrate(database);
   const settings = readSettings({ PUBLIC_URL: 'http://127.0.0.1' });
-  const { app, server } = await buildApp({ database, settings, clock: () => time.now });
+  const { app } = await buildApp({ database, settings, clock: () => time.now });
   let admin: Session | undefined;
 
   /** The admin's own calls, over a line that never fails. */
@@ -44,10 +44,8 @@ export async function createWorld() {
     sessions.push(await call('auth.verifyLink', {}, { token }));
   }
 
-  const trust = ({ ministry, staff }: Session, on: boolean) =>
-    server.stores.write(ministry.id, (store) =>
-      store.staff.update(staff.id, { permissions: permissions(on) as any }),
-    );
+  const trust = ({ staff }: Session, on: boolean) =>
+    call('staff.update', { id: staff.id }, { permissions: permissions(on) });
   const close = async () => {
     await app.close();
     await database.close();

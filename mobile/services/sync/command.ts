@@ -87,7 +87,7 @@ export const idsNamed = memo(
 );
 
 /** The records that exist only once a command is taken: a new record and any parts made with it. */
-export const idsMade = memo(({ route, body = {} }: Command): string[] =>
+const idsMade = memo(({ route, body = {} }: Command): string[] =>
   route.endsWith('.create')
     ? Array.from(JSON.stringify(body).matchAll(OWN_ID), ([, id]) => id as string)
     : [],
