@@ -1,7 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { Preview } from '@ymd/core/contract/groups';
 import { byId } from '@ymd/core/memo';
-import { displayName } from '@ymd/core/people/names';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import UserMinus from 'lucide-react-native/icons/user-minus';
@@ -9,7 +8,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Avatar } from '@/components/ui/Avatar';
+import { StudentAvatar } from '@/components/photos/StudentAvatar';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -61,7 +60,7 @@ function Result({ preview, outdated }: { preview: Preview; outdated: boolean }):
         <View className="flex-row pl-1">
           {items.slice(0, FACES).map((member) => (
             <View key={member.id} className="-ml-1 rounded-full border-2 border-card">
-              <Avatar name={displayName(roster.get(member.id) ?? member)} size={32} />
+              <StudentAvatar student={roster.get(member.id) ?? member} size={32} />
             </View>
           ))}
         </View>
