@@ -1,0 +1,38 @@
+import { files } from './files';
+
+export const camera = { allowed: true };
+const mockCamera = camera;
+const mockDisk = files;
+
+beforeEach(() => void (camera.allowed = true));
+
+// A "picture" is its size as JSON. The picker's crop is not square, as on some phones.
+jest.mock('expo-image-picker', () => {
+  const pick = async () => {
+    mockDisk.set('file:///cache/picked', JSON.stringify({ width: 3000, height: 2000 }));
+    return { canceled: false, assets: [{ uri: 'file:///cache/picked' }] };
+  };
+  return {
+    requestCameraPermissionsAsync: async () => ({ granted: mockCamera.allowed }),
+    launchCameraAsync: pick,
+    launchImageLibraryAsync: pick,
+  };
+});
+
+jest.mock('expo-image-manipulator', () => {
+  const edit = (image: any): object => ({
+    crop: (area: object) => edit(area),
+    resize: ({ width }: any) => edit({ ...image, width, height: (image.height * width) / image.width }),
+    renderAsync: async () => ({
+      ...image,
+      saveAsync: async (options: object) => {
+        mockDisk.set('file:///cache/edited', JSON.stringify({ ...image, ...options }));
+        return { uri: 'file:///cache/edited' };
+      },
+    }),
+  });
+  return {
+    SaveFormat: { JPEG: 'jpeg' },
+    ImageManipulator: { manipulate: (uri: string) => edit(JSON.parse(mockDisk.get(uri) as string)) },
+  };
+});

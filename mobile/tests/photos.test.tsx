@@ -1,0 +1,42 @@
+import { screen } from 'expo-router/testing-library';
+import { useQueue } from '@/stores/queue';
+import { camera } from './fakes/camera';
+import { files } from './fakes/files';
+import { setSignal } from './fakes/network';
+import { launch, openAs, press, standIn, type } from './support/app';
+
+const server = standIn();
+
+// Photo bytes cannot travel under jest, so the browser's test of the same name covers the upload.
+test('Acceptance check 2: a new student keeps a square photo through a relaunch without signal', async () => {
+  await openAs(await server.signUp(), '/students/new');
+  await type('First name', 'Ava');
+  await setSignal(false);
+  await type('Last name', 'Reyes');
+  await type('Phone', '5551234567');
+  await press('Take photo');
+  await screen.findByTestId('chosen-photo');
+  await press('Save');
+  await screen.findByTestId('student-photo');
+
+  const [student, upload] = useQueue.getState().unsent;
+  expect(student.body).toMatchObject({ phone: '+15551234567' });
+  await launch(`/students/${student.body!.id}`);
+  expect(await screen.findByRole('img', { name: 'Photo not sent yet' })).toBeTruthy();
+  expect(JSON.parse(files.get(`file:///documents/unsent-photos/${upload.photo}`) as string)).toEqual({
+    originX: 500,
+    originY: 0,
+    width: 800,
+    height: 800,
+    format: 'jpeg',
+    compress: 0.8,
+  });
+});
+
+test('a denied camera is explained, with a way to Settings', async () => {
+  camera.allowed = false;
+  await openAs(await server.signUp(), '/students/new');
+  await press('Take photo');
+  expect(await screen.findByText(/not allowed to use the camera/)).toBeTruthy();
+  expect(screen.getByRole('button', { name: 'Open Settings' })).toBeTruthy();
+});
