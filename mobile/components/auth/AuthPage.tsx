@@ -35,7 +35,7 @@ export function AuthPage({ title, compact, children }: Props): ReactElement {
           <View className="items-center gap-1.5 pb-4 pt-10">
             <Image
               source={icon}
-              alt=""
+              accessibilityLabel=""
               style={{ width: 88, height: 88, borderRadius: 24, marginBottom: 12 }}
             />
             <Text variant="title" tone="on-header" className="text-center">
