@@ -6,7 +6,10 @@ import type { Account } from '@/stores/account';
 import { account, useSession } from '@/stores/session';
 
 const AccountReady = createContext(false);
-const signedOutClient = new QueryClient();
+// What the sign-in screens read is forgotten as they close.
+const signedOutClient = new QueryClient({
+  defaultOptions: { queries: { gcTime: 0 }, mutations: { gcTime: 0 } },
+});
 
 function Background({ opened }: { opened: Account }): null {
   useSyncing(opened);
