@@ -25,7 +25,7 @@ async function touchSensor(result: { success: boolean; error?: string }) {
 
 async function turnOnFingerprint() {
   await openAs(await ministryWithAva(), '/profile');
-  fireEvent(await screen.findByRole('switch', { name: 'Fingerprint unlock' }), 'valueChange', true);
+  fireEvent(await screen.findByLabelText('Fingerprint unlock'), 'valueChange', true);
   await touchSensor({ success: true });
 }
 
