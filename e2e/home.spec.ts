@@ -1,6 +1,6 @@
 import { openAs } from './support/app';
 import { answer, button } from './support/roster';
-import { expect, test } from './support/test';
+import { expect, expectAccessible, test } from './support/test';
 
 test("Take attendance opens today's roll, and asks which when there are two", async ({ page, admin }) => {
   const add = (name: string, startAt: string, endAt: string) =>
@@ -16,6 +16,26 @@ test("Take attendance opens today's roll, and asks which when there are two", as
   await button(page, 'Take attendance 2 events today').click();
   await answer(page, 'Camp 9:00 AM', 'radio');
   await expect(page).toHaveURL(new RegExp(`/events/${camp.id}/roll$`));
+});
+
+test('Home and a student are accessible with three years of history, light and dark', async ({
+  page,
+  demo,
+}) => {
+  await openAs(page, demo);
+  for (const colorScheme of ['dark', 'light'] as const) {
+    await page.emulateMedia({ colorScheme });
+    await page.getByRole('tab', { name: 'Home' }).click();
+    await expect(button(page, /^\d+ Last event$/)).toBeVisible();
+    await expectAccessible(page);
+    await button(page, /^\d+ Students$/).click();
+    await button(page, /, Grade \d+/)
+      .first()
+      .click();
+    await expect(page.getByRole('heading', { name: 'Details' })).toBeVisible();
+    await expectAccessible(page);
+    await button(page, 'Back').click();
+  }
 });
 
 test('More offers a volunteer only what they may use', async ({ page, admin }) => {

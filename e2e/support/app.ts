@@ -1,7 +1,8 @@
 import { fileURLToPath } from 'node:url';
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
-import type { Member } from '@ymd/backend/testing/client';
+import { seedDemo } from '@ymd/backend/demo/seed';
+import { type Member, signIn } from '@ymd/backend/testing/client';
 import { EXAMPLE_NOW, startServer, type TestOptions, type TestServer } from '@ymd/backend/testing/server';
 import { SERVER_TIME_HEADER } from '@ymd/core/contract/server';
 
@@ -43,4 +44,10 @@ export async function accessibilityProblems(page: Page): Promise<string[]> {
     .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
     .analyze();
   return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 300)}`));
+}
+
+/** Fills a server with the demo ministry, three years up to its clock's today, and gives the admin. */
+export async function demoAdmin({ server, url }: TestServer): Promise<Member> {
+  const { email, password } = await seedDemo(server);
+  return signIn(url, email, password);
 }

@@ -1,7 +1,7 @@
 import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
 import type { Member } from '@ymd/backend/testing/client';
 import type { TestOptions, TestServer } from '@ymd/backend/testing/server';
-import { accessibilityProblems, startApp } from './app';
+import { accessibilityProblems, demoAdmin, startApp } from './app';
 
 interface Fixtures {
   /** Set with `test.use`. */
@@ -10,6 +10,8 @@ interface Fixtures {
   server: TestServer;
   /** The admin of an empty ministry on it, who is also an API client. */
   admin: Member;
+  /** The admin of the demo ministry on it, which takes a few seconds to make. */
+  demo: Member;
   /** Another phone: a page that shares nothing with the first. */
   secondPage: Page;
 }
@@ -29,6 +31,7 @@ export const test = base.extend<Fixtures>({
     await server.close();
   },
   admin: async ({ server }, use) => use(await server.signUp()),
+  demo: async ({ server }, use) => use(await demoAdmin(server)),
   context: ({ context }, use) => failingOnPageErrors(context, () => use(context)),
   secondPage: async ({ browser }, use) => {
     const context = await browser.newContext();

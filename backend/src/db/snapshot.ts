@@ -66,8 +66,8 @@ export function buildSnapshot(
         tables.students.values(),
         (row) =>
           (madeFrom(row).last ??= {
-            ...row,
             addedOn: dayOf(row.createdAt, ministry.timeZone),
+            ...row,
           }) as Snapshot['students'][number],
       );
       return sorted(students, byName);
@@ -92,10 +92,10 @@ export function buildSnapshot(
         const roll = tables.rolls.get(event.id) ?? EMPTY_ROLL;
         if (made.last?.roll !== roll) {
           made.last = {
-            ...event,
             studentsPresent: roll.seats.length,
             day: made.last?.day ?? dayOf(event.startAt, ministry.timeZone),
             roll,
+            ...event,
           };
         }
         return made.last;
