@@ -1,0 +1,89 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { withPostgres } from './postgres.js';
+import {
+  buildBrowserApp,
+  canInstallFromDebian,
+  expo,
+  install,
+  installFromDebian,
+  node,
+  npm,
+  ROOT,
+  say,
+  tool,
+} from './steps.js';
+
+const CONVERGENCE = 'backend/tests/convergence.test.ts';
+
+async function serve(command) {
+  await buildBrowserApp();
+  say('Starting the server');
+  await node(['scripts/command.js', command]);
+}
+
+async function installBrowser() {
+  const { tsImport } = await import('tsx/esm/api');
+  const { installedBrowser } = await tsImport('../e2e/support/browser.ts', import.meta.url);
+  if (installedBrowser()) return;
+  await (canInstallFromDebian()
+    ? installFromDebian('chromium')
+    : tool(['playwright', 'install', 'chromium']));
+}
+
+const TASKS = {
+  start: () => serve('serve'),
+  demo: () => serve('demo'),
+  mobile: (args) => tool(['expo', 'start', ...args], { cwd: join(ROOT, 'mobile') }),
+  bench: (args) => tool(['tsx', 'bench/main.ts', ...args]),
+
+  async test() {
+    say('Lint and types');
+    await npm(['run', 'lint']);
+    await npm(['run', 'types']);
+    say('Core and server');
+    await tool(['vitest', 'run']);
+    say('The app, under the iOS and Android presets');
+    await tool(['jest'], { cwd: join(ROOT, 'mobile') });
+    await buildBrowserApp();
+    await installBrowser();
+    say('Journeys in a browser');
+    await tool(['playwright', 'test', '--config', 'e2e']);
+  },
+
+  // The convergence simulation always runs in memory, so it is not repeated here.
+  postgres: (args) =>
+    withPostgres((url) =>
+      tool(['vitest', 'run', '--project', 'backend', '--exclude', CONVERGENCE, ...args], {
+        env: { TEST_POSTGRES_URL: url },
+      }),
+    ),
+
+  long: () => tool(['vitest', 'run', CONVERGENCE], { env: { CONVERGENCE_SEEDS: '10000' } }),
+
+  async bundles() {
+    const folder = mkdtempSync(join(tmpdir(), 'youth-ministry-bundles-'));
+    // Hermes ships no bytecode compiler for Linux on Arm.
+    const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
+    await expo([
+      'export',
+      '--platform',
+      'ios',
+      '--platform',
+      'android',
+      '--output-dir',
+      folder,
+      ...bytecode,
+    ]).finally(() => rmSync(folder, { recursive: true, force: true }));
+  },
+};
+
+try {
+  const [task, ...args] = process.argv.slice(2);
+  await install();
+  await TASKS[task](args);
+} catch (error) {
+  console.error(error.message);
+  process.exitCode = 1;
+}
