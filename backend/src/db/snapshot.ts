@@ -61,6 +61,7 @@ export function buildSnapshot(
     series: list('series', ['series'], () => sorted(tables.series.values(), byTitle)),
     checklists: list('checklists', ['checklists'], () => sorted(tables.checklists.values(), byCreation)),
     contacts: list('contacts', ['contacts'], () => sorted(tables.contacts.values(), byCreation)),
+    // New keys go before the spread. After it, V8 gives each record a shape of its own, and every read of a field is slow.
     students: list('students', ['students'], () => {
       const students = Array.from(
         tables.students.values(),

@@ -31,7 +31,9 @@ export function Avatar({ name, size = 44, ...image }: Props): ReactElement {
       >
         {initials}
       </Text>
-      {image.source ? <Image alt="" contentFit="cover" style={StyleSheet.absoluteFill} {...image} /> : null}
+      {image.source ? (
+        <Image accessibilityLabel="" contentFit="cover" style={StyleSheet.absoluteFill} {...image} />
+      ) : null}
     </View>
   );
 }
