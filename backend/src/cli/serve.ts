@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { buildApp } from '../app';
+import { keepDailyBackups } from '../db/dailyBackups';
 import { openDatabase } from '../db/open';
 import type { Server } from '../services/context';
 import type { Settings } from '../settings';
@@ -29,6 +30,10 @@ export async function serve(
       ? new Error(`Port ${settings.port} is in use. Set PORT to another`)
       : error;
   }
+  if (database.engine === 'sqlite')
+    keepDailyBackups(settings.dataDir, server.clock, (error) =>
+      server.logFailure(error, 'making the daily backup'),
+    );
   // Requests in flight are answered before the database closes.
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void app.close());
 }

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import type { Database } from './database';
+import type { Database, Queries } from './database';
 import { firstRelease } from './migrations/001-first-release';
 
 /** The words in which the two engines' schemas differ. */
@@ -15,25 +15,35 @@ const DIALECTS: Record<Database['engine'], Dialect> = {
   postgres: { id: 'text collate "C"', bytes: 'bytea', clustered: '' },
 };
 
+export type Migrations = readonly ((dialect: Dialect) => string[])[];
+
 /** Add to the end only. A released migration never changes. */
-const MIGRATIONS: readonly ((dialect: Dialect) => string[])[] = [firstRelease];
+export const MIGRATIONS: Migrations = [firstRelease];
+
+/** A database's version is the number of migrations that it has had. */
+export async function versionOf(queries: Queries): Promise<number> {
+  return (await queries.selectFrom('migrations').select('version').execute()).length;
+}
+
+export function refuseNewer(version: number, migrations: Migrations = MIGRATIONS): void {
+  if (version > migrations.length)
+    throw new Error(
+      'This database was made by a newer version of Youth Ministry Database. Upgrade the server to open it.',
+    );
+}
 
 /** Any number that other programs on the same PostgreSQL database are unlikely to lock. */
 const MIGRATION_LOCK = 7_961_002;
 
 /** Brings the schema up to date in one transaction. Servers that start together take turns, so only one migrates. */
-export async function migrate(database: Database): Promise<void> {
+export async function migrate(database: Database, migrations: Migrations = MIGRATIONS): Promise<void> {
   await database.write(async (queries) => {
     if (database.engine === 'postgres')
       await sql`select pg_advisory_xact_lock(${MIGRATION_LOCK})`.execute(queries);
     await sql`create table if not exists migrations (version integer primary key)`.execute(queries);
-    const applied = (await queries.selectFrom('migrations').select('version').execute()).length;
-    if (applied > MIGRATIONS.length) {
-      throw new Error(
-        'This database was made by a newer version of Youth Ministry Database. Upgrade the server to open it.',
-      );
-    }
-    for (const [index, migration] of MIGRATIONS.entries()) {
+    const applied = await versionOf(queries);
+    refuseNewer(applied, migrations);
+    for (const [index, migration] of migrations.entries()) {
       if (index < applied) continue;
       for (const statement of migration(DIALECTS[database.engine])) await sql.raw(statement).execute(queries);
       await queries

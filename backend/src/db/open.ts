@@ -1,19 +1,21 @@
-import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Settings } from '../settings';
 import type { Database } from './database';
-import { migrate } from './migrate';
+import { backupFolder, databaseFile, prepareDataFolder } from './dataFolder';
+import { migrate, MIGRATIONS, type Migrations, refuseNewer } from './migrate';
+
+export type DatabaseSettings = Pick<Settings, 'databaseUrl' | 'dataDir'>;
 
 /** Opens the database that the settings name, creating and migrating it as needed. */
-export async function openDatabase({
-  databaseUrl,
-  dataDir,
-}: Pick<Settings, 'databaseUrl' | 'dataDir'>): Promise<Database> {
+export async function openDatabase(
+  { databaseUrl, dataDir }: DatabaseSettings,
+  migrations: Migrations = MIGRATIONS,
+): Promise<Database> {
   const database = databaseUrl
     ? (await import('./postgres')).openPostgres(databaseUrl)
-    : await openFile(dataDir);
+    : await openFile(dataDir, migrations);
   try {
-    await migrate(database);
+    await migrate(database, migrations);
     return database;
   } catch (error) {
     await database.close();
@@ -21,7 +23,16 @@ export async function openDatabase({
   }
 }
 
-async function openFile(dataDir: string): Promise<Database> {
-  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-  return (await import('./sqlite')).openSqlite(join(dataDir, 'ministry.sqlite'));
+async function openFile(dataDir: string, migrations: Migrations): Promise<Database> {
+  const { backUpSqlite, versionOfFile } = await import('./backupFile');
+  prepareDataFolder(dataDir);
+  const file = databaseFile(dataDir);
+  const version = versionOfFile(file);
+  // Opening for writes can already change the file's header.
+  refuseNewer(version, migrations);
+  if (version > 0 && version < migrations.length) {
+    const time = new Date().toISOString().replaceAll(':', '-');
+    await backUpSqlite(file, join(backupFolder(dataDir), `before-upgrade-${time}.sqlite`));
+  }
+  return (await import('./sqlite')).openSqlite(file);
 }

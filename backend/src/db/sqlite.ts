@@ -5,7 +5,10 @@ import type { Database, Queries } from './database';
 
 export const IN_MEMORY = ':memory:';
 
-function connect(file: string, begin: 'begin' | 'begin immediate'): Queries {
+function connect(
+  file: string,
+  begin: 'begin' | 'begin immediate',
+): { queries: Queries; close(): Promise<void> } {
   const connection = new Sqlite(file, { timeout: 5000 });
   connection.pragma('journal_mode = WAL');
   // With WAL the default is NORMAL, which loses acknowledged writes in a power cut.
@@ -39,7 +42,9 @@ function connect(file: string, begin: 'begin' | 'begin immediate'): Queries {
       return new Driver(config);
     }
   }
-  return new Kysely({ dialect: new Dialect(config) });
+  const queries: Queries = new Kysely({ dialect: new Dialect(config) });
+  // Kysely closes only a connection that it has used.
+  return { queries, close: () => queries.destroy().finally(() => connection.close()) };
 }
 
 /** Reads have a connection of their own, so that a long import does not hold them up. */
@@ -48,12 +53,12 @@ export function openSqlite(file: string): Database {
   const reader = file === IN_MEMORY ? writer : connect(file, 'begin');
   return {
     engine: 'sqlite',
-    reader,
-    read: (work) => reader.transaction().execute(work),
-    write: (work) => writer.transaction().execute(work),
+    reader: reader.queries,
+    read: (work) => reader.queries.transaction().execute(work),
+    write: (work) => writer.queries.transaction().execute(work),
     close: async () => {
-      if (reader !== writer) await reader.destroy();
-      await writer.destroy();
+      if (reader !== writer) await reader.close();
+      await writer.close();
     },
   };
 }
