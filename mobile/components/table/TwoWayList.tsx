@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { createContext, type ReactElement, type ReactNode, use, useState } from 'react';
 import { Animated, type NativeScrollEvent, type NativeSyntheticEvent, View } from 'react-native';
+import { ListCell } from '@/components/ui/ListCell';
 
 export interface TwoWayListProps<Row> {
   /** Of the whole table, which may be far wider than the screen. */
@@ -36,6 +37,7 @@ export function TwoWayList<Row>(props: TwoWayListProps<Row>): ReactElement {
         <View style={{ width }}>
           {header}
           <FlashList
+            CellRendererComponent={ListCell}
             data={rows}
             keyExtractor={rowKey}
             renderItem={({ item }) => renderRow(item)}

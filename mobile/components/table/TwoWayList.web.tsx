@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import type { TwoWayListProps } from './TwoWayList';
+import { ListCell } from '@/components/ui/ListCell';
 
 const stuckAt = (edge: 'top' | 'bottom' | 'left'): ViewStyle =>
   ({ position: 'sticky', [edge]: 0, zIndex: 1 }) as unknown as ViewStyle;
@@ -11,6 +12,7 @@ export function TwoWayList<Row>(props: TwoWayListProps<Row>): ReactElement {
   const { width, header, footer, rows, rowKey, renderRow, onSideways } = props;
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       data={rows}
       keyExtractor={rowKey}
       renderItem={({ item }) => renderRow(item)}

@@ -1,21 +1,21 @@
-import { type ComponentProps, type ReactElement, useLayoutEffect, useRef } from 'react';
-import { View } from 'react-native';
+import { type ReactElement, type Ref, useLayoutEffect, useRef } from 'react';
+import { View, type ViewProps } from 'react-native';
 
 /**
- * A FlashList cell that drops a late layout event. FlashList 2.0 throws when one arrives for a row
- * that a search or filter has just removed.
+ * FlashList's cell. A browser reports a layout a moment late, and FlashList throws if the list has
+ * shrunk by then, so a report goes to the row that the cell holds now, or nowhere once it is gone.
  */
-export function ListCell({
-  index,
-  onLayout,
-  ...view
-}: ComponentProps<typeof View> & { index: number }): ReactElement {
-  const shownIndex = useRef<number>(undefined);
+export function ListCell({ onLayout, ref, style, children }: ViewProps & { ref?: Ref<View> }): ReactElement {
+  const report = useRef(onLayout);
   useLayoutEffect(() => {
-    shownIndex.current = index;
+    report.current = onLayout;
     return () => {
-      shownIndex.current = undefined;
+      report.current = undefined;
     };
-  }, [index]);
-  return <View {...view} onLayout={(event) => shownIndex.current === index && onLayout?.(event)} />;
+  }, [onLayout]);
+  return (
+    <View ref={ref} style={style} onLayout={(event) => report.current?.(event)}>
+      {children}
+    </View>
+  );
 }
