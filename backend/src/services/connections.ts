@@ -1,14 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { isoDay } from '@ymd/core/calendar/days';
-import { dayOf } from '@ymd/core/calendar/zones';
 import { may } from '@ymd/core/contract/access';
 import { conflict, gone, notAllowed, notFound } from '@ymd/core/contract/refusal';
 import type { Connection } from '@ymd/core/contract/roster';
-import { stampOf } from '../db/merge';
 import type { Element } from '../db/sets';
 import type { Store } from '../db/store';
 import type { Actor, Body } from './context';
 import { survivingStudent } from './references';
+import { writtenOn } from './writtenOn';
 
 type Change = Omit<Body<'connections.create'>, 'staffId'> & { staffId: string };
 
@@ -47,7 +45,7 @@ export async function setConnected(
     studentId: await survivingStudent(store, change.studentId),
   };
   const updatedAt = change.updatedAt ?? change.createdAt;
-  const since = change.since ?? isoDay(dayOf(stampOf(updatedAt, store.now).stamp, store.ministry.timeZone));
+  const since = change.since ?? writtenOn(store, updatedAt);
   await store.connections.change([{ ...pair, id: change.id ?? randomUUID(), since, present, updatedAt }]);
   return (await store.connections.where(pair))[0] as Element<Connection>;
 }

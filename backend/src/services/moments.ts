@@ -1,10 +1,10 @@
-import { isoDay } from '@ymd/core/calendar/days';
 import { may } from '@ymd/core/contract/access';
 import type { Moment } from '@ymd/core/contract/care';
 import { notFound } from '@ymd/core/contract/refusal';
 import type { Store } from '../db/store';
 import { requireAuthorOrAdmin, someStudents } from './authorship';
 import type { Actor, Body } from './context';
+import { writtenOn } from './writtenOn';
 
 /** The one filter for every place that shows, counts or exports moments. */
 function mayRead(actor: Actor, moment: Moment): boolean {
@@ -40,8 +40,9 @@ export async function createMoment(
   body: Body<'moments.create'>,
 ): Promise<Moment> {
   const studentIds = await someStudents(store, body.studentIds);
+  const occurredOn = writtenOn(store, body.createdAt);
   // A note about a minor is private unless its author shares it.
-  const defaults = { type: 'other', visibility: 'private', occurredOn: isoDay(store.today) } as const;
+  const defaults = { type: 'other', visibility: 'private', occurredOn } as const;
   return readable(actor, await store.moments.create({ ...defaults, ...body, studentIds, staffId: actor.id }));
 }
 

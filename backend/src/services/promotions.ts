@@ -25,15 +25,19 @@ export async function listPromotions(
   };
 }
 
+/** Counted forwards, so that a short month can only lengthen the wait. */
+function sixMonthsAfter(instant: string): number {
+  const date = new Date(instant);
+  return date.setUTCMonth(date.getUTCMonth() + 6);
+}
+
 /** Moves each active student up a grade and archives grade 12. It changes no mark: the past keeps its grades. */
 export async function promote(
   actor: Actor,
   store: Store,
   dryRun: boolean,
 ): Promise<Counts & { id: string | null }> {
-  const halfYearAgo = new Date(store.now);
-  halfYearAgo.setUTCMonth(halfYearAgo.getUTCMonth() - 6);
-  if ((await store.promotions.all()).some(({ createdAt }) => new Date(createdAt) > halfYearAgo)) {
+  if ((await store.promotions.all()).some(({ createdAt }) => store.now < sixMonthsAfter(createdAt))) {
     throw conflict(
       'promoted_recently',
       'A new school year was started less than 6 months ago. Undo that first to start it again',
