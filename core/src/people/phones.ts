@@ -23,5 +23,8 @@ export function displayPhone(e164: string, region: string): string {
   const phone = parsePhoneNumberFromString(e164);
   if (!phone) return e164;
   const national = phone.formatNational();
-  return toE164(national, region) === e164 ? national : phone.formatInternational();
+  // A number of another or an unknown country is written nationally only if it reads back as itself.
+  return phone.country === region || toE164(national, region) === e164
+    ? national
+    : phone.formatInternational();
 }
