@@ -3,7 +3,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { ListCell } from './ListCell';
 import { useRefreshControl } from './useRefreshControl';
-import { ListCell } from './ListCell';
 
 type Passed = 'data' | 'keyExtractor' | 'getItemType' | 'extraData' | 'onScroll';
 
@@ -32,7 +31,6 @@ export function List<Item>(props: ListProps<Item> & { band?: ReactNode }): React
   const lastIndex = (list.data?.length ?? 0) - 1;
   return (
     <FlashList
-      CellRendererComponent={ListCell}
       {...list}
       CellRendererComponent={ListCell}
       renderItem={({ item, index }) => (

@@ -1,21 +1,21 @@
-import { type ReactElement, type Ref, useLayoutEffect, useRef } from 'react';
-import { View, type ViewProps } from 'react-native';
+import type { ComponentProps, ReactElement } from 'react';
+import { type LayoutChangeEvent, View } from 'react-native';
 
 /**
- * FlashList's cell. A browser reports a layout a moment late, and FlashList throws if the list has
- * shrunk by then, so a report goes to the row that the cell holds now, or nowhere once it is gone.
+ * A FlashList cell that drops a late layout event. FlashList 2 forgets a row as soon as it starts to
+ * draw a shorter list, even while the row is still mounted, and throws if its layout arrives then.
  */
-export function ListCell({ onLayout, ref, style, children }: ViewProps & { ref?: Ref<View> }): ReactElement {
-  const report = useRef(onLayout);
-  useLayoutEffect(() => {
-    report.current = onLayout;
-    return () => {
-      report.current = undefined;
-    };
-  }, [onLayout]);
-  return (
-    <View ref={ref} style={style} onLayout={(event) => report.current?.(event)}>
-      {children}
-    </View>
-  );
+export function ListCell({
+  index,
+  onLayout,
+  ...view
+}: ComponentProps<typeof View> & { index: number }): ReactElement {
+  const report = (event: LayoutChangeEvent): void => {
+    try {
+      onLayout?.(event);
+    } catch (error) {
+      if (!(error instanceof Error && error.message.startsWith('index out of bounds'))) throw error;
+    }
+  };
+  return <View {...view} onLayout={report} />;
 }
