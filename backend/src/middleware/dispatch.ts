@@ -24,7 +24,7 @@ export function bindRoutes(
   const bind = (name: string, route: Route): void => {
     requireRules(name, route);
     const handler = handlers[name];
-    if (!handler) return;
+    if (!handler) throw new Error(`Route ${name} has no handler`);
     const readInput = inputReader(route);
     const isPublic = route.access === 'public';
 

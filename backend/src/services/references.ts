@@ -1,4 +1,4 @@
-import { gone } from '@ymd/core/contract/refusal';
+import { gone, notFound, Refusal } from '@ymd/core/contract/refusal';
 import type { Stored } from '../db/kinds';
 import type { RecordTable } from '../db/records';
 import type { Store } from '../db/store';
@@ -15,9 +15,14 @@ export async function optionalReference<Item extends Stored, Id extends string |
   return id ? ((await table.survivors([id], field))[0] ?? null) : id;
 }
 
-/** The student whom an id stands for now: themselves, or the one they were merged into. An erased one is a 410. */
+/**
+ * The student whom an id stands for now: themselves, or the one they were merged into. An erased one is a 410.
+ * The id is usually part of the address, so one that this ministry never had is a 404.
+ */
 export async function survivingStudent(store: Store, id: string): Promise<string> {
-  const [survivor] = await store.students.survivors([id], 'studentId');
+  const [survivor] = await store.students.survivors([id], 'studentId').catch((error: unknown) => {
+    throw error instanceof Refusal ? notFound('student') : error;
+  });
   if (!survivor) throw gone('student');
   return survivor;
 }
