@@ -133,3 +133,26 @@ test('the last admin hands over, then deletes their account', async ({ page, adm
   await expect(page).toHaveURL(/sign-in/);
   expect((await val.call('staff.list')).items).toMatchObject([{ firstName: 'Val', role: 'admin' }]);
 });
+
+test('a student is kept when the photo’s upload fails, and Retry sends it', async ({
+  page,
+  server,
+  admin,
+}) => {
+  server.faults.inject({ status: 403 }, { match: /^POST .*\/photo/ });
+  await openAs(page, admin, '/students/new');
+  await fill(page, 'First name', 'Ava');
+  await fill(page, 'Last name', 'Reyes');
+  const buffer = await page.screenshot({ scale: 'css' });
+  const chooser = page.waitForEvent('filechooser');
+  await press(page, 'Choose photo');
+  await (await chooser).setFiles({ name: 'ava.png', mimeType: 'image/png', buffer });
+  await expect(page.getByTestId('chosen-photo')).toBeVisible();
+  await press(page, 'Save');
+
+  const stored = async () => (await admin.call('students.list')).items;
+  await expect(page.getByText(/not allowed|told to fail/i).first()).toBeVisible();
+  expect(await stored()).toMatchObject([{ firstName: 'Ava', photoKey: null }]);
+  await press(page, 'Retry upload');
+  await expect.poll(stored).toMatchObject([{ photoKey: expect.any(String) }]);
+});

@@ -99,3 +99,21 @@ test('a volunteer connects only themselves, and an admin connects anyone', async
   await page.getByRole('radio', { name: 'Val Volunteer' }).click();
   await expect.poll(theirs).toEqual([ben]);
 });
+
+test('an unsent moment survives a restart', async ({ page, server, admin }) => {
+  const { id } = await addStudent(admin, 'Ava Reyes');
+  const stored = async () => (await admin.call('moments.list')).items;
+  server.faults.inject({ status: 503 }, { match: /^POST \/moments/, times: Infinity });
+  await openAs(page, admin, `/students/${id}`);
+  await button(page, 'Add moment').click();
+  await page.getByRole('textbox', { name: 'What happened' }).fill('Asked about baptism');
+  await button(page, 'Save').click();
+  await expect.poll(() => server.faults.seen).toContain('POST /moments');
+
+  await page.reload();
+  await expect(page.getByText('Asked about baptism')).toBeVisible();
+  expect(await stored()).toEqual([]);
+  server.faults.clear();
+  await page.reload();
+  await expect.poll(stored).toMatchObject([{ body: 'Asked about baptism' }]);
+});
