@@ -23,8 +23,8 @@ export function displayPhone(e164: string, region: string): string {
   const phone = parsePhoneNumberFromString(e164);
   if (!phone) return e164;
   const national = phone.formatNational();
-  // A number of another or an unknown country is written nationally only if it reads back as itself.
-  return phone.country === region || toE164(national, region) === e164
+  // A number is written nationally only if it reads back as itself. A +1 number of the region always does.
+  return (phone.country === region && phone.countryCallingCode === '1') || toE164(national, region) === e164
     ? national
     : phone.formatInternational();
 }
