@@ -53,7 +53,9 @@ export function readSettings(variables: Record<string, string | undefined>): Set
   if (env.SMTP_URL && !env.PUBLIC_URL)
     throw new Error('SMTP_URL needs PUBLIC_URL, the address that mailed links point to');
   const exposed =
-    !isLoopback(env.HOST) || (env.PUBLIC_URL !== undefined && !isLoopback(new URL(env.PUBLIC_URL).hostname));
+    !isLoopback(env.HOST) ||
+    env.TRUST_PROXY !== false ||
+    (env.PUBLIC_URL !== undefined && !isLoopback(new URL(env.PUBLIC_URL).hostname));
   return {
     port: env.PORT,
     host: env.HOST,

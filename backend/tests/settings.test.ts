@@ -14,6 +14,7 @@ it.each([
   [{ HOST: '::1', PUBLIC_URL: 'http://localhost:4000' }, 'open'],
   [{ HOST: '0.0.0.0' }, 'first'],
   [{ PUBLIC_URL: 'https://youth.example.org' }, 'first'],
+  [{ TRUST_PROXY: '127.0.0.1' }, 'first'],
   [{ HOST: '0.0.0.0', SIGNUP: 'open' }, 'open'],
   [{ SIGNUP: 'Closed' }, 'closed'],
 ])('with %j, sign-up is %s', (variables, signup) => {
