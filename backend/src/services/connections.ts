@@ -66,11 +66,13 @@ export async function updateConnection(
   actor: Actor,
   store: Store,
   id: string,
-  { since }: Body<'connections.update'>,
+  { since, updatedAt }: Body<'connections.update'>,
 ): Promise<Connection> {
   const connection = await held(store, id);
   requireOwnOrEditor(actor, connection.staffId);
-  const changed = { ...connection, since: since ?? connection.since };
+  const incoming = stampOf(updatedAt, store.now);
+  if (since === undefined || !wins(incoming, connection.stamp)) return shown(connection);
+  const changed = { ...connection, ...incoming, since };
   await store.connections.put([changed]);
   return shown(changed);
 }
