@@ -35,6 +35,21 @@ describe('last write wins per field', () => {
     expect((await admin.call('students.update', { params, body: { ...grade, grade: 11 } })).grade).toBe(11);
   });
 
+  it('keeps the later edit of a connection’s date', async () => {
+    const admin = await api.signUp();
+    const { id } = await admin.call('connections.create', {
+      body: { studentId: (await addStudent(admin)).id, ...longAgo },
+    });
+    await admin.call('connections.update', {
+      params: { id },
+      body: { since: '2025-05-01', updatedAt: tonight('19:05') },
+    });
+    const older = { since: '2025-09-01', updatedAt: tonight('19:00') };
+    expect((await admin.call('connections.update', { params: { id }, body: older })).since).toBe(
+      '2025-05-01',
+    );
+  });
+
   it('moves start and end as one', async () => {
     const admin = await api.signUp();
     const params = { id: (await addEvent(admin, '2026-10-21', longAgo)).id };

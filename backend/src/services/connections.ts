@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { may } from '@ymd/core/contract/access';
 import { conflict, gone, notAllowed, notFound } from '@ymd/core/contract/refusal';
 import type { Connection } from '@ymd/core/contract/roster';
+import { stampOf, wins } from '../db/merge';
 import type { Element } from '../db/sets';
 import type { Store } from '../db/store';
 import type { Actor, Body } from './context';
