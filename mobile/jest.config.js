@@ -23,4 +23,9 @@ const project = (platform) => ({
   },
 });
 
-module.exports = { projects: [project('ios'), project('android')], testTimeout: 120_000 };
+module.exports = {
+  projects: [project('ios'), project('android')],
+  testTimeout: 120_000,
+  // With one worker, as on two cores, tests share Jest's own process, and a timer that the app left would keep it from exiting.
+  maxWorkers: 2,
+};
