@@ -3,7 +3,7 @@ import type { Group } from '@ymd/core/contract/groups';
 import { invalid } from '@ymd/core/contract/refusal';
 import { memberCount } from '@ymd/core/groups/members';
 import { refuseIfGroupNamed } from '@ymd/core/groups/references';
-import { byId } from '@ymd/core/memo';
+import { byId, memo } from '@ymd/core/memo';
 import type { Store } from '../db/store';
 import type { Body } from './context';
 import { checkedDefinition } from './groupRules';
@@ -26,9 +26,17 @@ export async function snapshotWithGroup(store: Store, id: string): Promise<Snaps
   return snapshot;
 }
 
+/** Managed groups carry every member's id, so the reply is kept, and its JSON made once, until a write or midnight. */
+const listsOf = memo((_snapshot: Snapshot): { today?: number; list?: { items: Group[] } } => ({}));
+
 export async function listGroups(store: Store): Promise<{ items: Group[] }> {
   const snapshot = await store.snapshot();
-  return { items: snapshot.groups.map((group) => shown(store, snapshot, group)) };
+  const known = listsOf(snapshot);
+  if (!known.list || known.today !== store.today) {
+    known.list = { items: snapshot.groups.map((group) => shown(store, snapshot, group)) };
+    known.today = store.today;
+  }
+  return known.list;
 }
 
 export async function getGroup(store: Store, id: string): Promise<Group> {
