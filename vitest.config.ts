@@ -8,11 +8,12 @@ export default defineConfig({
         test: {
           name: 'backend',
           include: ['backend/**/*.test.ts'],
-          exclude: ['**/node_modules/**', '**/*.long.test.ts'],
+          exclude: ['**/node_modules/**', ...(process.env.LONG ? [] : ['**/*.long.test.ts'])],
           testTimeout: 120_000,
           hookTimeout: 120_000,
         },
       },
+      { test: { name: 'package', include: process.env.LONG ? ['scripts/*.long.test.ts'] : [] } },
     ],
   },
 });

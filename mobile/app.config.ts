@@ -12,7 +12,7 @@ const sentryUpload: ExpoConfig['plugins'] =
 const config: ExpoConfig = {
   name: 'Youth Ministry',
   slug: 'youth-ministry-db',
-  version: '1.0.0',
+  version: '1.1.0',
   scheme: 'youthministry',
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',

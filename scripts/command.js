@@ -1,5 +1,9 @@
 #!/usr/bin/env node
-import { register } from 'tsx/esm/api';
+import { isStale, SERVER } from './stale.js';
 
-register();
-await import('../backend/src/cli/main.ts');
+if (isStale(SERVER)) {
+  (await import('tsx/esm/api')).register();
+  await import('../backend/src/cli/main.ts');
+} else {
+  await import('../dist/main.js');
+}

@@ -1,10 +1,10 @@
 // Plain JavaScript with no dependencies, since these steps run before anything is installed.
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { existsSync, readdirSync, statSync } from 'node:fs';
+import { existsSync } from 'node:fs';
 import { join } from 'node:path';
+import { BROWSER_APP, isStale, PACKAGES, ROOT, SERVER } from './stale.js';
 
-export const ROOT = join(import.meta.dirname, '..');
 const MOBILE = join(ROOT, 'mobile');
 const OFFLINE = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 
@@ -29,27 +29,18 @@ export const tool = (args, options) => npm(['exec', '--no', '--', ...args], opti
 export const expo = (args) => tool(['expo', ...args], { cwd: MOBILE, env: OFFLINE });
 export const say = (words) => console.log(`\n▸ ${words}`);
 
-const NOT_SOURCE = /^(node_modules|dist|tests|ios|android|\..*|.*\.tsbuildinfo|.*-env\.d\.ts)$/;
-
-function changedAt(path) {
-  if (!existsSync(path)) return 0;
-  const stats = statSync(path);
-  if (!stats.isDirectory()) return stats.mtimeMs;
-  const names = readdirSync(path).filter((name) => !NOT_SOURCE.test(name));
-  return Math.max(0, ...names.map((name) => changedAt(join(path, name))));
-}
-
-const isStale = (made, sources) =>
-  sources.some((source) => changedAt(join(ROOT, source)) > changedAt(join(ROOT, made)));
-
 export async function install() {
-  if (!isStale('node_modules/.package-lock.json', ['package-lock.json'])) return;
+  if (!isStale(PACKAGES)) return;
   say('Installing packages. The first time takes a few minutes.');
   await npm(['ci', '--include=dev']);
 }
 
+export async function buildServer() {
+  if (isStale(SERVER)) await node(['scripts/bundle.js']);
+}
+
 export async function buildBrowserApp() {
-  if (!isStale('mobile/dist/index.html', ['mobile', 'core/src', 'package-lock.json'])) return;
+  if (!isStale(BROWSER_APP)) return;
   say('Building the app for the browser. The first time takes a few minutes.');
   await expo(['export', '--platform', 'web']);
 }

@@ -2,15 +2,16 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { withPostgres } from './postgres.js';
+import { ROOT } from './stale.js';
 import {
   buildBrowserApp,
+  buildServer,
   canInstallFromDebian,
   expo,
   install,
   installFromDebian,
   node,
   npm,
-  ROOT,
   say,
   tool,
 } from './steps.js';
@@ -33,6 +34,8 @@ async function installBrowser() {
 }
 
 const TASKS = {
+  // npm also runs this for `npm ci` and `npx`, which should not wait for the app. A git URL is built by `npm install`.
+  prepare: () => ['pack', 'publish', 'install'].includes(process.env.npm_command) && buildBrowserApp(),
   start: () => serve('serve'),
   demo: () => serve('demo'),
   mobile: (args) => tool(['expo', 'start', ...args], { cwd: join(ROOT, 'mobile') }),
@@ -60,7 +63,14 @@ const TASKS = {
       }),
     ),
 
-  long: () => tool(['vitest', 'run', CONVERGENCE], { env: { CONVERGENCE_SEEDS: '10000' } }),
+  async long(files) {
+    const run = (args, env) => tool(['vitest', 'run', ...args], { env: { LONG: '1', ...env } });
+    if (files.length > 0) return run(files);
+    say('On SQLite');
+    await run(['.long.test.ts', CONVERGENCE], { CONVERGENCE_SEEDS: '10000' });
+    say('On PostgreSQL');
+    await withPostgres((url) => run(['--project', 'backend', '.long.test.ts'], { TEST_POSTGRES_URL: url }));
+  },
 
   async bundles() {
     const folder = mkdtempSync(join(tmpdir(), 'youth-ministry-bundles-'));
@@ -82,6 +92,7 @@ const TASKS = {
 try {
   const [task, ...args] = process.argv.slice(2);
   await install();
+  await buildServer();
   await TASKS[task](args);
 } catch (error) {
   console.error(error.message);

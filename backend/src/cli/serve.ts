@@ -6,8 +6,8 @@ import { openDatabase } from '../db/open';
 import type { Server } from '../services/context';
 import type { Settings } from '../settings';
 
-/** Beside the bundle in the installed package, and in the app's folder in a checkout. */
-const BROWSER_BUILDS = ['web', '../mobile/dist', '../../../mobile/dist'].map((path) =>
+/** The same folder, as seen from the bundle and from this file. */
+const BROWSER_BUILDS = ['../mobile/dist', '../../../mobile/dist'].map((path) =>
   join(import.meta.dirname, path),
 );
 
