@@ -5,6 +5,7 @@ import type { Ministry } from '@ymd/core/contract/accounts';
 import type { AuditAction, AuditEntry } from '@ymd/core/contract/server';
 import { AccountTable } from './accounts';
 import { AttendanceTable } from './attendance';
+import { BulkTables } from './imports';
 import { type Kind, KINDS, type Stored } from './kinds';
 import { deleteMinistry, updateMinistry } from './ministries';
 import { PhotoTable } from './photos';
@@ -34,6 +35,7 @@ export interface Store extends Records, Sets {
   photos: PhotoTable;
   accounts: AccountTable;
   receipts: ReceiptTable;
+  bulk: BulkTables;
   /** The ministry as it stands, this transaction's own writes included. */
   snapshot(): Promise<Snapshot>;
   /** Adds to the log that admins read. Only in a write. */
@@ -61,6 +63,7 @@ export function createStore(scope: Scope, ministry: Ministry, snapshot: () => Pr
     photos: new PhotoTable(scope),
     accounts: new AccountTable(scope),
     receipts: new ReceiptTable(scope),
+    bulk: new BulkTables(scope),
     snapshot,
     audit: async (staffId, action, subjectId = null, detail = {}) => {
       await tables.auditEntries.create({ staffId, action, subjectId, detail });

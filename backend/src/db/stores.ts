@@ -32,6 +32,7 @@ function required(state: MinistryState | undefined): MinistryState {
 export class Stores {
   private readonly mirrors = new LRUCache<string, Mirror>({ maxSize: MIRROR_BYTES, sizeCalculation: sizeOf });
   private readonly loading = new Map<string, Promise<Mirror>>();
+  private readonly lastWrites = new Map<string, Promise<unknown>>();
 
   constructor(
     private readonly database: Database,
@@ -46,8 +47,15 @@ export class Stores {
 
   /** Runs work in one transaction, after every earlier write of the ministry and before every later one. */
   write<Result>(ministryId: string, work: (store: Store) => Promise<Result>): Promise<Result> {
-    return this.database.write(async (queries) =>
-      work(this.writer(queries, required(await bumpRevision(queries, ministryId)))),
+    const run = (): Promise<Result> =>
+      this.database.write(async (queries) =>
+        work(this.writer(queries, required(await bumpRevision(queries, ministryId)))),
+      );
+    // Waiting here holds no connection, so the phones behind one ministry's import cannot use up the pool.
+    const write = this.lastWrites.get(ministryId)?.then(run, run) ?? run();
+    this.lastWrites.set(ministryId, write);
+    return write.finally(
+      () => this.lastWrites.get(ministryId) === write && this.lastWrites.delete(ministryId),
     );
   }
 

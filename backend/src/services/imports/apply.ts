@@ -3,11 +3,10 @@ import { byId } from '@ymd/core/memo';
 import { chunks } from '../../db/database';
 import type { EventRecord, Stored, StudentRecord } from '../../db/kinds';
 import type { NewRecord, RecordTable } from '../../db/records';
-import { editsOf, fillFields, newMarkWriter } from '../../db/imports';
 import type { Store } from '../../db/store';
+import { takeTurns } from '../../turns';
 import { correctRecentMarks, studentMarker } from '../attendance';
 import type { Actor } from '../context';
-import { takeTurns } from './pause';
 import { ADDED_KINDS, type FilledKind, type Trace } from './trace';
 
 /** Writes a plan in the store's transaction, so all of it lands or none, and gives what Undo needs. */
@@ -28,9 +27,9 @@ export async function applyPlan(actor: Actor, store: Store, plan: ImportPlan): P
   }
   async function fill(kind: FilledKind): Promise<Trace['filled'][FilledKind]> {
     const filled: Trace['filled'][FilledKind] = {};
-    for (const [id, edits] of await editsOf(store[kind], [...plan.fills[kind].keys()])) {
+    for (const [id, edits] of await store.bulk.editsOf(kind, [...plan.fills[kind].keys()])) {
       const values = plan.fills[kind].get(id) ?? {};
-      await fillFields(store[kind], id, values);
+      await store.bulk.fill(kind, id, values);
       filled[id] = { fields: Object.keys(values), edits };
       await pause();
     }
@@ -60,7 +59,7 @@ export async function applyPlan(actor: Actor, store: Store, plan: ImportPlan): P
     await pause();
   }
 
-  const markPresent = newMarkWriter(store.attendance);
+  const markPresent = store.bulk.newMarkWriter();
   const marks: Trace['marks'] = {};
   for (const [eventId, studentIds] of plan.marks) {
     const marker = studentMarker(actor, store, events.get(eventId) as EventRecord, schools);

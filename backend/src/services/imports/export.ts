@@ -5,10 +5,10 @@ import { type OtherRecords, recordFiles } from '@ymd/core/imports/exportRecords'
 import { exportFileName } from '@ymd/core/reports/fileName';
 import { strToU8, Zip, ZipDeflate, ZipPassThrough } from 'fflate';
 import type { Store } from '../../db/store';
+import { takeTurns } from '../../turns';
 import type { Actor, Server } from '../context';
 import { Download } from '../download';
 import { listMoments } from '../moments';
-import { takeTurns } from './pause';
 
 /** Pieces that follow each other under one name make one file. */
 type Piece = [name: string, content: string | Buffer];

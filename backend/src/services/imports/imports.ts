@@ -8,9 +8,9 @@ import { planRoster } from '@ymd/core/imports/rosterPlan';
 import { readRoster } from '@ymd/core/imports/rosterRows';
 import { Findings, type Setting } from '@ymd/core/imports/rowReader';
 import type { Store } from '../../db/store';
+import { takeTurns } from '../../turns';
 import type { Actor, Body } from '../context';
 import { applyPlan } from './apply';
-import { takeTurns } from './pause';
 import { type OpenedFile, openFile } from './sheets';
 import { type Summary, summaryOf, traceOf } from './trace';
 

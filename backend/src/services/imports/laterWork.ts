@@ -3,7 +3,6 @@ import { isoDay } from '@ymd/core/calendar/days';
 import { groupsNaming } from '@ymd/core/groups/references';
 import { byId } from '@ymd/core/memo';
 import { displayName } from '@ymd/core/people/names';
-import { editsOf } from '../../db/imports';
 import type { Store } from '../../db/store';
 import { ADDED_KINDS, type AddedKind, FILLED_KINDS, type Trace, traceOf } from './trace';
 
@@ -74,7 +73,7 @@ export async function laterWork(store: Store, importId: string, trace: Trace): P
       what,
     );
   for (const kind of ADDED_KINDS) {
-    const edited = [...(await editsOf(store[kind], trace.added[kind]))].filter(
+    const edited = [...(await store.bulk.editsOf(kind, trace.added[kind]))].filter(
       ([, edits]) => Object.keys(edits).length > 0,
     );
     add(
@@ -91,7 +90,7 @@ export async function laterWork(store: Store, importId: string, trace: Trace): P
         'was filled in by a later import',
       );
 
-  const schoolEdits = await editsOf(store.students, Object.keys(trace.filled.students));
+  const schoolEdits = await store.bulk.editsOf('students', Object.keys(trace.filled.students));
   const keepsSchool = (id: string): boolean => {
     const fill = trace.filled.students[id];
     return !fill?.fields.includes('schoolId') || fill.edits.schoolId !== schoolEdits.get(id)?.schoolId;

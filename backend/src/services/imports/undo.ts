@@ -4,11 +4,10 @@ import { conflict } from '@ymd/core/contract/refusal';
 import { BLANKS } from '@ymd/core/imports/plan';
 import { byId } from '@ymd/core/memo';
 import { chunks } from '../../db/database';
-import { editsOf, fillFields } from '../../db/imports';
 import type { Store } from '../../db/store';
+import { takeTurns } from '../../turns';
 import type { Actor } from '../context';
 import { laterWork } from './laterWork';
-import { takeTurns } from './pause';
 import { FILLED_KINDS, summaryOf, type Trace, traceOf } from './trace';
 
 const REASONS_SHOWN = 3;
@@ -40,10 +39,10 @@ async function emptyFills(store: Store, trace: Trace, importedAt: string): Promi
   const pause = takeTurns();
   for (const kind of FILLED_KINDS) {
     const filled = trace.filled[kind];
-    for (const [id, edits] of await editsOf(store[kind], Object.keys(filled))) {
+    for (const [id, edits] of await store.bulk.editsOf(kind, Object.keys(filled))) {
       const fields = filled[id]?.fields.filter((field) => edits[field] === filled[id]?.edits[field]) ?? [];
-      await fillFields(
-        store[kind],
+      await store.bulk.fill(
+        kind,
         id,
         Object.fromEntries(fields.map((field) => [field, BLANKS[field] ?? null])),
       );
@@ -99,7 +98,7 @@ export async function undoImport(actor: Actor, store: Store, id: string): Promis
   const pause = takeTurns();
   for (const kind of ['events', 'parents', 'students', 'series', 'schools'] as const) {
     // One that was merged away since has a tombstone that points to its survivor, which must stay.
-    const ids = [...(await editsOf(store[kind], trace.added[kind])).keys()];
+    const ids = [...(await store.bulk.editsOf(kind, trace.added[kind])).keys()];
     for (const chunk of chunks(ids, DELETE_AT_ONCE)) {
       await store[kind].removeMany(chunk);
       await pause();

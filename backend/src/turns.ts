@@ -1,6 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 
-const TURN_MS = 8;
+/** A mark on PostgreSQL is a dozen round trips, and each may have to wait out one turn. */
+const TURN_MS = 1;
 
 /** Gives a function for long work to await often. It lets other requests run once the work has had its turn. */
 export function takeTurns(): () => Promise<void> | void {
