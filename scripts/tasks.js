@@ -65,6 +65,7 @@ const TASKS = {
 
   async long(files) {
     const run = (args, env) => tool(['vitest', 'run', ...args], { env: { LONG: '1', ...env } });
+    await installBrowser();
     if (files.length > 0) return run(files);
     say('On SQLite');
     await run(['.long.test.ts', CONVERGENCE], { CONVERGENCE_SEEDS: '10000' });
