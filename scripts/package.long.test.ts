@@ -30,10 +30,18 @@ async function tarball() {
   );
 }
 
-// The git URL installs the last commit, without any change made since.
+/** The last commit, without any change made since. */
+const gitUrl = async () => `git+${pathToFileURL(ROOT)}#${await run('git', ['rev-parse', 'HEAD'], ROOT)}`;
+
+it('refuses a global install from git, which npm would leave broken', { timeout: INSTALL_MS }, async () => {
+  await expect(npm(['install', '--global', '--prefix', scratch, await gitUrl()], scratch)).rejects.toThrow(
+    'Run `npm pack URL`',
+  );
+});
+
 describe.each([
   ['a tarball', tarball],
-  ['a git URL', async () => `git+${pathToFileURL(ROOT)}#${await run('git', ['rev-parse', 'HEAD'], ROOT)}`],
+  ['a git URL', gitUrl],
 ])('installed from %s', { timeout: 180_000 }, (name, source) => {
   const folder = join(scratch, name);
   const command = join(folder, 'node_modules/.bin/youth-ministry-db');

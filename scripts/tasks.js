@@ -91,6 +91,9 @@ const TASKS = {
 };
 
 try {
+  // npm prepares a git dependency with the flags of the outer command, so it would link a clone that it then deletes.
+  if (process.env.npm_config_global && process.env._PACOTE_NO_PREPARE_)
+    throw new Error('npm cannot install a git URL globally. Run `npm pack URL`, then install that file.');
   const [task, ...args] = process.argv.slice(2);
   await install();
   await buildServer();
