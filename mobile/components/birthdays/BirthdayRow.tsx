@@ -10,9 +10,9 @@ import { StudentAvatar } from '@/components/photos/StudentAvatar';
 import { Button } from '@/components/ui/Button';
 import { PersonRow } from '@/components/ui/PersonRow';
 import { useCan } from '@/hooks/useMe';
-import { useNameActions } from '@/hooks/useNameActions';
 import { useToday } from '@/hooks/useToday';
 import { formatDay } from '@/lib/dates';
+import { openComposer } from '@/lib/nameLinks';
 
 export function BirthdayRow({
   birthday,
@@ -25,7 +25,6 @@ export function BirthdayRow({
   const { student, day, turns: age } = birthday;
   const today = useToday();
   const canText = useCan('sendTexts');
-  const { openComposer } = useNameActions();
   const name = displayName(student);
   const detail =
     day > today

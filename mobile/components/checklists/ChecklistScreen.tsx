@@ -18,9 +18,9 @@ import { SearchField } from '@/components/ui/SearchField';
 import { type ChecklistGrid, useChecklistGrid } from '@/hooks/useChecklists';
 import { useGroup } from '@/hooks/useGroups';
 import { useCan } from '@/hooks/useMe';
-import { useNameActions } from '@/hooks/useNameActions';
 import { useSearch } from '@/hooks/useSearch';
 import { searchedName } from '@/hooks/useStudentFinder';
+import { openComposer } from '@/lib/nameLinks';
 import { TickGrid } from './TickGrid';
 
 /** Several leaders may be collecting slips at one door. */
@@ -32,7 +32,6 @@ export function ChecklistScreen({ checklist }: { checklist: StoredChecklist }): 
   const { id, title, groupId, items } = checklist;
   const group = useGroup(groupId).data;
   const query = useChecklistGrid(checklist, REFRESH_MS);
-  const { openComposer } = useNameActions();
   const mayEdit = useCan('manageGroups');
   const mayText = useCan('sendTexts');
   const [search, setSearch] = useState('');

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useNameActions } from '@/hooks/useNameActions';
+import { openNames } from '@/lib/nameLinks';
 
 interface Props {
   item: string;
@@ -16,7 +16,6 @@ interface Props {
 /** "3/5 done" or "2 missing". It opens those names, unless there are none. */
 export function ProgressLink({ item, progress, side, className = '' }: Props): ReactElement {
   const { t } = useTranslation();
-  const { openNames } = useNameActions();
   const { done, missing } = progress;
   const studentIds = progress[side];
   const figure =

@@ -11,8 +11,8 @@ import { QueryState } from '@/components/ui/QueryState';
 import { Text } from '@/components/ui/Text';
 import { nameOf } from '@/hooks/nameOf';
 import { setConnected, useConnections } from '@/hooks/useConnections';
-import { useNameActions } from '@/hooks/useNameActions';
 import { useActiveStudents } from '@/hooks/useStudents';
+import { openNames } from '@/lib/nameLinks';
 import { attempt } from '@/stores/attempt';
 import { ConnectionRow, useMayConnect } from './ConnectionRow';
 
@@ -20,7 +20,6 @@ const SHOWN = 8;
 
 export function StaffConnections({ staffId }: { staffId: string }): ReactElement {
   const { t } = useTranslation();
-  const { openNames } = useNameActions();
   const connections = useConnections();
   const students = useActiveStudents().items;
   // Applied when the sheet closes: unticking by mistake would otherwise cost a connection its date.

@@ -20,9 +20,9 @@ import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { useEvent } from '@/hooks/useEvents';
 import { useCan, useMinistry } from '@/hooks/useMe';
-import { useNameActions } from '@/hooks/useNameActions';
 import { useEventStats } from '@/hooks/useStats';
 import { formatDayAndTime } from '@/lib/dates';
+import { openNames } from '@/lib/nameLinks';
 import { EventComparison } from './EventComparison';
 
 const SPLITS = [
@@ -34,7 +34,6 @@ const SPLITS = [
 export function EventStatsScreen({ eventId }: { eventId: string }): ReactElement {
   const { t } = useTranslation();
   const { timeZone } = useMinistry();
-  const { openNames } = useNameActions();
   const mayEdit = useCan('manageEvents');
   const event = useEvent(eventId).data;
   const query = useEventStats(eventId);

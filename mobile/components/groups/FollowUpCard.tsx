@@ -11,8 +11,8 @@ import { Icon, IconTile } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useRosterCovers } from '@/hooks/useGroups';
-import { useNameActions } from '@/hooks/useNameActions';
 import { useActiveStudents } from '@/hooks/useStudents';
+import { openNames } from '@/lib/nameLinks';
 import { namesWithReasons } from './nameLists';
 
 const NAMES_SHOWN = 3;
@@ -20,7 +20,6 @@ const NAMES_SHOWN = 3;
 /** Regulars who have drifted and whom nobody has contacted. It needs no saved group. */
 export function FollowUpCard(): ReactElement | null {
   const { t } = useTranslation();
-  const { openNames } = useNameActions();
   const roster = byId(useActiveStudents().items);
   const query = useApiQuery('readyMadeGroups.members', { params: { key: 'followUp' } }, { persist: true });
   useRosterCovers(query.data?.items);

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { BottomBar } from '@/components/ui/BottomBar';
 import { Button } from '@/components/ui/Button';
 import { useCan } from '@/hooks/useMe';
-import { useNameActions } from '@/hooks/useNameActions';
+import { openComposer, openReport } from '@/lib/nameLinks';
 
 export function GroupBar({
   group,
@@ -17,7 +17,6 @@ export function GroupBar({
   members: readonly Student[];
 }): ReactElement | null {
   const { t } = useTranslation();
-  const { openComposer, openReport } = useNameActions();
   const mayText = useCan('sendTexts');
   const mayReport = useCan('manageGroups');
   if (members.length === 0 || !(mayText || mayReport)) return null;

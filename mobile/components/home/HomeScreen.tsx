@@ -18,11 +18,11 @@ import { Card } from '@/components/ui/Card';
 import { TabScreen } from '@/components/ui/TabScreen';
 import { useAgenda } from '@/hooks/useAgenda';
 import { useMe } from '@/hooks/useMe';
-import { useNameActions } from '@/hooks/useNameActions';
 import { useMyStudentIds } from '@/hooks/useStudentFinder';
 import { useActiveStudents } from '@/hooks/useStudents';
 import { useToday } from '@/hooks/useToday';
 import { formatDay } from '@/lib/dates';
+import { openNames } from '@/lib/nameLinks';
 import { openEventStats } from '@/lib/statsLinks';
 import { HomeEvents } from './HomeEvents';
 import { TakeAttendance } from './TakeAttendance';
@@ -35,7 +35,6 @@ export function HomeScreen(): ReactElement {
   const students = useActiveStudents();
   const myIds = useMyStudentIds();
   const { today, upcoming, lastHeld } = useAgenda();
-  const { openNames } = useNameActions();
   const mine = students.items.filter(({ id }) => myIds.has(id)).map(({ id }) => id);
 
   return (

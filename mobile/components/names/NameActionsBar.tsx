@@ -5,14 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { BottomBar } from '@/components/ui/BottomBar';
 import { Button } from '@/components/ui/Button';
 import { useCan } from '@/hooks/useMe';
-import { useNameActions } from '@/hooks/useNameActions';
+import { openComposer, openReport } from '@/lib/nameLinks';
 import type { NameList } from '@/stores/selections';
 import { saveAsGroup } from './saveAsGroup';
 
 /** Text, Report and Save as group, each for those who may. It draws nothing for an empty list. */
 export function NameActionsBar({ list }: { list: NameList }): ReactElement | null {
   const { t } = useTranslation();
-  const { openComposer, openReport } = useNameActions();
   const mayText = useCan('sendTexts');
   const mayGroup = useCan('manageGroups');
   if (list.studentIds.length === 0 || !(mayText || mayGroup)) return null;

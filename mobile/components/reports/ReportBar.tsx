@@ -7,8 +7,8 @@ import { BottomBar } from '@/components/ui/BottomBar';
 import { Button } from '@/components/ui/Button';
 import type { ExportHeading } from '@/hooks/exportReport';
 import { useCan } from '@/hooks/useMe';
-import { useNameActions } from '@/hooks/useNameActions';
 import type { ReportView } from '@/hooks/useReportView';
+import { openComposer } from '@/lib/nameLinks';
 import { ExportSheet } from './ExportSheet';
 
 interface Props {
@@ -21,7 +21,6 @@ interface Props {
 /** Text and Save act on the selected rows, or on all that are on screen when none is selected. */
 export function ReportBar({ view, heading, stale }: Props): ReactElement {
   const { t } = useTranslation();
-  const { openComposer } = useNameActions();
   const mayText = useCan('sendTexts');
   const [exporting, setExporting] = useState(false);
   const rows = view.selected.length > 0 ? view.selected : view.shown.rows;

@@ -10,7 +10,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useNameActions } from '@/hooks/useNameActions';
+import { openNames } from '@/lib/nameLinks';
 import { cellText, COLUMN_SHAPES, headingOf, totalText } from '@/lib/reportText';
 
 const aligned = (kind: Kind): string => (COLUMN_SHAPES[kind].centred ? 'px-1 text-center' : 'px-2.5');
@@ -95,7 +95,6 @@ export function TotalCell({
   rows: readonly ReportRow[];
 }): ReactElement | null {
   const { t } = useTranslation();
-  const { openNames } = useNameActions();
   const total = useMemo(() => totalOf(rows, column.key), [rows, column.key]);
   if (!total) return null;
   const { kind } = formatOf(column.key);

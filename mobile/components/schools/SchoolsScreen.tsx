@@ -13,9 +13,9 @@ import { PersonRow } from '@/components/ui/PersonRow';
 import { QueryState } from '@/components/ui/QueryState';
 import { ListScreen } from '@/components/ui/Screen';
 import { useCan } from '@/hooks/useMe';
-import { useNameActions } from '@/hooks/useNameActions';
 import { schoolWrites, useSchools } from '@/hooks/useSchools';
 import { useActiveStudents } from '@/hooks/useStudents';
+import { openNames } from '@/lib/nameLinks';
 import { attempt } from '@/stores/attempt';
 import { confirm, prompt } from '@/stores/overlays';
 
@@ -24,7 +24,6 @@ export function SchoolsScreen(): ReactElement {
   const schools = useSchools();
   const { items: students } = useActiveStudents();
   const mayEdit = useCan('editStudents');
-  const { openNames } = useNameActions();
 
   const askName = async (school?: School): Promise<void> => {
     const others = schools.items.filter(({ id }) => id !== school?.id);

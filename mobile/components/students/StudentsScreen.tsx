@@ -12,9 +12,9 @@ import { IconButton } from '@/components/ui/IconButton';
 import { QueryState } from '@/components/ui/QueryState';
 import { TabListScreen } from '@/components/ui/TabScreen';
 import { useCan, useMe, useMinistry } from '@/hooks/useMe';
-import { useNameActions } from '@/hooks/useNameActions';
 import { useMyStudentIds, useStudentFinder } from '@/hooks/useStudentFinder';
 import { useStudents } from '@/hooks/useStudents';
+import { openNames } from '@/lib/nameLinks';
 import { filtersAsRules, filterStudents, isFiltered, NO_FILTERS } from '@/lib/studentFilters';
 import { FinderControls } from './FinderControls';
 import { FoundCount } from './FoundCount';
@@ -35,7 +35,6 @@ export function StudentsScreen(): ReactElement {
   const myIds = useMyStudentIds();
   const mayGroup = useCan('manageGroups');
   const mayText = useCan('sendTexts');
-  const { openNames } = useNameActions();
   const finder = useStudentFinder();
   const { found, filters, query, source } = finder;
 

@@ -12,8 +12,8 @@ import { IconTile } from '@/components/ui/Icon';
 import { MenuGroup, MenuRow } from '@/components/ui/Menu';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { useNameActions } from '@/hooks/useNameActions';
 import { fewNames } from '@/lib/fewNames';
+import { openNames } from '@/lib/nameLinks';
 import { goBack } from '@/lib/navigation';
 import { holdList } from '@/stores/selections';
 import { changeRun } from '@/stores/textRuns';
@@ -24,7 +24,6 @@ const studentsOf = (texts: Run['texts']): string[] => [...new Set(texts.flatMap(
 /** The end of a run, whether it was finished or stopped. */
 export function RunSummary({ run }: { run: Run }): ReactElement {
   const { t } = useTranslation();
-  const { openNames } = useNameActions();
   const parts = tally(run);
   const { title } = run;
   const reached = { title, studentIds: studentsOf(parts.texted) };

@@ -21,10 +21,10 @@ import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useCan } from '@/hooks/useMe';
-import { useNameActions } from '@/hooks/useNameActions';
 import type { Recipients } from '@/hooks/useRecipients';
 import { fewNames } from '@/lib/fewNames';
 import { t } from '@/lib/i18n';
+import { openComposer } from '@/lib/nameLinks';
 
 const SHOWN = 4;
 
@@ -62,7 +62,6 @@ export function SkippedStudents({
   recipients: { to, skipped },
 }: Props): ReactElement | null {
   const mayEdit = useCan('editStudents');
-  const { openComposer } = useNameActions();
   const [listing, setListing] = useState(false);
   const { students, viaParents } = useMemo(() => {
     const studentIds = skipped.map(({ studentId }) => studentId);

@@ -12,11 +12,11 @@ import { DetailScreen } from '@/components/ui/DetailScreen';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { MenuGroup, MenuRow } from '@/components/ui/Menu';
 import { Text } from '@/components/ui/Text';
-import { useNameActions } from '@/hooks/useNameActions';
 import { useWeek } from '@/hooks/useStats';
 import { useSubject } from '@/hooks/useStatsChoice';
 import { formatDay } from '@/lib/dates';
 import { formatFigure } from '@/lib/figures';
+import { openNames } from '@/lib/nameLinks';
 import { EventRow } from './EventRow';
 import { Figures } from './Figures';
 
@@ -50,7 +50,6 @@ function Arithmetic({ week: { events, point } }: { week: Week }): ReactElement {
 
 function WeekNames({ week }: { week: Week }): ReactElement {
   const { t } = useTranslation();
-  const { openNames } = useNameActions();
   const detail = t('trends.week.inTitle', { date: formatDay(week.point.weekStart, 'short') });
   const row = (label: string, students: NamedStudent[], unnamed = 0) => ({
     label,

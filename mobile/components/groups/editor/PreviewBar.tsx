@@ -13,15 +13,14 @@ import { Chip, ChipRow } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useNameActions } from '@/hooks/useNameActions';
 import { useStudents } from '@/hooks/useStudents';
+import { openNames } from '@/lib/nameLinks';
 import { namesWithReasons } from '../nameLists';
 
 const FACES = 3;
 
 function Result({ preview, outdated }: { preview: Preview; outdated: boolean }): ReactElement {
   const { t } = useTranslation();
-  const { openNames } = useNameActions();
   const roster = byId(useStudents().items);
   const { count, total, items, joining, leaving, leftOut } = preview;
   const words = t('groups.preview.count', { count, total });

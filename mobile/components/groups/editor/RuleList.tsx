@@ -11,7 +11,7 @@ import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/form/FieldRow';
 import { Segmented } from '@/components/ui/Segmented';
 import { Text } from '@/components/ui/Text';
-import { useNameActions } from '@/hooks/useNameActions';
+import { openNames } from '@/lib/nameLinks';
 import { toast } from '@/stores/overlays';
 import { account } from '@/stores/session';
 import { namesWithReasons } from '../nameLists';
@@ -31,7 +31,6 @@ interface Props extends RuleSet {
 
 export function RuleList({ match, rules, choices, countOf, problem, onMatch, onRules }: Props): ReactElement {
   const { t } = useTranslation();
-  const { openNames } = useNameActions();
   const [adding, setAdding] = useState(false);
   const [editing, setEditing] = useState<{ index: number; part: RulePart; open: boolean } | null>(null);
   const edited = editing && rules[editing.index];
