@@ -112,6 +112,7 @@ export const ACCESS: Record<string, Row> = {
     { ...name, startAt: at('2026-10-07'), endAt: at('2026-10-07', '20:00'), seriesId: '$series' },
     { seriesId: '$series' },
   ),
+  'guests.add': ['signIn', on('$event', { count: 1 })],
   'attendance.list': ['signIn', on('$event')],
   'attendance.mark': [
     'signIn',

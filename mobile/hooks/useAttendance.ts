@@ -11,6 +11,12 @@ export function useMarks(eventId: string, everyMs?: number): List<Mark> {
   return useList('attendance.list', { ownerId: eventId, everyMs });
 }
 
+/** One guest more or fewer, for `save`. A step and not a total, so that two doors' counts add up. */
+export function countingGuest({ id, name, guests }: MinistryEvent, count: 1 | -1): Write {
+  const label = t(count > 0 ? 'sync.labels.moreGuests' : 'sync.labels.fewerGuests', { event: name });
+  return write('guests.add', { params: { id }, body: { count } }, label, { guests: guests + count });
+}
+
 /** A mark, for `save`. */
 export function marking(
   event: Pick<MinistryEvent, 'id' | 'name'>,

@@ -23,8 +23,8 @@ const UNMOVED_BY_TAPS: readonly RouteName[] = [
 ];
 
 /** Marks, ticks and the count of guests come in quick runs. */
-function isTap({ route, body = {} }: Command): boolean {
-  return route in BATCHES || Object.keys(body).join() === 'guests';
+function isTap({ route }: Command): boolean {
+  return route in BATCHES || route === 'guests.add';
 }
 
 export interface CachedList<Item> {

@@ -81,12 +81,14 @@ test('without a signal a volunteer adds a student and guests to an event whose m
   await press('One more guest');
   expect(screen.getByText('3 students here')).toBeTruthy();
 
+  await admin.call('guests.add', { params: { id: event.id }, body: { count: 3 } });
   await setSignal(true);
   await allSent();
+  expect(await screen.findByText('5 guests')).toBeTruthy();
   const zoe = (await admin.call('students.list')).items.find(({ firstName }) => firstName === 'Zoe');
   expect(zoe?.lastName).toBe('Quill');
   expect(await presentAt(admin, event)).toEqual([zoe?.id]);
-  expect((await admin.call('events.get', { params: { id: event.id } })).guests).toBe(2);
+  expect((await admin.call('events.get', { params: { id: event.id } })).guests).toBe(5);
 });
 
 test('quick add offers the student who already has that name', async () => {

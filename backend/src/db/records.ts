@@ -102,6 +102,7 @@ export class RecordTable<Item extends Stored> {
     id: string,
     changes: Changes<Item>,
     check?: (merged: Item, before: Item) => void | Promise<void>,
+    { keepStamps = false } = {},
   ): Promise<Item> {
     const { scope, kind } = this;
     const row = (await this.row(id)) ?? (await this.refuse(id));
@@ -118,12 +119,17 @@ export class RecordTable<Item extends Stored> {
       ...kind.codec.toRow(accepted),
       rev: scope.revision,
       updated_at: Math.max(row.updated_at as number, incoming.stamp),
-      stamps: JSON.stringify(stamps),
+      stamps: keepStamps ? row.stamps : JSON.stringify(stamps),
     };
     const merged = kind.codec.fromRow({ ...row, ...columns });
     await check?.(merged, before);
     await scope.update(kind.table).set(columns).where('id', '=', id).execute();
     return merged;
+  }
+
+  /** Moves a count and leaves its stamp, so that steps add up in any order, and only a later total beats one. */
+  step(id: string, changes: Changes<Item>): Promise<Item> {
+    return this.update(id, changes, undefined, { keepStamps: true });
   }
 
   /** Blanks a column that names a record about to be deleted. Stamps stay, so that an edit still on its way can fill it. */

@@ -1,6 +1,6 @@
 import type { eventRoutes } from '@ymd/core/contract/events';
 import { listMarks, markAttendance } from '../services/attendance';
-import { createEvent, listEvents, removeEvent, updateEvent, withCount } from '../services/events';
+import { addGuests, createEvent, listEvents, removeEvent, updateEvent, withCount } from '../services/events';
 import { createLabel, removeLabel, renameLabel } from '../services/labels';
 import { listed } from '../services/lists';
 import type { Handlers } from './handler';
@@ -17,6 +17,7 @@ export const eventHandlers: Handlers<typeof eventRoutes> = {
   'events.create': ({ store, body }) => createEvent(store, body),
   'events.update': ({ store, params, body }) => updateEvent(store, params.id, body),
   'events.remove': ({ store, params }) => removeEvent(store, params.id),
+  'guests.add': ({ store, params, body }) => addGuests(store, params.id, body),
 
   'attendance.list': ({ store, params }) => listMarks(store, params.id),
   'attendance.mark': ({ actor, store, params, body }) => markAttendance(actor, store, params.id, body.marks),

@@ -1,5 +1,6 @@
 import type { Snapshot } from '@ymd/core/attendance/snapshot';
 import { endsAfterStart, EVENT_DEFAULTS, eventFields, type MinistryEvent } from '@ymd/core/contract/events';
+import { LIMITS } from '@ymd/core/contract/limits';
 import { parseOrRefuse } from '@ymd/core/contract/refusal';
 import { refuseIfNamed } from '@ymd/core/groups/references';
 import { memo } from '@ymd/core/memo';
@@ -37,6 +38,16 @@ export async function updateEvent(
     store,
     await store.events.update(id, { ...body, seriesId }, (merged) => void parseOrRefuse(span, merged)),
   );
+}
+
+/** Two phones may take away the same guest, so the count stops at its bounds and refuses nothing. */
+export async function addGuests(
+  store: Store,
+  id: string,
+  { count, updatedAt }: Body<'guests.add'>,
+): Promise<MinistryEvent> {
+  const guests = Math.min(Math.max((await store.events.get(id)).guests + count, 0), LIMITS.guests);
+  return withCount(store, await store.events.step(id, { guests, updatedAt }));
 }
 
 /** Its marks go with it. */

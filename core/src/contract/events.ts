@@ -77,6 +77,15 @@ export const eventRoutes = defineRoutes({
   }),
   ...events,
   'events.update': { ...events['events.update'], openFields: ['guests'] },
+  'guests.add': {
+    method: 'POST',
+    path: '/events/:id/guests',
+    summary: 'Add to an event’s count of guests, or take from it, so that several phones’ counts add up',
+    access: 'staff',
+    body: z.object({ count: z.int().min(-LIMITS.guests).max(LIMITS.guests), ...stamped }),
+    reply: event,
+    onRepeat: { read: 'events.get' },
+  },
   'attendance.list': {
     method: 'GET',
     path: '/events/:id/attendance',

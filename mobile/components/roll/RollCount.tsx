@@ -8,8 +8,9 @@ import { View } from 'react-native';
 import { BottomBar } from '@/components/ui/BottomBar';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
-import { eventWrites } from '@/hooks/useEvents';
+import { countingGuest } from '@/hooks/useAttendance';
 import { attempt } from '@/stores/attempt';
+import { save } from '@/stores/writes';
 
 interface Props {
   event: MinistryEvent;
@@ -18,9 +19,10 @@ interface Props {
 }
 
 /** The running count, and the stepper for students who are counted without a name. */
-export function RollCount({ event: { id, guests }, students, staff }: Props): ReactElement {
+export function RollCount({ event, students, staff }: Props): ReactElement {
   const { t } = useTranslation();
-  const step = (by: number) => () => attempt(() => eventWrites.update(id, { guests: guests + by }));
+  const { guests } = event;
+  const step = (by: 1 | -1) => () => attempt(() => save(countingGuest(event, by)));
   return (
     <BottomBar>
       <View role="status" aria-live="polite" className="grow basis-24">

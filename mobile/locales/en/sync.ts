@@ -77,6 +77,8 @@ export const sync = {
     someone: 'someone',
     present: 'Mark {{name}} present at {{event}}',
     absent: 'Mark {{name}} absent from {{event}}',
+    moreGuests: 'Count one more guest at {{event}}',
+    fewerGuests: 'Count one fewer guest at {{event}}',
     link: 'Link {{parent}} to {{student}}',
     unlink: 'Unlink {{parent}} from {{student}}',
     connect: 'Connect {{staff}} with {{student}}',
