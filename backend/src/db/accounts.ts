@@ -1,6 +1,10 @@
 import { randomBytes, randomUUID } from 'node:crypto';
+import { DAY_MS } from '@ymd/core/calendar/days';
 import type { Row } from './database';
 import type { Scope } from './scope';
+
+/** A sign-in ends when it has gone unused this long. */
+export const SESSION_IDLE_MS = 90 * DAY_MS;
 
 /** One ministry's passwords, sign-ins and links. Tokens are stored only as hashes. */
 export class AccountTable {
@@ -45,8 +49,8 @@ export class AccountTable {
 
   /** Sign-ins stay, since they are how the person's phones learn to wipe themselves. */
   async close(staffId: string): Promise<void> {
-    await this.scope.delete('accounts').where('staff_id', '=', staffId).execute();
-    await this.dropLinks(staffId);
+    for (const table of ['accounts', 'links', 'receipts'])
+      await this.scope.delete(table).where('staff_id', '=', staffId).execute();
   }
 
   async startSession(staffId: string, tokenHash: string, byLink: boolean): Promise<string> {
@@ -88,7 +92,6 @@ export class AccountTable {
   }
 
   async addLink(staffId: string, tokenHash: string, expiresAt: number): Promise<void> {
-    await this.scope.delete('links').where('expires_at', '<=', this.scope.now).execute();
     await this.scope.insert('links', [{ token_hash: tokenHash, staff_id: staffId, expires_at: expiresAt }]);
   }
 

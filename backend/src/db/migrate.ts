@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { Database, Queries } from './database';
 import { firstRelease } from './migrations/001-first-release';
+import { receiptsExpire } from './migrations/002-receipts-expire';
 
 /** The words in which the two engines' schemas differ. */
 export interface Dialect {
@@ -18,7 +19,7 @@ const DIALECTS: Record<Database['engine'], Dialect> = {
 export type Migrations = readonly ((dialect: Dialect) => string[])[];
 
 /** Add to the end only. A released migration never changes. */
-export const MIGRATIONS: Migrations = [firstRelease];
+export const MIGRATIONS: Migrations = [firstRelease, receiptsExpire];
 
 /** A database's version is the number of migrations that it has had. */
 export async function versionOf(queries: Queries): Promise<number> {

@@ -22,7 +22,13 @@ export class ReceiptTable {
     return row && { request: row.request as string, outcome: JSON.parse(row.outcome as string) };
   }
 
-  async add(staffId: string, key: string, { request, outcome }: Receipt): Promise<void> {
+  /** Without `expiresAt` it is kept for as long as the account is. */
+  async add(
+    staffId: string,
+    key: string,
+    { request, outcome }: Receipt,
+    expiresAt: number | null,
+  ): Promise<void> {
     await this.scope.insert('receipts', [
       {
         staff_id: staffId,
@@ -30,6 +36,7 @@ export class ReceiptTable {
         request,
         outcome: JSON.stringify(outcome ?? null),
         created_at: this.scope.now,
+        expires_at: expiresAt,
       },
     ]);
   }

@@ -135,7 +135,8 @@ export class SetTable<Fields extends object> {
     return moving.map((element) => {
       const other = heldBySet.get(setOf(element)) ?? element;
       const kept = element.present && !other.present ? element : other;
-      return { ...kept, [this.kind.member]: to, stamp: Math.max(element.stamp, other.stamp) };
+      const { stamp, stamped } = element.stamp > other.stamp ? element : other;
+      return { ...kept, [this.kind.member]: to, stamp, stamped };
     });
   }
 

@@ -4,6 +4,7 @@ import { requiredText } from '@ymd/core/contract/values';
 import type { FastifyRequest } from 'fastify';
 import type { AnyCall, AnyHandle, AnyHandler } from '../routes/handler';
 import type { Actor } from '../services/context';
+import { receiptExpiry } from './receiptExpiry';
 
 const idempotencyKey = requiredText('Send a key, or leave the header out', 200).optional();
 
@@ -36,10 +37,9 @@ export async function runWrite(
         : receipt.outcome;
     }
     const result = await handle(inside);
-    await store.receipts.add(actor.id, key, {
-      request: asked,
-      outcome: typeof onRepeat === 'object' ? (result as { id: string }).id : result,
-    });
+    const outcome = typeof onRepeat === 'object' ? (result as { id: string }).id : result;
+    const expiresAt = receiptExpiry(route, call.body, store.now);
+    await store.receipts.add(actor.id, key, { request: asked, outcome }, expiresAt);
     return result;
   });
   for (const work of later) await work();

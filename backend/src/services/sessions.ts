@@ -1,13 +1,11 @@
 import { createHash, createHmac, randomBytes } from 'node:crypto';
-import { DAY_MS } from '@ymd/core/calendar/days';
 import type { Session } from '@ymd/core/contract/accounts';
 import { Refusal } from '@ymd/core/contract/refusal';
+import { SESSION_IDLE_MS } from '../db/accounts';
 import type { Store } from '../db/store';
 import type { Server } from './context';
 
 const ACCESS_SECONDS = 15 * 60;
-/** A sign-in ends when it has gone unused this long. */
-const IDLE_MS = 90 * DAY_MS;
 
 export const signInAgain = (): Refusal => new Refusal(401, 'unauthenticated', 'Please sign in again');
 export const deactivated = (): Refusal =>
@@ -54,7 +52,7 @@ export async function startSession(
 /** The next token is derived from the old one, so until it is used a repeat gets the same, and a lost reply signs nobody out. */
 export async function refreshSession(server: Server, token: string): Promise<Session> {
   const session = await server.lookups.session(hashToken(token));
-  if (!session || session.usedAt < server.clock() - IDLE_MS) throw signInAgain();
+  if (!session || session.usedAt < server.clock() - SESSION_IDLE_MS) throw signInAgain();
   const next = createHmac('sha256', server.secret).update(`refresh:${token}`).digest('base64url');
   return server.stores.write(session.ministryId, async (store) => {
     await store.accounts.rotateSession(session.id, hashToken(token), hashToken(next));
