@@ -37,6 +37,8 @@ export async function buildApp(options: AppOptions): Promise<{ app: FastifyInsta
   const app = Fastify({
     bodyLimit: LIMITS.jsonBytes,
     trustProxy: settings.trustProxy,
+    // `Drain` has seen to the requests in flight by then.
+    forceCloseConnections: true,
     // Fastify's own lines would carry addresses and error messages; only `logFailure` writes, at this level.
     logger: {
       level: 'fatal',

@@ -92,9 +92,7 @@ async function listen(
     signUp: (fields) => signUp(url, fields),
     setNow: (instant) => void (origin = new Date(instant).getTime() - elapsed()),
     close: async () => {
-      const closing = app.close();
-      app.server.closeAllConnections();
-      await closing;
+      await app.close();
       await database.close();
       await remove?.();
     },

@@ -1,10 +1,11 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { buildApp } from '../app';
-import { keepDailyBackups } from '../db/dailyBackups';
 import { openDatabase } from '../db/open';
+import { Drain } from '../middleware/drain';
 import type { Server } from '../services/context';
 import type { Settings } from '../settings';
+import { startUpkeep } from './upkeep';
 
 /** The same folder, as seen from the bundle and from this file. */
 const BROWSER_BUILDS = ['../mobile/dist', '../../../mobile/dist'].map((path) =>
@@ -16,24 +17,32 @@ export async function serve(
   settings: Settings,
   prepare?: (server: Server) => Promise<string>,
 ): Promise<void> {
+  // A log on a full disk cannot be written, and that error would end the process if nothing heard it.
+  for (const output of [process.stdout, process.stderr]) output.on('error', () => undefined);
   const database = await openDatabase(settings);
   const browserBuild = BROWSER_BUILDS.find((folder) => existsSync(join(folder, 'index.html')));
-  const { app, server } = await buildApp({ database, settings, browserBuild });
-  app.addHook('onClose', () => database.close());
+  const drain = new Drain();
+  const { app, server } = await buildApp({
+    database,
+    settings,
+    browserBuild,
+    extend: (made) => drain.install(made),
+  });
   try {
     const notes = await prepare?.(server);
     await app.listen({ port: settings.port, host: settings.host });
+    // Ctrl-C under npm arrives twice, so the listeners stay.
+    const told = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
     console.log(`Youth Ministry Database is at ${server.origin()}${notes ? `\n${notes}` : ''}`);
+    const stopUpkeep = startUpkeep(database, server);
+    await told;
+    await Promise.all([drain.finish(), stopUpkeep()]);
   } catch (error) {
-    await app.close();
     throw (error as NodeJS.ErrnoException).code === 'EADDRINUSE'
       ? new Error(`Port ${settings.port} is in use. Set PORT to another`)
       : error;
+  } finally {
+    await app.close();
+    await database.close();
   }
-  if (database.engine === 'sqlite')
-    keepDailyBackups(settings.dataDir, server.clock, (error) =>
-      server.logFailure(error, 'making the daily backup'),
-    );
-  // Requests in flight are answered before the database closes.
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void app.close());
 }
