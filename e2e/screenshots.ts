@@ -1,69 +1,76 @@
-// Draws screens with the demo ministry, light and dark, and lists what axe finds on each.
-//   npx tsx e2e/screenshots.ts [--width 390] [--height 844] [--out DIR] PATH...
-// :student, :parent, :event, :group and :staff in a path become ids, and "PATH > Name" then taps what has that name.
+// Draws screens with the demo ministry, and lists what is cut off on each. LOOK.md has the options.
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
-import { chromium, type Page } from '@playwright/test';
-import type { Member } from '@ymd/backend/testing/client';
-import { accessibilityProblems, demoAdmin, openAs, startApp } from './support/app';
+import { chromium } from '@playwright/test';
+import { accessibilityProblems, demoAdmin, startApp } from './support/app';
 import { launchOptions, PHONE } from './support/browser';
+import { type Picture, saveContactSheets } from './support/contactSheet';
+import { findExamples, lengthenNames } from './support/examples';
+import { layoutProblems, setTextSize } from './support/layout';
+import { canOpen, forgetSignIn, openScreen, SCREENS } from './support/screens';
+import { ANDROID_BROWSER } from './support/texts';
 
 const { values, positionals } = parseArgs({
   allowPositionals: true,
   options: {
+    all: { type: 'boolean' },
+    only: { type: 'string' },
     width: { type: 'string', default: String(PHONE.viewport.width) },
     height: { type: 'string', default: String(PHONE.viewport.height) },
+    text: { type: 'string', default: '100' },
+    long: { type: 'boolean' },
+    state: { type: 'string', default: 'full' },
+    theme: { type: 'string', default: 'light,dark' },
+    volunteer: { type: 'boolean' },
+    axe: { type: 'boolean' },
     out: { type: 'string', default: 'test-results/screenshots' },
   },
 });
-
-async function exampleIds(admin: Member): Promise<Record<string, string | undefined>> {
-  const { items: students } = await admin.call('students.list');
-  return {
-    student: students.find(({ active, phone, birthDate }) => active && phone && birthDate)?.id,
-    parent: (await admin.call('parents.list')).items[0]?.id,
-    event: (await admin.call('events.list')).items
-      .sort((a, b) => b.startAt.localeCompare(a.startAt))
-      .find(({ studentsPresent }) => studentsPresent > 0)?.id,
-    group: (await admin.call('groups.list')).items[0]?.id,
-    staff: admin.staff.id,
-  };
-}
-
-async function settle(page: Page): Promise<void> {
-  await page.waitForLoadState('networkidle');
-  await page.waitForTimeout(700);
-}
+const { state } = values;
+const STATES = ['full', 'empty', 'loading', 'failed'];
+if (!STATES.includes(state)) throw new Error(`--state is one of ${STATES.join(', ')}`);
+const themes = values.theme.split(',') as ('light' | 'dark')[];
+const viewport = { width: Number(values.width), height: Number(values.height) };
+const listed = Object.entries(SCREENS).flatMap(([route, screen]) =>
+  values.all || (values.only && new RegExp(values.only).test(route)) ? screen : [],
+);
 
 const app = await startApp();
 const browser = await chromium.launch(launchOptions());
 try {
-  const admin = await demoAdmin(app);
-  const ids = await exampleIds(admin);
-  const viewport = { width: Number(values.width), height: Number(values.height) };
-  const page = await (await browser.newContext({ ...PHONE, viewport })).newPage();
-  page.on('pageerror', (error) => console.error(error));
-  page.setDefaultTimeout(15_000);
+  const admin = state === 'empty' ? await app.signUp() : await demoAdmin(app);
+  const examples = await findExamples(admin);
+  if (values.long) await lengthenNames(admin, examples);
+  const member = values.volunteer ? await admin.invite() : admin;
 
-  for (const screen of positionals) {
-    const [path = '/', ...taps] = screen.split(' > ');
-    await openAs(
-      page,
-      admin,
-      path.replace(/:([a-z]+)/g, (name, kind) => ids[kind] ?? name),
-    );
-    for (const name of taps) {
-      const control = page.getByLabel(name, { exact: true }).or(page.getByText(name, { exact: true }));
-      await control.filter({ visible: true }).last().click();
-    }
-    for (const colorScheme of ['light', 'dark'] as const) {
+  const phone = viewport.width < 700 && ANDROID_BROWSER;
+  const page = await browser.newPage({ ...PHONE, ...phone, viewport, reducedMotion: 'reduce' });
+  page.on('pageerror', (error) => console.error(error));
+  page.setDefaultTimeout(20_000);
+  await setTextSize(page, Number(values.text));
+  const unanswered = state === 'loading' || state === 'failed';
+  if (unanswered)
+    await page.route(/:\d+\/(?!app|health)/, (request) => (state === 'failed' ? request.abort() : undefined));
+
+  const pictures: Picture[] = [];
+  const screens = [...listed.filter((screen) => !(unanswered && screen.includes(' > '))), ...positionals];
+  for (const screen of screens.filter((screen) => canOpen(screen, examples))) {
+    if (unanswered) await forgetSignIn(page, member);
+    await openScreen(page, member, screen, examples).catch(({ message }) => console.error(screen, message));
+    if (state !== 'loading') await page.waitForLoadState('networkidle');
+    for (const colorScheme of themes) {
       await page.emulateMedia({ colorScheme });
-      await settle(page);
-      const file = join(values.out, `${screen.match(/\w+/g)?.join('-') ?? 'home'}-${colorScheme}.png`);
-      await page.screenshot({ path: file });
-      console.log([file, ...(await accessibilityProblems(page))].join('\n  '));
+      await page.waitForTimeout(400);
+      const path = join(values.out, `${screen.match(/\w+/g)?.join('-') ?? 'home'}-${colorScheme}.png`);
+      pictures.push({ caption: screen, png: await page.screenshot({ path }) });
+      const problems = [
+        ...(colorScheme === themes[0] ? await layoutProblems(page) : []),
+        ...(values.axe ? await accessibilityProblems(page) : []),
+      ];
+      if (problems.length > 0) console.log([path, ...problems].join('\n  '));
     }
   }
+  console.log((await saveContactSheets(browser, pictures, viewport, join(values.out, 'sheet'))).join('\n'));
 } finally {
   await browser.close();
   await app.close();

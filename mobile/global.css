@@ -7,3 +7,8 @@ input::placeholder,
 textarea::placeholder {
   color: var(--muted);
 }
+
+/* As on a phone, a larger font setting enlarges the text and leaves the space around it alone. */
+html {
+  font-size: 16px;
+}

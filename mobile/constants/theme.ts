@@ -119,3 +119,5 @@ export const fonts = {
   semibold: 'Inter_600SemiBold',
   bold: 'Inter_700Bold',
 } as const;
+
+export const MAX_TEXT_SCALE = 2;

@@ -1,6 +1,8 @@
 import type { ReactElement, Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
+import { MAX_TEXT_SCALE } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
+import { INPUT_TEXT_SIZE } from './Text';
 
 export interface InputProps extends TextInputProps {
   label: string;
@@ -9,7 +11,7 @@ export interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 
-export function Input({ label, bare, className = '', ...rest }: InputProps): ReactElement {
+export function Input({ label, bare, className = '', style, ...rest }: InputProps): ReactElement {
   const { colors, scheme } = useTheme();
   const box = bare ? 'web:outline-none' : 'rounded-xl border border-outline bg-card px-3';
   return (
@@ -17,9 +19,10 @@ export function Input({ label, bare, className = '', ...rest }: InputProps): Rea
       aria-label={label}
       placeholderTextColor={colors.muted}
       keyboardAppearance={scheme}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_TEXT_SCALE}
       textAlignVertical={rest.multiline ? 'top' : 'center'}
-      className={`py-2.5 font-normal text-[17px] text-strong ${rest.multiline ? 'min-h-28' : 'min-h-11'} ${box} ${className}`}
+      className={`py-2.5 font-normal text-strong ${rest.multiline ? 'min-h-28' : 'min-h-11'} ${box} ${className}`}
+      style={[{ fontSize: INPUT_TEXT_SIZE }, style]}
       {...rest}
     />
   );

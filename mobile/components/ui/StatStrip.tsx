@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { useTextScale } from '@/hooks/useTextScale';
 import { Icon, type IconType } from './Icon';
 import { Text } from './Text';
 import { pressedState, Touchable } from './Touchable';
@@ -17,8 +18,9 @@ export interface Stat {
 const ROOM_FOR_ICON = 112;
 
 export function StatStrip({ stats }: { stats: readonly Stat[] }): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  const icons = (width - 40) / stats.length / fontScale >= ROOM_FOR_ICON;
+  const { width } = useWindowDimensions();
+  const textScale = useTextScale();
+  const icons = (width - 40) / stats.length / textScale >= ROOM_FOR_ICON;
   return (
     <View className="flex-row overflow-hidden rounded-2xl bg-glass">
       {stats.map(({ icon, value, label, onPress, selected }, index) => {

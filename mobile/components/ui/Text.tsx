@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
-import type { ColorName, fonts } from '@/constants/theme';
+import { type ColorName, type fonts, MAX_TEXT_SCALE } from '@/constants/theme';
+import { addedTextScale } from '@/services/device/textScale';
 
 const WEIGHTS: Record<keyof typeof fonts, string> = {
   normal: 'font-normal',
@@ -10,15 +11,21 @@ const WEIGHTS: Record<keyof typeof fonts, string> = {
 };
 
 const VARIANTS = {
-  title: { size: 'text-[32px] leading-[38px] tracking-[-0.6px]', weight: 'bold', tone: 'strong' },
-  heading: { size: 'text-[22px] leading-[28px] tracking-[-0.3px]', weight: 'bold', tone: 'strong' },
-  cardTitle: { size: 'text-[18px] leading-[24px] tracking-[-0.2px]', weight: 'bold', tone: 'strong' },
-  row: { size: 'text-[17px] leading-[22px] tracking-[-0.2px]', weight: 'normal', tone: 'strong' },
-  body: { size: 'text-[15px] leading-[22px]', weight: 'normal', tone: 'body' },
-  meta: { size: 'text-[13px] leading-[18px]', weight: 'normal', tone: 'muted' },
-  label: { size: 'text-[13px] leading-[18px] uppercase tracking-[0.6px]', weight: 'semibold', tone: 'muted' },
-  tiny: { size: 'text-[11px] leading-[14px]', weight: 'medium', tone: 'muted' },
+  title: { size: 32, line: 38, letters: 'tracking-[-0.6px]', weight: 'bold', tone: 'strong' },
+  heading: { size: 22, line: 28, letters: 'tracking-[-0.3px]', weight: 'bold', tone: 'strong' },
+  cardTitle: { size: 18, line: 24, letters: 'tracking-[-0.2px]', weight: 'bold', tone: 'strong' },
+  row: { size: 17, line: 22, letters: 'tracking-[-0.2px]', weight: 'normal', tone: 'strong' },
+  body: { size: 15, line: 22, letters: '', weight: 'normal', tone: 'body' },
+  meta: { size: 13, line: 18, letters: '', weight: 'normal', tone: 'muted' },
+  label: { size: 13, line: 18, letters: 'uppercase tracking-[0.6px]', weight: 'semibold', tone: 'muted' },
+  tiny: { size: 11, line: 14, letters: '', weight: 'medium', tone: 'muted' },
 } as const;
+
+/** Large type grows by less, as it does in the phones' own apps, or one word would not fit a line. */
+const LARGEST_SIZE = 34;
+
+/** The size of what is typed into a field. */
+export const INPUT_TEXT_SIZE = VARIANTS.row.size * Math.min(addedTextScale, MAX_TEXT_SCALE);
 
 interface Props extends TextProps {
   variant?: keyof typeof VARIANTS;
@@ -27,12 +34,16 @@ interface Props extends TextProps {
   weight?: keyof typeof WEIGHTS;
 }
 
-export function Text({ variant = 'body', tone, weight, className = '', ...rest }: Props): ReactElement {
+export function Text(props: Props): ReactElement {
+  const { variant = 'body', tone, weight, className = '', maxFontSizeMultiplier, style, ...rest } = props;
   const base = VARIANTS[variant];
+  const most = maxFontSizeMultiplier ?? Math.min(MAX_TEXT_SCALE, Math.max(1.25, LARGEST_SIZE / base.size));
+  const scale = Math.min(addedTextScale, most);
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
-      className={`${base.size} ${WEIGHTS[weight ?? base.weight]} text-${tone ?? base.tone} ${className}`}
+      maxFontSizeMultiplier={most}
+      className={`${base.letters} ${WEIGHTS[weight ?? base.weight]} text-${tone ?? base.tone} ${className}`}
+      style={[{ fontSize: base.size * scale, lineHeight: base.line * scale }, style]}
       {...rest}
     />
   );

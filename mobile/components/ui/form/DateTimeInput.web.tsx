@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { fonts } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
+import { INPUT_TEXT_SIZE } from '../Text';
 import type { DateTimeInputProps } from './DateTimeInput';
 
 /** The browser's own picker, which reads and writes the same plain dates and times. */
@@ -21,7 +22,7 @@ export function DateTimeInput({ mode, label, value, onChange }: DateTimeInputPro
         color: value ? colors.strong : colors.muted,
         colorScheme: scheme,
         fontFamily: fonts.normal,
-        fontSize: 17,
+        fontSize: INPUT_TEXT_SIZE,
         outline: 'none',
       }}
     />

@@ -1,0 +1,101 @@
+import type { Page } from '@playwright/test';
+import type { Member } from '@ymd/backend/testing/client';
+import { openAs, visit } from './app';
+import type { Examples } from './examples';
+
+/**
+ * An address for each route file in mobile/app. `:student` and the like become the demo's ids, and
+ * "ADDRESS > Name" then taps what has that name, or matches it when written /like this/.
+ */
+export const SCREENS: Record<string, string> = {
+  '(auth)/sign-in': '/sign-in',
+  '(auth)/create-ministry': '/create-ministry',
+  link: '/link?token=example',
+  '+not-found': '/nowhere',
+  '(tabs)/index': '/',
+  '(tabs)/students': '/students',
+  '(tabs)/events': '/events',
+  '(tabs)/groups': '/groups',
+  '(tabs)/stats': '/stats',
+  '(tabs)/more': '/more',
+  'students/new': '/students/new',
+  'students/[id]/index': '/students/:student',
+  'students/[id]/edit': '/students/:student/edit',
+  'students/[id]/merge': '/students/:student/merge',
+  'parents/index': '/parents',
+  'parents/new': '/parents/new',
+  'parents/[id]': '/parents/:parent',
+  schools: '/schools',
+  birthdays: '/birthdays',
+  'moments/index': '/moments',
+  'moments/new': '/moments/new',
+  'moments/[id]': '/moments/:moment',
+  'events/new': '/events/new',
+  'events/[id]/edit': '/events/:event/edit',
+  'events/[id]/roll': '/events/:event/roll',
+  'events/[id]/stats': '/events/:event/stats',
+  series: '/series',
+  'stats/weeks/[weekStart]': '/stats/weeks/2026-10-05',
+  'stats/names': '/stats/names?figure=came&weeks=12',
+  'stats/summary': '/stats/summary',
+  'groups/new': '/groups/new',
+  'groups/[id]/index': '/groups/:group',
+  'groups/[id]/edit': '/groups/:group/edit',
+  'groups/[id]/check': '/groups/:group/check',
+  'checklists/new': '/checklists/new?groupId=:group',
+  'checklists/[id]/index': '/checklists/:checklist',
+  'checklists/[id]/edit': '/checklists/:checklist/edit',
+  names: '/checklists/:checklist > /\\d+ missing/',
+  report: '/report?groupId=:group',
+  compose: '/compose?groupId=:group',
+  'texts/[id]': '/compose?groupId=:group > Templates > /^We miss you/ > /^Start \\d+ texts/',
+  'templates/index': '/templates',
+  'templates/[id]': '/templates/:template',
+  'staff/index': '/staff',
+  'staff/new': '/staff/new',
+  'staff/[id]/index': '/staff/:staff',
+  'staff/[id]/edit': '/staff/:staff/edit',
+  'profile/index': '/profile',
+  'profile/edit': '/profile/edit',
+  'profile/password': '/profile/password',
+  'profile/delete': '/profile/delete',
+  'settings/index': '/settings',
+  'settings/ministry': '/settings/ministry',
+  'settings/school-year': '/settings/school-year',
+  'settings/activity': '/settings/activity',
+  import: '/import',
+  export: '/export',
+  attention: '/attention',
+};
+
+const SIGNED_OUT = ['/sign-in', '/create-ministry'];
+const PLACEHOLDER = /:([a-z]+)/g;
+
+/** False where the address names a kind of record that the ministry lacks. */
+export function canOpen(screen: string, examples: Examples): boolean {
+  const [address = ''] = screen.split(' > ');
+  return [...address.matchAll(PLACEHOLDER)].every(([, kind = '']) => examples[kind] !== undefined);
+}
+
+/** Loads the app afresh at a screen, written as in `SCREENS`. */
+export async function openScreen(page: Page, member: Member, screen: string, examples: Examples) {
+  const [address = '/', ...taps] = screen.split(' > ');
+  const path = address.replace(PLACEHOLDER, (name, kind) => examples[kind] ?? name);
+  if (SIGNED_OUT.includes(path)) {
+    await forgetSignIn(page, member);
+    await visit(page, member.url, path);
+  } else await openAs(page, member, path);
+  await page.getByRole('button').or(page.getByRole('tab')).first().waitFor();
+
+  for (const tap of taps) {
+    const name = /^\/.+\/$/.test(tap) ? new RegExp(tap.slice(1, -1)) : tap;
+    const control = page.getByLabel(name, { exact: true }).or(page.getByText(name, { exact: true }));
+    await control.filter({ visible: true }).last().click();
+  }
+}
+
+/** The tab's cache goes with it. */
+export async function forgetSignIn(page: Page, { url }: Member) {
+  await page.goto(`${url}/health`);
+  await page.evaluate(() => sessionStorage.clear());
+}

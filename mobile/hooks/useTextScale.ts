@@ -1,0 +1,9 @@
+import { useWindowDimensions } from 'react-native';
+import { MAX_TEXT_SCALE } from '@/constants/theme';
+import { addedTextScale } from '@/services/device/textScale';
+
+/** How much larger than usual text is drawn, from 1 to 2. Unlike `fontScale`, it holds in a browser too. */
+export function useTextScale(): number {
+  const { fontScale } = useWindowDimensions();
+  return Math.min(MAX_TEXT_SCALE, Math.max(1, fontScale * addedTextScale));
+}
