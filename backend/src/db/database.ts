@@ -29,12 +29,19 @@ export function isDuplicate(error: unknown): boolean {
   return /^(SQLITE_CONSTRAINT_(UNIQUE|PRIMARYKEY)|23505)$/.test(codeOf(error));
 }
 
+const PASSING_FAULTS = [
+  /^SQLITE_(FULL|IOERR|BUSY|LOCKED|CANTOPEN|READONLY|NOMEM)/,
+  // PostgreSQL: the connection, its resources, an operator, its disk; a conflict; a standby; a lock or idle timeout.
+  /^(08|53|57|58|40001|40P01|25006|55P03|25P03)/,
+  /^(ECONN|EPIPE|ETIMEDOUT|EHOST|ENET|ENOTFOUND|EAI_AGAIN|ENOSPC|EDQUOT)/,
+];
+
 /** A full disk, a busy or lost database: the request was fine, and may work later. */
 export function isUnavailable(error: unknown): boolean {
   return (
-    /^(SQLITE_(FULL|IOERR|BUSY|LOCKED|CANTOPEN|READONLY|NOMEM)|08|53|57P|58|40001|40P01|ECONN|EPIPE|ETIMEDOUT|ENOSPC|ENOTFOUND)/.test(
-      codeOf(error),
-    ) ||
+    PASSING_FAULTS.some((codes) => codes.test(codeOf(error))) ||
+    // A stopped PostgreSQL takes its Unix socket away.
+    (error as NodeJS.ErrnoException | null)?.syscall === 'connect' ||
     // pg gives these no code.
     (error instanceof Error &&
       /Connection terminated|is not queryable|timeout exceeded when trying to connect/.test(error.message))
