@@ -1,72 +1,41 @@
 import {
-  copyFileSync,
   chmodSync,
-  existsSync,
+  copyFileSync,
   mkdirSync,
   readdirSync,
   readFileSync,
+  statfsSync,
   statSync,
+  truncateSync,
   writeFileSync,
 } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { sql } from 'kysely';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { backup, restore } from '../src/cli/backups';
 import { versionOfFile } from '../src/db/backupFile';
 import { makeDailyBackup } from '../src/db/dailyBackups';
-import type { Database } from '../src/db/database';
 import { databaseFile } from '../src/db/dataFolder';
 import { MIGRATIONS } from '../src/db/migrate';
-import { type DatabaseSettings, openDatabase } from '../src/db/open';
-import { readSettings } from '../src/settings';
-import { signIn } from '../testing/client';
-import { createTestDatabase } from '../testing/databases';
+import type { DatabaseSettings } from '../src/db/open';
+import { signIn, signUp } from '../testing/client';
+import { runCommand } from '../testing/command';
 import { EXAMPLE_NOW, startServer } from '../testing/server';
-import { addStudent, presentAt } from './support';
+import {
+  alter,
+  contentsOf,
+  emptyPlace,
+  ENGINE,
+  ENGINES,
+  FIXTURE,
+  opened,
+  processAt,
+  serveAt,
+} from './places';
+import { addStudent } from './support';
 
-/** A backup in the first release's format. Every later version must open it, so it never changes. */
-const FIXTURE = join(import.meta.dirname, 'fixtures/database-1.sqlite');
-const CLUSTERS = { sqlite: null, postgres: process.env.TEST_POSTGRES_URL };
-const ENGINES = CLUSTERS.postgres ? (['sqlite', 'postgres'] as const) : (['sqlite'] as const);
-
-async function emptyPlace(engine: keyof typeof CLUSTERS = 'sqlite') {
-  const { env, remove } = await createTestDatabase(CLUSTERS[engine]);
-  onTestFinished(remove);
-  return {
-    ...readSettings(env),
-    env: { DATABASE_URL: '', ...env },
-    file: join(env.DATA_DIR, 'saved.sqlite'),
-  };
-}
-
-async function serveAt({ env }: { env: Record<string, string> }) {
-  const api = await startServer({ env, now: EXAMPLE_NOW });
-  onTestFinished(() => api.close());
-  return api;
-}
-
-async function opened<Result>(settings: DatabaseSettings, work: (database: Database) => Promise<Result>) {
-  const database = await openDatabase(settings);
-  return work(database).finally(() => database.close());
-}
-
-/** Every row of every table, with the epochs apart. */
-const contents = (settings: DatabaseSettings) =>
-  opened(settings, async ({ reader }) => {
-    const tables: Record<string, string[]> = {};
-    const epochs: string[] = [];
-    for (const { name } of await reader.introspection.getTables()) {
-      const rows = await reader.selectFrom(name).selectAll().execute();
-      tables[name] = rows.map(({ epoch: _, ...row }) => JSON.stringify(row)).sort();
-      epochs.push(...rows.flatMap((row) => row.epoch ?? []));
-    }
-    return { tables, epochs };
-  });
-
-function alter(file: string, statements: string) {
-  new Sqlite(file).exec(statements).close();
-}
+const contents = (settings: DatabaseSettings) => opened(settings, contentsOf);
 const modeOf = (path: string) => statSync(path).mode & 0o777;
 
 describe.each(ENGINES)('on %s', (engine) => {
@@ -102,19 +71,6 @@ describe.each(ENGINES)('on %s', (engine) => {
     saved.close();
   });
 
-  it('serves the first release’s database', async () => {
-    const place = await emptyPlace(engine);
-    if (engine === 'sqlite') copyFileSync(FIXTURE, databaseFile(place.dataDir));
-    else await restore(place, FIXTURE);
-    const pastor = await signIn((await serveAt(place)).url, 'pastor@example.org', 'first release fixture');
-    const students = (await pastor.call('students.list')).items;
-    const events = (await pastor.call('events.list')).items;
-    expect([students.length, events.length]).toEqual([20, 12]);
-    expect(await presentAt(pastor, events[0])).toHaveLength(20);
-    const key = students.find((student) => student.photoKey)!.photoKey!;
-    expect((await pastor.send('media.get', { params: { key } })).status).toBe(200);
-  });
-
   it('replaces neither a file nor a ministry, and backs up nothing that is not there', async () => {
     const place = await emptyPlace(engine);
     await expect(backup(place, place.file)).rejects.toThrow('nothing to back up');
@@ -146,23 +102,9 @@ describe.each(ENGINES)('on %s', (engine) => {
     await expect(restore(place, place.file)).rejects.toThrow('newer version');
     expect(await contents(place)).toEqual(before);
   });
-
-  it('refuses to open a newer database', async () => {
-    const place = await emptyPlace(engine);
-    await (await openDatabase(place, [...MIGRATIONS, () => []])).close();
-    await expect(openDatabase(place)).rejects.toThrow('newer version');
-  });
 });
 
 describe('the data folder', () => {
-  it('is left untouched when its database is newer', async () => {
-    const place = await emptyPlace();
-    const file = databaseFile(place.dataDir);
-    copyFileSync(FIXTURE, file);
-    await expect(openDatabase(place, [])).rejects.toThrow('newer version');
-    expect(readFileSync(file).equals(readFileSync(FIXTURE))).toBe(true);
-  });
-
   it('is closed to others, and synced in full at each open', async () => {
     const place = await emptyPlace();
     const file = databaseFile(place.dataDir);
@@ -179,30 +121,60 @@ describe('the data folder', () => {
       for (const path of [place.dataDir, file]) chmodSync(path, 0o755);
     }
   });
+});
 
-  it('gets a backup before a migration, and at no other start', async () => {
+it('moves a serving SQLite database to a fresh server with the commands, and backs up daily unasked', async () => {
+  const [from, to] = [await emptyPlace(), await emptyPlace(ENGINE)];
+  const serving = await processAt(from);
+  const admin = await signUp(serving.url);
+  const student = await addStudent(admin);
+  await runCommand(['backup', from.file], from.env);
+  await runCommand(['restore', from.file], to.env);
+  const moved = await signIn((await serveAt(to)).url, admin.staff.email);
+  expect((await moved.call('students.list')).items).toEqual([student]);
+
+  await serving.stop();
+  expect(readdirSync(join(from.dataDir, 'backups'))).toContainEqual(
+    expect.stringMatching(/^daily-.{10}\.sqlite$/),
+  );
+});
+
+describe('daily backups', () => {
+  const NOW = Date.parse(EXAMPLE_NOW);
+  const TODAY = 'daily-2026-10-14.sqlite';
+  const OLD = Array.from({ length: 15 }, (_, index) => `daily-2026-09-${index + 10}.sqlite`);
+
+  async function withOldBackups() {
     const place = await emptyPlace();
     const folder = join(place.dataDir, 'backups');
     await restore(place, FIXTURE);
-    await (await openDatabase(place)).close();
-    expect(existsSync(folder)).toBe(false);
-    await (await openDatabase(place, [...MIGRATIONS, () => ['drop table photos']])).close();
-    expect(readdirSync(folder).map((name) => versionOfFile(join(folder, name)))).toEqual([MIGRATIONS.length]);
+    mkdirSync(folder);
+    for (const name of [...OLD, 'mine.sqlite']) writeFileSync(join(folder, name), 'precious');
+    return { ...place, folder, listing: () => readdirSync(folder).sort() };
+  }
+
+  it('number 14, and what a crash left is not one of them', async () => {
+    const { dataDir, folder, listing } = await withOldBackups();
+    for (const name of [OLD[0], 'before-upgrade-1.sqlite']) mkdirSync(join(folder, `${name}.unfinished-abc`));
+    writeFileSync(join(folder, TODAY), '');
+    for (const time of [NOW, NOW + 3_600_000]) await makeDailyBackup(dataDir, time);
+    expect(listing()).toEqual([...OLD.slice(2), TODAY, 'mine.sqlite']);
+    expect(versionOfFile(join(folder, TODAY))).toBe(MIGRATIONS.length);
   });
 
-  it('keeps 14 daily backups, and drops none when today’s fails', async () => {
-    const place = await emptyPlace();
-    const folder = join(place.dataDir, 'backups');
-    const old = Array.from({ length: 15 }, (_, index) => `daily-2026-09-${index + 10}.sqlite`);
-    mkdirSync(join(folder, `${old[0]}.unfinished-abc`), { recursive: true });
-    for (const name of [...old, 'mine.sqlite']) writeFileSync(join(folder, name), '');
-    const now = Date.parse(EXAMPLE_NOW);
-    await expect(makeDailyBackup(place.dataDir, now)).rejects.toThrow('unable to open');
-    expect(readdirSync(folder).sort()).toEqual([...old, 'mine.sqlite']);
+  it('all stay when the database is damaged', async () => {
+    const { dataDir, listing } = await withOldBackups();
+    truncateSync(databaseFile(dataDir), 100_000);
+    await expect(makeDailyBackup(dataDir, NOW)).rejects.toMatchObject({ code: 'SQLITE_CORRUPT' });
+    expect(listing()).toEqual([...OLD, 'mine.sqlite']);
+  });
 
-    await restore(place, FIXTURE);
-    for (const time of [now, now + 3_600_000]) await makeDailyBackup(place.dataDir, time);
-    expect(readdirSync(folder).sort()).toEqual([...old.slice(2), 'daily-2026-10-14.sqlite', 'mine.sqlite']);
-    expect(versionOfFile(join(folder, 'daily-2026-10-14.sqlite'))).toBe(MIGRATIONS.length);
+  it('do not take the room that the database needs', async () => {
+    const { dataDir, folder, listing } = await withOldBackups();
+    const { bavail, bsize } = statfsSync(folder);
+    // The file grows by a hole, which takes no room.
+    truncateSync(databaseFile(dataDir), (bavail + 2 ** 18) * bsize);
+    await expect(makeDailyBackup(dataDir, NOW)).rejects.toMatchObject({ code: 'ENOSPC' });
+    expect(listing()).toEqual([...OLD, 'mine.sqlite']);
   });
 });

@@ -4,8 +4,10 @@ import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { backUpSqlite, copySqlite, versionOfFile, writeBackup } from '../db/backupFile';
 import { databaseFile } from '../db/dataFolder';
+import { migrate } from '../db/migrate';
 import { type DatabaseSettings, openDatabase } from '../db/open';
 import { openPostgres } from '../db/postgres';
+import { openSqlite } from '../db/sqlite';
 import { copyPostgres, fillEmpty } from '../db/transfer';
 
 /** Writes the whole database to a new SQLite file. It changes nothing in the database, which may be serving. */
@@ -25,8 +27,9 @@ export async function restore(settings: DatabaseSettings, file: string): Promise
   const scratch = await mkdtemp(join(tmpdir(), 'youth-ministry-restore-'));
   try {
     await copyBackup(file, databaseFile(scratch));
-    const source = await openDatabase({ dataDir: scratch });
+    const source = openSqlite(databaseFile(scratch));
     try {
+      await migrate(source);
       const target = await openDatabase(settings);
       await fillEmpty(target, source).finally(() => target.close());
     } finally {

@@ -10,6 +10,11 @@ import { createPrivateFile } from './dataFolder';
 /** Follows a backup's name on the folder in which it is being written. */
 export const UNFINISHED = '.unfinished-';
 
+async function sync(path: string, flags: 'r' | 'r+'): Promise<void> {
+  const handle = await open(path, flags);
+  await handle.sync().finally(() => handle.close());
+}
+
 /** A file under the backup's name is always whole: `fill` writes it elsewhere, and it is moved when on disk. */
 export async function writeBackup(file: string, fill: (draft: string) => Promise<void>): Promise<void> {
   if (existsSync(file))
@@ -20,11 +25,12 @@ export async function writeBackup(file: string, fill: (draft: string) => Promise
     const draft = join(folder, 'draft.sqlite');
     createPrivateFile(draft);
     await fill(draft);
-    const handle = await open(draft, 'r+');
-    await handle.sync().finally(() => handle.close());
+    await sync(draft, 'r+');
     // A rename would replace a file that has appeared meanwhile, so the name is claimed first.
     createPrivateFile(file);
     await rename(draft, file);
+    // Windows cannot open a folder.
+    if (process.platform !== 'win32') await sync(dirname(file), 'r');
   } finally {
     await rm(folder, { recursive: true, force: true });
   }
