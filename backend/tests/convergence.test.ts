@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { Evening } from './convergence/evening';
+import { FATES } from './convergence/network';
 import { createWorld } from './convergence/world';
 
 // To replay one failure: CONVERGENCE_FIRST=<seed> CONVERGENCE_SEEDS=1.
@@ -27,9 +28,14 @@ test(
     console.info(outcomes);
     // A simulation in which nothing goes wrong proves nothing.
     if (SEEDS >= 200)
-      expect(Object.keys(outcomes).sort()).toEqual([
-        ...['answered 200', 'answered 403', 'answered 410'],
-        ...['applied', 'discarded', 'held', 'refused', 'superseded'],
-      ]);
+      expect(new Set(Object.keys(outcomes))).toEqual(
+        new Set([
+          ...FATES,
+          'server restarted',
+          'token expired',
+          ...['answered 200', 'answered 403', 'answered 410'],
+          ...['applied', 'discarded', 'held', 'refused', 'superseded'],
+        ]),
+      );
   },
 );

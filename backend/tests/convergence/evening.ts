@@ -46,9 +46,11 @@ export class Evening {
       const { time } = this.world;
       time.now = (Math.floor(time.now / MINUTE) + (this.dice.oneIn(25) ? 20 : 1)) * MINUTE;
       await this.act(this.dice.below(3));
+      await this.upkeep();
       await tick();
       while (this.network.waiting.length > 0 && !this.dice.oneIn(3)) {
         const fate = this.dice.oneIn(2) ? this.dice.pick(FATES) : 'arrives';
+        this.count(fate);
         await this.network.release(this.dice.pick(this.network.waiting), fate);
       }
     }
@@ -113,6 +115,16 @@ export class Evening {
     }
   }
 
+  private async upkeep() {
+    if (this.dice.oneIn(400)) {
+      await this.world.restart();
+      this.count('server restarted');
+    } else if (this.dice.oneIn(8)) {
+      await this.world.pruneReceipts();
+      this.model.pruneReceipts();
+    }
+  }
+
   private doSomething(at: number) {
     const phone = this.phones[at];
     const [students, events] = (['students.list', 'events.list'] as const).map((list) =>
@@ -143,7 +155,8 @@ export class Evening {
 
   /** Each write that arrives must carry the true time of a deed of that phone, and get the model's answer. */
   private judge({ phone, config }: Packet, status: number) {
-    if (config.method === 'get' || config.url?.startsWith('/auth') || status === 401) return;
+    if (config.method === 'get' || config.url?.startsWith('/auth')) return;
+    if (status === 401) return this.count('token expired');
     const body = JSON.parse(config.data ?? 'null');
     const stamps: string[] = (body?.marks ?? body?.ticks ?? [body ?? config.params]).map(
       (each: any) => each?.updatedAt,
@@ -161,7 +174,8 @@ export class Evening {
 
     equal(this.sentUnder.get(key) ?? config.data, config.data, 'a key was used again for other content');
     this.sentUnder.set(key, config.data);
-    const expected = this.model.arrive(key, deeds as Deed[], this.trusted[phone]);
+    const ahead = stamps.some((stamp) => Date.parse(stamp) > this.world.time.now);
+    const expected = this.model.arrive(key, deeds as Deed[], this.trusted[phone], ahead);
     equal(status < 300 ? 200 : status, expected, `${config.method} ${config.url} ${config.data}`);
     this.count(`answered ${expected}`);
     if (expected === 200 || (expected === 410 && config.method === 'delete'))

@@ -35,19 +35,27 @@ export class Model {
   private readonly gone = new Map<string, string | null>();
   private readonly sets = new Map<string, Map<string, Cell<boolean>>>();
   private readonly answered = new Set<string>();
+  /** Keys whose receipts may be pruned, and whether each has been. A repeat of one must still change nothing. */
+  private readonly pruned = new Map<string, boolean>();
 
   /** One request reaches the server. Answers with the status that it should get. */
-  arrive(key: string, deeds: Deed[], trusted: boolean): number {
+  arrive(key: string, deeds: Deed[], trusted: boolean, stampedAhead: boolean): number {
     const [deed] = deeds;
     if (!trusted && !this.isOpen(deed)) return 403;
     const seenBefore = this.answered.has(key);
-    if (this.gone.has(deed.id) && (!seenBefore || 'fields' in deed)) return 410;
+    const hasReceipt = seenBefore && !this.pruned.get(key);
+    if (this.gone.has(deed.id) && (!hasReceipt || 'fields' in deed)) return 410;
+    if (!hasReceipt && deed.kind === 'mark' && !stampedAhead) this.pruned.set(key, false);
     if (!seenBefore) {
       if (deed.kind === 'member' && this.survivor(deed.student) === null) return 410;
       for (const each of deeds) this.apply(each);
     }
     this.answered.add(key);
     return 200;
+  }
+
+  pruneReceipts() {
+    for (const key of this.pruned.keys()) this.pruned.set(key, true);
   }
 
   apply(deed: Deed) {

@@ -4,8 +4,9 @@ import axios, { type AxiosAdapter, AxiosError, type InternalAxiosRequestConfig }
 import type { World } from './world';
 
 /** `twice` reaches the server now, and once more at some later time. */
-export const FATES = ['arrives', 'dropped', 'replyLost', 'twice', 'portal', 'fails', 'busy'] as const;
+export const FATES = ['arrives', 'dropped', 'replyLost', 'twice', 'portal', 'fails', 'busy', 'full'] as const;
 export type Fate = (typeof FATES)[number];
+const STATUSES: Partial<Record<Fate, number>> = { fails: 500, busy: 429, full: 503 };
 
 export interface Packet {
   phone: number;
@@ -53,12 +54,13 @@ export class Network {
   private async replyTo(packet: Packet, fate: Fate) {
     if (fate === 'dropped') return null;
     if (fate === 'portal') return { status: 200, headers: {}, data: '<html>Sign in to the Wi-Fi</html>' };
-    if (fate === 'fails' || fate === 'busy') {
+    const status = STATUSES[fate];
+    if (status) {
       const headers = { [SERVER_TIME_HEADER]: String(this.world.time.now) };
-      return { status: fate === 'fails' ? 500 : 429, headers, data: { code: fate, message: 'Try again' } };
+      return { status, headers, data: { code: fate, message: 'Try again' } };
     }
     const { config } = packet;
-    const { statusCode, headers, body } = await this.world.app.inject({
+    const { statusCode, headers, body } = await this.world.app().inject({
       method: config.method as 'GET',
       url: axios.getUri({ url: config.url, params: config.params }),
       headers: config.headers.toJSON() as Record<string, string>,

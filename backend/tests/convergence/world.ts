@@ -1,9 +1,11 @@
+import { DAY_MS } from '@ymd/core/calendar/days';
 import { PERMISSIONS } from '@ymd/core/contract/access';
 import type { Session } from '@ymd/core/contract/accounts';
 import { pathFor } from '@ymd/core/contract/route';
 import { type RouteName, routes } from '@ymd/core/contract/routes';
 import { buildApp } from '../../src/app';
 import { migrate } from '../../src/db/migrate';
+import { prune } from '../../src/db/prune';
 import { IN_MEMORY, openSqlite } from '../../src/db/sqlite';
 import { readSettings } from '../../src/settings';
 import { PASSWORD } from '../../testing/client';
@@ -19,7 +21,8 @@ export async function createWorld() {
   const database = openSqlite(IN_MEMORY);
   await migrate(database);
   const settings = readSettings({ PUBLIC_URL: 'http://127.0.0.1' });
-  const { app } = await buildApp({ database, settings, clock: () => time.now });
+  const start = async () => (await buildApp({ database, settings, clock: () => time.now })).app;
+  let app = await start();
   let admin: Session | undefined;
 
   /** The admin's own calls, over a line that never fails. */
@@ -46,11 +49,17 @@ export async function createWorld() {
 
   const trust = ({ staff }: Session, on: boolean) =>
     call('staff.update', { id: staff.id }, { permissions: permissions(on) });
+  const restart = async () => {
+    await app.close();
+    app = await start();
+  };
+  /** As if a month had passed, for the receipts alone. */
+  const pruneReceipts = () => prune(database, time.now + 31 * DAY_MS);
   const close = async () => {
     await app.close();
     await database.close();
   };
-  return { time, app, call, sessions, trust, close };
+  return { time, app: () => app, call, sessions, trust, restart, pruneReceipts, close };
 }
 
 /** Random choices that the seed alone decides. */
