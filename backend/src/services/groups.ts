@@ -1,9 +1,10 @@
 import type { Snapshot, StoredGroup } from '@ymd/core/attendance/snapshot';
+import type { Day } from '@ymd/core/calendar/days';
 import type { Group } from '@ymd/core/contract/groups';
 import { invalid } from '@ymd/core/contract/refusal';
 import { memberCount } from '@ymd/core/groups/members';
 import { refuseIfGroupNamed } from '@ymd/core/groups/references';
-import { byId, memo } from '@ymd/core/memo';
+import { byId, memoForDay } from '@ymd/core/memo';
 import type { Store } from '../db/store';
 import type { Body } from './context';
 import { checkedDefinition } from './groupRules';
@@ -11,11 +12,11 @@ import { survivingStudent } from './references';
 
 const BY_RULES = 'A smart group’s members come from its rules, and cannot be picked by hand';
 
-function shown(store: Store, snapshot: Snapshot, group: StoredGroup): Group {
+function shown(snapshot: Snapshot, group: StoredGroup, today: Day): Group {
   return {
     ...group,
     memberIds: group.type === 'managed' ? group.memberIds : [],
-    memberCount: memberCount(snapshot, group.id, store.today),
+    memberCount: memberCount(snapshot, group.id, today),
   };
 }
 
@@ -27,21 +28,17 @@ export async function snapshotWithGroup(store: Store, id: string): Promise<Snaps
 }
 
 /** Managed groups carry every member's id, so the reply is kept, and its JSON made once, until a write or midnight. */
-const listsOf = memo((_snapshot: Snapshot): { today?: number; list?: { items: Group[] } } => ({}));
+const listOf = memoForDay((snapshot: Snapshot, today) => ({
+  items: snapshot.groups.map((group) => shown(snapshot, group, today)),
+}));
 
 export async function listGroups(store: Store): Promise<{ items: Group[] }> {
-  const snapshot = await store.snapshot();
-  const known = listsOf(snapshot);
-  if (!known.list || known.today !== store.today) {
-    known.list = { items: snapshot.groups.map((group) => shown(store, snapshot, group)) };
-    known.today = store.today;
-  }
-  return known.list;
+  return listOf(await store.snapshot(), store.today);
 }
 
 export async function getGroup(store: Store, id: string): Promise<Group> {
   const snapshot = await snapshotWithGroup(store, id);
-  return shown(store, snapshot, byId(snapshot.groups).get(id) as StoredGroup);
+  return shown(snapshot, byId(snapshot.groups).get(id) as StoredGroup, store.today);
 }
 
 export async function createGroup(

@@ -1,7 +1,8 @@
 import { type Day, weekOf } from '../calendar/days';
-import { memo } from '../memo';
+import { memo, memoById, memoForDay } from '../memo';
 import { lowerBound } from './roll';
 import type { Gathering, SeatedStudent, Snapshot } from './snapshot';
+import { NO_VISITS, type Visits, visitsTo } from './visits';
 
 /** Held: dated today or earlier, with a student marked present or a guest counted. Only held events count in trends. */
 export function isHeld(gathering: Gathering, today: Day): boolean {
@@ -30,51 +31,55 @@ export interface Habit {
  * makes nobody absent. With a series, only that series' events count at all.
  */
 export class History {
-  /** Oldest first. */
-  readonly events: readonly Gathering[];
   private readonly days: Int32Array;
-  /** `visits[starts[seat]]` up to `visits[starts[seat + 1]]` are a student's positions in `events`, ascending. */
-  private readonly starts: Uint32Array;
-  private readonly visits: Uint32Array;
-  private readonly weeksMet = new Map<string | null, Day[]>();
+  /** For each event, its series as a position in `weeksMet`. Events without a series count as one. */
+  private readonly series: Int32Array;
+  /** For each series, the Mondays of the weeks in which it met. */
+  private readonly weeksMet: Day[][] = [];
+  /** By seat. A habit is the dearest thing to read, and rules, their words and reports all want it. */
+  private readonly habits: (Habit | undefined)[];
 
   constructor(
-    gatherings: readonly Gathering[],
+    /** Oldest first. */
+    readonly events: readonly Gathering[],
+    private readonly visits: Visits,
     private readonly today: Day,
-    seriesId: string | null,
   ) {
-    this.events = gatherings.filter(
-      (event) =>
-        event.day <= today &&
-        event.roll.seats.length > 0 &&
-        (seriesId === null || event.seriesId === seriesId),
-    );
-    this.days = Int32Array.from(this.events, (event) => event.day);
-    ({ starts: this.starts, visits: this.visits } = invertRolls(this.events));
-    for (const event of this.events) {
-      const weeks = this.weeksMet.get(event.seriesId) ?? [];
-      if (weeks.at(-1) !== weekOf(event.day)) weeks.push(weekOf(event.day));
-      this.weeksMet.set(event.seriesId, weeks);
-    }
-  }
-
-  /** A student's visits as ascending positions in `events`. */
-  visitsOf(seat: number): Uint32Array {
-    return this.visits.subarray(this.starts[seat] ?? 0, this.starts[seat + 1] ?? 0);
+    this.days = new Int32Array(events.length);
+    this.series = new Int32Array(events.length);
+    this.habits = new Array<Habit | undefined>(visits.bySeat.length);
+    const numberOf = memoById((_seriesId: string | null) => this.weeksMet.push([]) - 1);
+    events.forEach(({ day, seriesId }, position) => {
+      this.days[position] = day;
+      const weeks = this.weeksMet[(this.series[position] = numberOf(seriesId))] as Day[];
+      if (weeks.at(-1) !== weekOf(day)) weeks.push(weekOf(day));
+    });
   }
 
   firstVisit(seat: number): Gathering | null {
-    return this.visitCount(seat) === 0 ? null : this.eventOfVisit(this.starts[seat] as number);
+    const visits = this.visitsOf(seat);
+    return visits.length === 0 ? null : (this.events[visits[0] as number] as Gathering);
   }
 
   lastVisit(seat: number): Gathering | null {
-    return this.visitCount(seat) === 0 ? null : this.eventOfVisit((this.starts[seat + 1] as number) - 1);
+    const visits = this.visitsOf(seat);
+    return visits.length === 0 ? null : (this.events[visits[visits.length - 1] as number] as Gathering);
+  }
+
+  /** The day of a student's first visit after a day, or Infinity. */
+  nextDayAfter(seat: number, day: Day): Day {
+    const visits = this.visitsOf(seat);
+    for (let visit = 0; visit < visits.length; visit++) {
+      const next = this.days[visits[visit] as number] as Day;
+      if (next > day) return next;
+    }
+    return Infinity;
   }
 
   /** Visits in a range, both ends included; ever, without one. */
   timesAttended(seat: number, range?: DayRange): number {
-    if (!range) return this.visitCount(seat);
     const visits = this.visitsOf(seat);
+    if (!range) return visits.length;
     const [first, end] = this.positions(range);
     return Math.max(0, lowerBound(visits, end) - lowerBound(visits, first));
   }
@@ -95,17 +100,21 @@ export class History {
    * in which only another series goes on, is not missed. Null if they never came.
    */
   habit(seat: number): Habit | null {
-    if (this.visitCount(seat) === 0) return null;
-    const start = this.starts[seat] as number;
-    let visit = (this.starts[seat + 1] as number) - 1;
-    const weeks = this.weeksMet.get(this.usualSeries(start, visit)) as Day[];
-    const afterLastVisit = lowerBound(weeks, weekOf(this.eventOfVisit(visit).day) + 1);
+    const visits = this.visitsOf(seat);
+    return visits.length === 0 ? null : (this.habits[seat] ??= this.habitOf(visits));
+  }
+
+  private habitOf(visits: Uint32Array): Habit {
+    const dayOf = (visit: number): Day => this.days[visits[visit] as number] as Day;
+    let visit = visits.length - 1;
+    const weeks = this.weeksMet[this.usualSeries(visits)] as Day[];
+    const afterLastVisit = lowerBound(weeks, weekOf(dayOf(visit)) + 1);
     const outOfWeeks = Math.min(HABIT_WEEKS, afterLastVisit);
     let regularWeeks = 0;
     for (let back = 1; back <= outOfWeeks; back++) {
       const monday = weeks[afterLastVisit - back] as Day;
-      while (visit >= start && this.eventOfVisit(visit).day > monday + 6) visit--;
-      if (visit >= start && this.eventOfVisit(visit).day >= monday) regularWeeks++;
+      while (visit >= 0 && dayOf(visit) > monday + 6) visit--;
+      if (visit >= 0 && dayOf(visit) >= monday) regularWeeks++;
     }
     return {
       weeksMissed: Math.max(0, lowerBound(weeks, weekOf(this.today)) - afterLastVisit),
@@ -114,29 +123,26 @@ export class History {
     };
   }
 
-  /** The commonest series among the last 8 visits, and the more recent on a tie. Events without a series count as one. */
-  private usualSeries(start: number, last: number): string | null {
-    const oldest = Math.max(start, last - HABIT_WEEKS + 1);
-    let usual: string | null = null;
+  /** The commonest series among the last 8 visits, and the more recent on a tie. */
+  private usualSeries(visits: Uint32Array): number {
+    const oldest = Math.max(0, visits.length - HABIT_WEEKS);
+    let usual = 0;
     let most = 0;
-    for (let visit = last; visit - oldest >= most; visit--) {
-      const { seriesId } = this.eventOfVisit(visit);
+    for (let visit = visits.length - 1; visit - oldest >= most; visit--) {
+      const series = this.series[visits[visit] as number] as number;
       let count = 0;
       for (let other = visit; other >= oldest; other--)
-        if (this.eventOfVisit(other).seriesId === seriesId) count++;
-      if (count > most) [usual, most] = [seriesId, count];
+        if (this.series[visits[other] as number] === series) count++;
+      if (count <= most) continue;
+      usual = series;
+      most = count;
     }
     return usual;
   }
 
-  private visitCount(seat: number): number {
-    return seat + 1 < this.starts.length
-      ? (this.starts[seat + 1] as number) - (this.starts[seat] as number)
-      : 0;
-  }
-
-  private eventOfVisit(visit: number): Gathering {
-    return this.events[this.visits[visit] as number] as Gathering;
+  /** A student's visits as ascending positions in `events`. */
+  private visitsOf(seat: number): Uint32Array {
+    return this.visits.bySeat[seat] ?? NO_VISITS;
   }
 
   private positions({ from, to }: DayRange): [first: number, end: number] {
@@ -144,27 +150,27 @@ export class History {
   }
 }
 
-/** Turns each event's list of seats into each seat's list of events, by a counting sort. */
-function invertRolls(events: readonly Gathering[]): { starts: Uint32Array; visits: Uint32Array } {
-  const seatCount = events.reduce((most, { roll }) => Math.max(most, (roll.seats.at(-1) as number) + 1), 0);
-  const starts = new Uint32Array(seatCount + 1);
-  for (const { roll } of events) {
-    const { seats } = roll;
-    for (let i = 0; i < seats.length; i++) starts[(seats[i] as number) + 1]!++;
-  }
-  for (let seat = 0; seat < seatCount; seat++) starts[seat + 1]! += starts[seat] as number;
-  const next = starts.slice();
-  const visits = new Uint32Array(starts[seatCount] as number);
-  events.forEach(({ roll: { seats } }, position) => {
-    for (let i = 0; i < seats.length; i++) visits[next[seats[i] as number]!++] = position;
-  });
-  return { starts, visits };
-}
+/**
+ * The visits last made for each series, for the next to start from. A mark replaces the list of gatherings but
+ * not the oldest one in it, which therefore stands for the ministry here.
+ */
+const latestVisits = memo((_oldest: object) => new Map<string | null, Visits>());
 
-const historiesOf = memo((_gatherings: readonly Gathering[]) => ({
-  today: NaN,
-  bySeries: new Map<string | null, History>(),
-}));
+const historiesOf = memoForDay((gatherings: readonly Gathering[], today) =>
+  memoById((seriesId: string | null) => {
+    const events = gatherings.filter(
+      (event) =>
+        event.day <= today &&
+        event.roll.seats.length > 0 &&
+        (seriesId === null || event.seriesId === seriesId),
+    );
+    const latest = latestVisits(gatherings[0] ?? gatherings);
+    const rolls = events.map(({ roll }) => roll);
+    const visits = visitsTo(rolls, latest.get(seriesId));
+    latest.set(seriesId, visits);
+    return new History(events, visits, today);
+  }),
+);
 
 /** The history of a snapshot, or of one of its series. It is built once for each day and state of the rolls. */
 export function historyOf(
@@ -172,11 +178,7 @@ export function historyOf(
   today: Day,
   seriesId?: string | null,
 ): History {
-  const known = historiesOf(gatherings);
-  if (known.today !== today) Object.assign(known, { today, bySeries: new Map() });
-  const key = seriesId ?? null;
-  if (!known.bySeries.has(key)) known.bySeries.set(key, new History(gatherings, today, key));
-  return known.bySeries.get(key) as History;
+  return historiesOf(gatherings, today)(seriesId ?? null);
 }
 
 /** The earlier of the day a student was added and their first held event, of any series. */

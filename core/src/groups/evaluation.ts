@@ -2,7 +2,7 @@ import type { SeatedStudent, Snapshot, StoredGroup } from '../attendance/snapsho
 import type { Day } from '../calendar/days';
 import type { Rule, RuleSet } from '../contract/groups';
 import { notFound } from '../contract/refusal';
-import { byId, memo } from '../memo';
+import { byId, memo, memoForDay } from '../memo';
 import type { Actual, Scene } from './fields/definition';
 import { FIELDS } from './fields/table';
 import { valuesOf } from './values';
@@ -128,11 +128,5 @@ export function countSeats(seats: Uint8Array): number {
   return count;
 }
 
-const latest = new WeakMap<Snapshot, Evaluation>();
-
 /** The evaluation of saved groups that requests share, until a write or midnight replaces it. */
-export function evaluationOf(snapshot: Snapshot, today: Day): Evaluation {
-  let evaluation = latest.get(snapshot);
-  if (evaluation?.today !== today) latest.set(snapshot, (evaluation = new Evaluation(snapshot, today)));
-  return evaluation;
-}
+export const evaluationOf = memoForDay((snapshot: Snapshot, today) => new Evaluation(snapshot, today));

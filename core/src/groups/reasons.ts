@@ -2,7 +2,7 @@ import type { SeatedStudent, Snapshot } from '../attendance/snapshot';
 import type { Day } from '../calendar/days';
 import type { Member, Rule, StudentGroup } from '../contract/groups';
 import { notFound } from '../contract/refusal';
-import { byId, memo } from '../memo';
+import { byId, memo, memoById } from '../memo';
 import { type Evaluation, evaluationOf, judge } from './evaluation';
 import { FIELDS } from './fields/table';
 
@@ -20,29 +20,29 @@ export function withReasons(
   }));
   return students.map((student) => {
     const matched: Member['matched'] = [];
-    const words = new Set<string>();
+    const words: string[] = [];
     for (const { field, actualAt, passes, tell } of checks) {
       const actual = actualAt(student.seat);
       if (!passes(actual)) continue;
       matched.push({ field, actual });
-      words.add(tell(student));
+      const told = tell(student);
+      if (!words.includes(told)) words.push(told);
     }
     const { id, firstName, lastName, preferredName } = student;
-    return { id, firstName, lastName, preferredName, reason: [...words].join(' · ') || null, matched };
+    return { id, firstName, lastName, preferredName, reason: words.join(' · ') || null, matched };
   });
 }
 
-const memberLists = memo((_evaluation: Evaluation) => new Map<string, Member[]>());
+const memberLists = memo((evaluation: Evaluation) =>
+  memoById((groupId: string) => {
+    const members = evaluation.studentsAt(evaluation.seatsIn(groupId));
+    return withReasons(evaluation, evaluation.group(groupId).rules, members);
+  }),
+);
 
 /** The same list is given until something changes, so the server encodes it once for all the phones that ask. */
 export function membersWithReasons(snapshot: Snapshot, groupId: string, today: Day): Member[] {
-  const evaluation = evaluationOf(snapshot, today);
-  const lists = memberLists(evaluation);
-  if (!lists.has(groupId)) {
-    const members = evaluation.studentsAt(evaluation.seatsIn(groupId));
-    lists.set(groupId, withReasons(evaluation, evaluation.group(groupId).rules, members));
-  }
-  return lists.get(groupId) as Member[];
+  return memberLists(evaluationOf(snapshot, today))(groupId);
 }
 
 export function groupsOfStudent(snapshot: Snapshot, studentId: string, today: Day): StudentGroup[] {

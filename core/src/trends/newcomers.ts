@@ -1,63 +1,56 @@
 import { type DayRange, firstSeenOn, historyOf } from '../attendance/history';
 import { lowerBound } from '../attendance/roll';
-import type { Gathering, Snapshot } from '../attendance/snapshot';
+import type { Snapshot } from '../attendance/snapshot';
 import type { Day } from '../calendar/days';
-import { memo } from '../memo';
+import { memoForDay } from '../memo';
 import type { Scope } from './scope';
 
 export const RETURN_DAYS = 28;
 
 export interface Newcomer {
   seat: number;
-  firstSeen: Day;
-  firstVisit: Gathering | null;
   outcome: 'returned' | 'tooRecent' | 'notReturned';
 }
 
-interface Newcomers {
-  /** Earliest first. */
-  all: Newcomer[];
+/** Students in the order of `firstSeenOn`. */
+interface Arrivals {
+  seats: Uint32Array;
   days: Int32Array;
 }
 
-function findNewcomers(snapshot: Snapshot, today: Day): Newcomers {
-  const history = historyOf(snapshot, today);
-  const dayOfVisit = (position: number): Day => (history.events[position] as Gathering).day;
-  const all = snapshot.students
-    .filter((student) => !student.alreadyAttending)
-    .map((student): Newcomer => {
-      const { seat } = student;
-      const firstSeen = firstSeenOn(snapshot, student, today);
-      const firstVisit = history.firstVisit(seat);
-      // Someone who was added and never came is waited for just as long.
-      const start = firstVisit?.day ?? firstSeen;
-      const nextVisit = history.visitsOf(seat).find((position) => dayOfVisit(position) > start);
-      const returned = nextVisit !== undefined && dayOfVisit(nextVisit) <= start + RETURN_DAYS;
-      const stillCould = today <= start + RETURN_DAYS;
-      return {
-        seat,
-        firstSeen,
-        firstVisit,
-        outcome: returned ? 'returned' : stillCould ? 'tooRecent' : 'notReturned',
-      };
-    })
-    .sort((a, b) => a.firstSeen - b.firstSeen);
-  return { all, days: Int32Array.from(all, ({ firstSeen }) => firstSeen) };
+function arrivalsOf(snapshot: Snapshot, today: Day): Arrivals {
+  // A day and a seat share one number, since a typed array sorts several times faster than objects do.
+  const { seatCount } = snapshot;
+  const newcomers = snapshot.students.filter((student) => !student.alreadyAttending);
+  const keys = new Float64Array(newcomers.length);
+  newcomers.forEach((student, at) => {
+    keys[at] = firstSeenOn(snapshot, student, today) * seatCount + student.seat;
+  });
+  const arrivals = { seats: new Uint32Array(keys.length), days: new Int32Array(keys.length) };
+  keys.sort().forEach((key, at) => {
+    const day = (arrivals.days[at] = Math.floor(key / seatCount));
+    arrivals.seats[at] = key - day * seatCount;
+  });
+  return arrivals;
 }
 
-/** A history stands for one day and one state of the rolls. */
-const known = memo((_history: object) => new WeakMap<object, Newcomers>());
+const knownArrivals = memoForDay(arrivalsOf);
 
 /** The students first seen in a range. With a series, those whose first event was in it. */
 export function newcomersIn(scope: Scope, { from, to }: DayRange): Newcomer[] {
   const { snapshot, today, counts, filters } = scope;
-  const byRoster = known(historyOf(snapshot, today));
-  if (!byRoster.has(snapshot.students)) byRoster.set(snapshot.students, findNewcomers(snapshot, today));
-  const { all, days } = byRoster.get(snapshot.students) as Newcomers;
-  return all
-    .slice(lowerBound(days, from), lowerBound(days, to + 1))
-    .filter(
-      ({ seat, firstVisit }) =>
-        counts[seat] && (firstVisit ? scope.covers(firstVisit) : filters.seriesId === undefined),
-    );
+  const history = historyOf(snapshot, today);
+  const { seats, days } = knownArrivals(snapshot, today);
+  const found: Newcomer[] = [];
+  for (let at = lowerBound(days, from), end = lowerBound(days, to + 1); at < end; at++) {
+    const seat = seats[at] as number;
+    const firstVisit = history.firstVisit(seat);
+    if (!counts[seat] || !(firstVisit ? scope.covers(firstVisit) : filters.seriesId === undefined)) continue;
+    // Someone who was added and never came is waited for just as long.
+    const start = firstVisit?.day ?? (days[at] as Day);
+    const returned = history.nextDayAfter(seat, start) <= start + RETURN_DAYS;
+    const stillCould = today <= start + RETURN_DAYS;
+    found.push({ seat, outcome: returned ? 'returned' : stillCould ? 'tooRecent' : 'notReturned' });
+  }
+  return found;
 }

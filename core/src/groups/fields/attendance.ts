@@ -1,16 +1,9 @@
-import {
-  type DayRange,
-  firstSeenOn,
-  type Habit,
-  HABIT_WEEKS,
-  type History,
-  historyOf,
-} from '../../attendance/history';
+import { type DayRange, firstSeenOn, HABIT_WEEKS, type History, historyOf } from '../../attendance/history';
 import { isOnRoll } from '../../attendance/roll';
 import type { SeatedStudent } from '../../attendance/snapshot';
 import { windowStart } from '../../calendar/days';
 import type { Rule } from '../../contract/groups';
-import { byId, memo } from '../../memo';
+import { byId } from '../../memo';
 import { recordLabel } from '../catalog';
 import { DAYS, WEEKS } from '../values';
 import { counted, daysAgo, lastWeeks } from '../words';
@@ -44,27 +37,18 @@ const lastVisit = reading(
       : `Last came${toSeries(scene, rule)} ${daysAgo(days)}`,
 );
 
-/** A habit is the dearest thing to read, and two fields and their words all want it. It lasts until a roll changes. */
-const habitsOf = memo((history: History) => {
-  const known = new Map<number, Habit | null>();
-  return (seat: number): Habit | null => {
-    if (!known.has(seat)) known.set(seat, history.habit(seat));
-    return known.get(seat) ?? null;
-  };
-});
-
 /** Both habit fields tell the whole story, so a member's reason says it once. */
 function habit(part: 'weeksMissed' | 'regularWeeks'): Pick<FieldDefinition, 'read' | 'tell'> {
   return {
     read: (scene, rule) => {
-      const habitOf = habitsOf(historyFor(scene, rule));
-      return ({ seat }) => habitOf(seat)?.[part] ?? null;
+      const history = historyFor(scene, rule);
+      return ({ seat }) => history.habit(seat)?.[part] ?? null;
     },
     tell: (scene, rule) => {
-      const habitOf = habitsOf(historyFor(scene, rule));
+      const history = historyFor(scene, rule);
       const series = toSeries(scene, rule);
       return ({ seat }) => {
-        const found = habitOf(seat);
+        const found = history.habit(seat);
         if (!found) return `Never came${series}`;
         const came = `Came${series} ${found.regularWeeks} of ${counted(found.outOfWeeks, 'week')}`;
         return found.weeksMissed === 0 ? came : `${came}, then missed ${found.weeksMissed}`;
