@@ -1,6 +1,7 @@
 import type { ParamsOf, Parsed, ReplyOf, Route, RouteTable } from '@ymd/core/contract/route';
 import type { Actor, Server } from '../services/context';
 import type { Download } from '../services/download';
+import type { Written } from '../services/written';
 
 type Store = ReturnType<Server['stores']['read']>;
 
@@ -27,9 +28,10 @@ interface SignedIn {
 }
 
 export type Call<R extends Route> = Input<R> & (R extends { access: 'public' } ? unknown : SignedIn);
+type Json<R extends Route> = ReplyOf<R> | Written<ReplyOf<R>>;
 type Answer<R extends Route> = R extends { download: string }
-  ? (R extends { reply: object } ? ReplyOf<R> : never) | Download
-  : ReplyOf<R>;
+  ? (R extends { reply: object } ? Json<R> : never) | Download
+  : Json<R>;
 type Handle<R extends Route> = (call: Call<R>) => Promise<Answer<R>>;
 
 /**

@@ -1,4 +1,4 @@
-import type { rosterRoutes } from '@ymd/core/contract/roster';
+import type { Parent, rosterRoutes } from '@ymd/core/contract/roster';
 import {
   createConnection,
   getConnection,
@@ -8,11 +8,13 @@ import {
 } from '../services/connections';
 import { eraseStudent, mergeStudents } from '../services/duplicates';
 import { createLabel, removeLabel, renameLabel, shownLabel } from '../services/labels';
-import { listed } from '../services/lists';
+import { listed, recordLister } from '../services/lists';
 import { createParent, linkParent, updateParent, withStudents } from '../services/parents';
 import { listPromotions, promote, undoPromotion } from '../services/promotions';
 import { createStudent, listStudents, shownStudent, updateStudent } from '../services/students';
 import type { Handlers } from './handler';
+
+const parentList = recordLister((parent: Parent) => parent);
 
 export const rosterHandlers: Handlers<typeof rosterRoutes> = {
   'students.list': ({ store }) => listStudents(store),
@@ -23,7 +25,7 @@ export const rosterHandlers: Handlers<typeof rosterRoutes> = {
   'students.merge': ({ actor, store, params, body }) =>
     mergeStudents(actor, store, params.id, body.duplicateId),
 
-  'parents.list': async ({ store }) => listed((await store.snapshot()).parents),
+  'parents.list': async ({ store }) => parentList((await store.snapshot()).parents),
   'parents.get': async ({ store, params }) => withStudents(store, await store.parents.get(params.id)),
   'parents.create': ({ store, body }) => createParent(store, body),
   'parents.update': ({ store, params, body }) => updateParent(store, params.id, body),

@@ -1,21 +1,19 @@
-import type { Snapshot } from '@ymd/core/attendance/snapshot';
+import type { Gathering } from '@ymd/core/attendance/snapshot';
 import { endsAfterStart, EVENT_DEFAULTS, eventFields, type MinistryEvent } from '@ymd/core/contract/events';
 import { LIMITS } from '@ymd/core/contract/limits';
 import { parseOrRefuse } from '@ymd/core/contract/refusal';
 import { refuseIfNamed } from '@ymd/core/groups/references';
-import { memo } from '@ymd/core/memo';
 import type { EventRecord } from '../db/kinds';
 import type { Store } from '../db/store';
 import type { Body } from './context';
+import { type List, recordLister } from './lists';
 import { optionalReference } from './references';
 
 const span = eventFields.pick({ startAt: true, endAt: true }).check(endsAfterStart);
 
-const calendar = memo((gatherings: Snapshot['gatherings']) => ({
-  items: gatherings.map(({ day, roll, ...event }) => event),
-}));
+const calendar = recordLister(({ day, roll, ...event }: Gathering): MinistryEvent => event);
 
-export async function listEvents(store: Store): Promise<{ items: MinistryEvent[] }> {
+export async function listEvents(store: Store): List<MinistryEvent> {
   return calendar((await store.snapshot()).gatherings);
 }
 

@@ -4,11 +4,15 @@ import { groupMembers } from '@ymd/core/groups/members';
 import { byId } from '@ymd/core/memo';
 import { CSV_TYPE } from '@ymd/core/reports/csv';
 import { exportFileName } from '@ymd/core/reports/fileName';
-import { buildReport } from '@ymd/core/reports/report';
-import { reportCsv } from '@ymd/core/reports/reportCsv';
+import { sheetOf } from '@ymd/core/reports/report';
+import { sheetCsv } from '@ymd/core/reports/reportCsv';
+import { reportJson } from '@ymd/core/reports/reportJson';
 import type { Store } from '../db/store';
 import type { Actor, Body, Server } from './context';
 import { Download } from './download';
+import { bytesOf, Written } from './written';
+
+type Answer = Promise<Written<Report> | Download>;
 
 interface Asking {
   actor: Actor;
@@ -33,26 +37,22 @@ async function answer(
   students: readonly SeatedStudent[],
   options: ReportOptions,
   groupId?: string,
-): Promise<Report | Download> {
-  const report = buildReport(snapshot, students, options, store.today);
-  if (options.format !== 'csv') return report;
-  const size = { rows: report.rows.length, columns: report.columns.length };
+): Answer {
+  const sheet = sheetOf(snapshot, students, options, store.today);
+  if (options.format !== 'csv') return Written.from(reportJson(sheet));
+  const size = { rows: students.length, columns: sheet.columns.length };
   await server.stores.write(actor.ministryId, (writer) =>
     logExport(actor, writer, { groupId, format: 'csv', ...size }),
   );
   const title = byId(snapshot.groups).get(groupId ?? '')?.name ?? 'report';
   return new Download(
     `${CSV_TYPE}; charset=utf-8`,
-    reportCsv(report, store.ministry.region),
+    await bytesOf(sheetCsv(sheet, store.ministry.region)),
     exportFileName(title, store.today, 'csv'),
   );
 }
 
-export async function reportOnGroup(
-  asking: Asking,
-  groupId: string,
-  options: ReportOptions,
-): Promise<Report | Download> {
+export async function reportOnGroup(asking: Asking, groupId: string, options: ReportOptions): Answer {
   const { store } = asking;
   await store.groups.get(groupId);
   const snapshot = await store.snapshot();
@@ -63,7 +63,7 @@ export async function reportOnGroup(
 export async function reportOnNames(
   asking: Asking,
   { studentIds, ...options }: Body<'reports.ofNames'>,
-): Promise<Report | Download> {
+): Answer {
   const { store } = asking;
   const snapshot = await store.snapshot();
   const missing = studentIds.filter((id) => !byId(snapshot.students).has(id));

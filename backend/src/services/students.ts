@@ -1,11 +1,10 @@
-import type { Snapshot } from '@ymd/core/attendance/snapshot';
 import { type Student, STUDENT_DEFAULTS } from '@ymd/core/contract/roster';
-import { memo } from '@ymd/core/memo';
 import type { StudentRecord } from '../db/kinds';
 import type { Changes } from '../db/records';
 import type { Store } from '../db/store';
 import { correctRecentMarks } from './attendance';
 import type { Body } from './context';
+import { type List, recordLister } from './lists';
 import { localised } from './people';
 import { optionalReference } from './references';
 
@@ -13,9 +12,9 @@ export function shownStudent({ seat, addedOn, ...student }: StudentRecord & { ad
   return student;
 }
 
-const roster = memo((students: Snapshot['students']) => ({ items: students.map(shownStudent) }));
+const roster = recordLister(shownStudent);
 
-export async function listStudents(store: Store): Promise<{ items: Student[] }> {
+export async function listStudents(store: Store): List<Student> {
   return roster((await store.snapshot()).students);
 }
 

@@ -31,6 +31,7 @@ it.each([
 it('writes each region’s mobile number so that a form saves it unchanged, at home and abroad', () => {
   for (const country of getCountries()) {
     const stored = getExampleNumber(country, examples)!.number;
-    for (const region of [country, 'US']) expect(toE164(displayPhone(stored, region), region)).toBe(stored);
+    for (const region of [country, 'US', 'CA', 'JM'])
+      expect(toE164(displayPhone(stored, region), region)).toBe(stored);
   }
 });

@@ -1,4 +1,10 @@
-import { type CountryCode, isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js';
+import {
+  type CountryCode,
+  getCountryCallingCode,
+  isSupportedCountry,
+  parsePhoneNumberFromString,
+  PhoneNumber,
+} from 'libphonenumber-js';
 
 export function isRegion(code: string): boolean {
   return isSupportedCountry(code);
@@ -20,11 +26,12 @@ export function toE164(text: string, region: string): string | null {
 
 /** A stored number as people of the region write it. */
 export function displayPhone(e164: string, region: string): string {
+  // Parsing is six times the work, most of it spent on which of the +1 countries has the number. All write it alike.
+  if (/^\+1\d{10}$/.test(e164) && getCountryCallingCode(region as CountryCode) === '1')
+    return new PhoneNumber(e164).formatNational();
   const phone = parsePhoneNumberFromString(e164);
   if (!phone) return e164;
   const national = phone.formatNational();
-  // A number is written nationally only if it reads back as itself. A +1 number of the region always does.
-  return (phone.country === region && phone.countryCallingCode === '1') || toE164(national, region) === e164
-    ? national
-    : phone.formatInternational();
+  // A number is written nationally only if it reads back as itself.
+  return toE164(national, region) === e164 ? national : phone.formatInternational();
 }

@@ -1,9 +1,9 @@
-import { isOnRoll } from '../attendance/roll';
 import { parentsByStudent } from '../attendance/snapshot';
 import { isoDay } from '../calendar/days';
 import type { Cell } from '../contract/reports';
 import type { Parent } from '../contract/roster';
 import { displayName } from '../people/names';
+import { hasSeat, rollBits } from '../trends/seatBits';
 import type { Kind, ReadColumn, Scope } from './scope';
 
 export const PARENT_PARTS = {
@@ -38,10 +38,11 @@ export function gridColumns({ history, range }: Scope): ReadColumn[] {
   let nthOfDay = 0;
   return history.eventsIn(range).map(({ day, name, roll }, at, events) => {
     nthOfDay = events[at - 1]?.day === day ? nthOfDay + 1 : 1;
+    const came = rollBits(roll);
     return {
       key: `${GRID_PREFIX}${isoDay(day)}${nthOfDay > 1 ? `:${nthOfDay}` : ''}`,
       label: `${isoDay(day)} ${name}`,
-      read: ({ seat }) => isOnRoll(roll, seat),
+      read: ({ seat }) => hasSeat(came, seat),
     };
   });
 }

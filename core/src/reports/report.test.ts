@@ -5,11 +5,17 @@ import { parseDay } from '../calendar/days';
 import { formatOf } from './columns';
 import { FIELDS } from './fields';
 import { READY_LAYOUTS, readyFields } from './layouts';
-import { buildReport } from './report';
-import { reportCsv } from './reportCsv';
+import { sheetOf } from './report';
+import { reportCsv, sheetCsv } from './reportCsv';
+import { reportJson } from './reportJson';
 
-const run = (snapshot, fields, options = {}) =>
-  buildReport(snapshot, snapshot.students, { fields, ...options }, TODAY);
+function run(snapshot, fields, options = {}) {
+  const sheet = sheetOf(snapshot, snapshot.students, { fields, ...options }, TODAY);
+  const report = JSON.parse([...reportJson(sheet)].join(''));
+  // The server's file is the one that the app makes from the rows.
+  expect([...sheetCsv(sheet, 'US')].join('')).toBe(reportCsv(report, 'US'));
+  return report;
+}
 const cells = ({ columns, rows }) => rows.map((row) => columns.map(({ key }) => row[key]));
 const leader = (ministry, firstName, active = true) => ({
   ...ministry.stored(),

@@ -3,11 +3,11 @@ import type { SeatedStudent, Snapshot } from '../attendance/snapshot';
 import { type Day, parseDay, windowStart } from '../calendar/days';
 import { invalid, notFound } from '../contract/refusal';
 import {
+  type Cell,
   DEFAULT_WEEKS,
   MOST_CELLS,
-  type Report,
+  type ReportColumn,
   type ReportOptions,
-  type ReportRow,
 } from '../contract/reports';
 import { byId } from '../memo';
 import { columnsFor } from './columns';
@@ -21,13 +21,21 @@ export function reportRange({ weeks, from, to }: ReportOptions, today: Day): Day
   return { from: from === undefined ? windowStart(last, weeks ?? DEFAULT_WEEKS) : parseDay(from), to: last };
 }
 
+/** A report whose rows are read only as they are written, so that a long one is never in memory as objects. */
+export interface Sheet {
+  columns: ReportColumn[];
+  students: readonly SeatedStudent[];
+  /** In the order of `columns`. */
+  cellsOf(student: SeatedStudent): Cell[];
+}
+
 /** One row for each of these students, in their order, whether they ever came or not. */
-export function buildReport(
+export function sheetOf(
   snapshot: Snapshot,
   students: readonly SeatedStudent[],
   options: ReportOptions,
   today: Day,
-): Report {
+): Sheet {
   const { fields = READY_LAYOUTS.contactSheet.fields, seriesId } = options;
   const range = reportRange(options, today);
   if (range.from > range.to) throw invalid('The range must not end before it starts', 'from');
@@ -41,16 +49,9 @@ export function buildReport(
       'fields',
     );
   }
-
-  // Copies of one blank row share a shape, which fills and serialises much faster than rows grown key by key.
-  const blank = Object.fromEntries([
-    ['studentId', ''],
-    ...columns.map(({ key }) => [key, null]),
-  ]) as ReportRow;
-  const rows = students.map((student) => {
-    const row: ReportRow = { ...blank, studentId: student.id };
-    for (const { key, read } of columns) row[key] = read(student, scope);
-    return row;
-  });
-  return { columns: columns.map(({ key, label }) => ({ key, label })), rows };
+  return {
+    columns: columns.map(({ key, label }) => ({ key, label })),
+    students,
+    cellsOf: (student) => columns.map(({ read }) => read(student, scope)),
+  };
 }

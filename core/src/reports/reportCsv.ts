@@ -1,7 +1,8 @@
-import type { Cell, Report } from '../contract/reports';
+import type { Cell, Report, ReportColumn } from '../contract/reports';
 import { displayPhone } from '../people/phones';
 import { formatOf } from './columns';
-import { type CsvCell, writeCsv } from './csv';
+import { type CsvCell, csvLines, writeCsv } from './csv';
+import type { Sheet } from './report';
 import type { Kind } from './scope';
 
 function csvCell(value: Cell, kind: Kind, region: string): CsvCell {
@@ -20,11 +21,25 @@ function csvCell(value: Cell, kind: Kind, region: string): CsvCell {
   }
 }
 
-/** Exactly these rows and columns, in this order. The app and `format=csv` both call it. */
+function rowWriter(columns: readonly ReportColumn[], region: string): (cells: Cell[]) => CsvCell[] {
+  const kinds = columns.map(({ key }) => formatOf(key).kind);
+  return (cells) => cells.map((cell, at) => csvCell(cell, kinds[at] as Kind, region));
+}
+
+const labelsOf = (columns: readonly ReportColumn[]): string[] => columns.map(({ label }) => label);
+
+/** Exactly these rows and columns, in this order, as the app exports them. */
 export function reportCsv({ columns, rows }: Report, region: string): string {
-  const kinds = columns.map(({ key }) => ({ key, kind: formatOf(key).kind }));
+  const write = rowWriter(columns, region);
   return writeCsv(
-    columns.map(({ label }) => label),
-    rows.map((row) => kinds.map(({ key, kind }) => csvCell(row[key] ?? null, kind, region))),
+    labelsOf(columns),
+    rows.map((row) => write(columns.map(({ key }) => row[key] ?? null))),
   );
+}
+
+/** The same file for `format=csv`, a row at a time. */
+export function* sheetCsv({ columns, students, cellsOf }: Sheet, region: string): Generator<string> {
+  const write = rowWriter(columns, region);
+  yield writeCsv(labelsOf(columns), []);
+  for (const student of students) yield csvLines([write(cellsOf(student))]);
 }

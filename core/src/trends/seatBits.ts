@@ -17,6 +17,10 @@ export function bitsOf(seats: ArrayLike<number>, seatCount: number): SeatBits {
 /** Kept for as long as the roll is, so a new mark repacks only its own event. */
 export const rollBits = memo(({ seats }: Roll): SeatBits => bitsOf(seats, (seats.at(-1) ?? 0) + 1));
 
+export function hasSeat(bits: SeatBits, seat: number): boolean {
+  return seat >>> 5 < bits.length && ((bits[seat >>> 5] as number) & (1 << seat)) !== 0;
+}
+
 export function addSeats(into: SeatBits, bits: SeatBits): void {
   for (let word = 0; word < bits.length; word++) into[word]! |= bits[word] as number;
 }
