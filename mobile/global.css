@@ -12,3 +12,18 @@ textarea::placeholder {
 html {
   font-size: 16px;
 }
+
+/* On a phone a word that is wider than its box wraps. A browser would let it stick out. */
+:where(div[dir='auto']) {
+  min-width: 0;
+  max-width: 100%;
+}
+
+input {
+  text-overflow: ellipsis;
+}
+
+/* It grows with its text, as on a phone. */
+textarea {
+  field-sizing: content;
+}

@@ -5,7 +5,7 @@ export interface Picture {
   png: Buffer;
 }
 
-const SHEET = { width: 2000, height: 1800 };
+const SHEET = { width: 2000, height: 2000 };
 const GAP = 8;
 
 /** Tiles pictures of one size into `NAME-1.png`, `NAME-2.png` and so on, and gives the files. */

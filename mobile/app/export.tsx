@@ -1,1 +1,13 @@
-export { ExportScreen as default } from '@/components/imports/ExportScreen';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ExportScreen } from '@/components/imports/ExportScreen';
+import { Allowed } from '@/components/ui/Allowed';
+
+export default function Export(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Allowed needs="admin" title={t('imports.export.title')}>
+      <ExportScreen />
+    </Allowed>
+  );
+}

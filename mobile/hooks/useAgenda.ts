@@ -6,9 +6,11 @@ import { useMinistry } from './useMe';
 import { useToday } from './useToday';
 
 interface Agenda {
+  /** The latest first. An event is past once its last day is over, since its roll is often finished afterwards. */
+  past: MinistryEvent[];
   /** Every event that touches today, so a retreat's roll is at hand on each of its days. */
   today: MinistryEvent[];
-  upcoming: MinistryEvent[];
+  later: MinistryEvent[];
   lastHeld: MinistryEvent | undefined;
 }
 
@@ -21,8 +23,9 @@ export function useAgenda(): Agenda {
     const [start, end] = [midnight(day), midnight(day + 1)];
     const begun = items.filter(({ startAt }) => startAt < end);
     return {
+      past: begun.filter(({ endAt }) => endAt <= start).reverse(),
       today: begun.filter(({ endAt }) => endAt > start),
-      upcoming: items.slice(begun.length),
+      later: items.slice(begun.length),
       lastHeld: begun.filter(({ studentsPresent, guests }) => studentsPresent + guests > 0).at(-1),
     };
   }, [items, day, timeZone]);

@@ -7,3 +7,11 @@ export function useTextScale(): number {
   const { fontScale } = useWindowDimensions();
   return Math.min(MAX_TEXT_SCALE, Math.max(1, fontScale * addedTextScale));
 }
+
+/** The window's width in points of usual text, below which a row cannot hold words beside anything else. */
+const CRAMPED_BELOW = 250;
+
+/** Whether text is so large for this window that rows should stack, and drop their pictures. */
+export function useCramped(): boolean {
+  return useWindowDimensions().width / useTextScale() < CRAMPED_BELOW;
+}

@@ -1,5 +1,6 @@
 import Toast from 'react-native-toast-message';
 import { create } from 'zustand';
+import { t } from '@/lib/i18n';
 import { haptics } from '@/services/device/haptics';
 
 interface Question {
@@ -49,6 +50,20 @@ export async function confirm(question: Question): Promise<boolean> {
   return (await ask(question)) !== null;
 }
 
+export function confirmDiscard(): Promise<boolean> {
+  return confirm({
+    title: t('common.discard.title'),
+    message: t('common.discard.message'),
+    confirmLabel: t('common.discard.confirm'),
+    cancelLabel: t('common.discard.cancel'),
+    destructive: true,
+  });
+}
+
+export function confirmDelete(title: string, message?: string): Promise<boolean> {
+  return confirm({ title, message, confirmLabel: t('common.delete'), destructive: true });
+}
+
 /** Resolves with the trimmed answer, or null when cancelled. */
 export function prompt(question: TextQuestion): Promise<string | null> {
   return ask(question);
@@ -62,4 +77,8 @@ export function toast(message: string, { tone = 'success', action }: ToastOption
     props: { tone, action },
     visibilityTime: action || tone === 'error' ? 7000 : 3000,
   });
+}
+
+export function toastFailure({ message }: Error): void {
+  toast(message, { tone: 'error' });
 }

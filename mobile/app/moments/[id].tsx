@@ -1,4 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MomentForm } from '@/components/moments/MomentForm';
@@ -9,11 +8,12 @@ import { WithRecord } from '@/components/ui/WithRecord';
 import { findIn } from '@/hooks/useList';
 import { useMe } from '@/hooks/useMe';
 import { useMoments } from '@/hooks/useMoments';
+import { useRouteId } from '@/hooks/useRouteId';
 
 export default function MomentScreen(): ReactElement {
   const { t } = useTranslation();
   const me = useMe();
-  const found = findIn(useMoments(), useLocalSearchParams<{ id: string }>().id);
+  const found = findIn(useMoments(), useRouteId());
   return (
     <WithRecord query={found}>
       {(moment) =>

@@ -17,7 +17,12 @@ export default function MomentsScreen(): ReactElement {
       title={t('moments.title')}
       subtitle={useCan('viewMoments') ? undefined : t('moments.onlyYours')}
       actions={
-        <IconButton icon={Plus} label={t('moments.add')} onPress={() => router.push('/moments/new')} />
+        <IconButton
+          icon={Plus}
+          variant="gold"
+          label={t('moments.add')}
+          onPress={() => router.push('/moments/new')}
+        />
       }
       data={items}
       keyExtractor={({ id }) => id}

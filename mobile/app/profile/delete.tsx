@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DeleteMinistry, HandOver } from '@/components/profile/LastAdminChoices';
-import { toastFailure } from '@/components/staff/toastFailure';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { useMe, useMinistry } from '@/hooks/useMe';
 import { useStaff } from '@/hooks/useStaff';
-import { confirm, toast } from '@/stores/overlays';
+import { confirmDelete, toast, toastFailure } from '@/stores/overlays';
 import { account, leave } from '@/stores/session';
 
 export default function DeleteAccountScreen(): ReactElement {
@@ -18,15 +17,7 @@ export default function DeleteAccountScreen(): ReactElement {
   const title = t('accounts.profile.delete');
 
   const deleteAccount = async (): Promise<void> => {
-    if (
-      !(await confirm({
-        title,
-        message: t('accounts.profile.forGood'),
-        confirmLabel: t('common.delete'),
-        destructive: true,
-      }))
-    )
-      return;
+    if (!(await confirmDelete(title, t('accounts.profile.forGood')))) return;
     const { api, queue } = account();
     await queue.flush();
     await api.call('auth.deleteMe');

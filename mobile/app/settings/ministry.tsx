@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { RegionField, TimeZoneField } from '@/components/auth/PlaceFields';
-import { AdminOnly } from '@/components/staff/AdminOnly';
+import { Allowed } from '@/components/ui/Allowed';
 import { FormScreen } from '@/components/ui/form/FormScreen';
 import { TextField } from '@/components/ui/form/TextField';
 import { MenuGroup } from '@/components/ui/Menu';
@@ -20,7 +20,7 @@ export default function MinistryScreen(): ReactElement {
   const { control } = form;
   const title = t('accounts.settings.ministry');
   return (
-    <AdminOnly title={title}>
+    <Allowed needs="admin" title={title}>
       <FormScreen form={form} title={title} onSave={(body) => update.mutateAsync({ body }).then(goBack)}>
         <MenuGroup footer={t('accounts.settings.detailsHint')}>
           <TextField control={control} name="name" kind="name" label={t('accounts.fields.ministryName')} />
@@ -28,6 +28,6 @@ export default function MinistryScreen(): ReactElement {
           <RegionField control={control} name="region" />
         </MenuGroup>
       </FormScreen>
-    </AdminOnly>
+    </Allowed>
   );
 }

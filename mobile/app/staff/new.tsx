@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AdminOnly } from '@/components/staff/AdminOnly';
 import { ShareLink } from '@/components/staff/ShareLink';
 import { StaffForm } from '@/components/staff/StaffForm';
+import { Allowed } from '@/components/ui/Allowed';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { useApiMutation } from '@/hooks/useApiMutation';
@@ -12,7 +12,7 @@ export default function InviteScreen(): ReactElement {
   const { t } = useTranslation();
   const { data: made, mutateAsync: invite } = useApiMutation('auth.invite');
   return (
-    <AdminOnly title={t('accounts.staff.invite')}>
+    <Allowed needs="admin" title={t('accounts.staff.invite')}>
       {made ? (
         <Screen title={t('accounts.invite.title', { name: made.staff.firstName })}>
           <ShareLink made={made} />
@@ -21,6 +21,6 @@ export default function InviteScreen(): ReactElement {
       ) : (
         <StaffForm onSave={({ active, ...body }) => invite({ body })} />
       )}
-    </AdminOnly>
+    </Allowed>
   );
 }

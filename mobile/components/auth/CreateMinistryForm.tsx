@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { TextField } from '@/components/ui/form/TextField';
 import { MenuGroup } from '@/components/ui/Menu';
 import { Notice } from '@/components/ui/Notice';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { showFailure } from '@/hooks/useSignIn';
 import { devicePlace } from '@/lib/places';
 import { publicApi, signIn } from '@/stores/session';
@@ -27,7 +28,8 @@ export function CreateMinistryForm({ serverUrl }: { serverUrl: string }): ReactE
     },
   });
   const { control } = form;
-  const { errors, isSubmitting } = useFormState({ control });
+  const { errors, isDirty, isSubmitting } = useFormState({ control });
+  useLeaveGuard(isDirty && !isSubmitting);
 
   const submit = form.handleSubmit(async (body) => {
     try {

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { useBirthdayNotifications } from '@/hooks/useBirthdayNotifications';
 import { useMe } from '@/hooks/useMe';
 import { reportCrashesAs } from '@/services/device/crashReports';
+import { reopenDraft } from '@/stores/studentDraft';
 
 /** What runs in the background for as long as someone is signed in. */
 export function SignedInServices(): null {
@@ -11,5 +12,6 @@ export function SignedInServices(): null {
     return () => reportCrashesAs(null);
   }, [id]);
   useBirthdayNotifications();
+  useEffect(reopenDraft, []);
   return null;
 }

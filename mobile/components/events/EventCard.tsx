@@ -13,6 +13,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useMinistry } from '@/hooks/useMe';
+import { useCramped } from '@/hooks/useTextScale';
 import { useToday } from '@/hooks/useToday';
 import { formatDay, formatTimeRange } from '@/lib/dates';
 
@@ -37,6 +38,7 @@ export function EventCard({ event }: { event: MinistryEvent }): ReactElement {
   const { t } = useTranslation();
   const { timeZone } = useMinistry();
   const today = useToday();
+  const cramped = useCramped();
   const { id, name, startAt, endAt, location } = event;
   const day = dayOf(startAt, timeZone);
   const date = isoDay(day);
@@ -53,7 +55,7 @@ export function EventCard({ event }: { event: MinistryEvent }): ReactElement {
         onPress={() => router.push(`/events/${id}/roll`)}
         className="flex-1 flex-row items-center gap-3 p-4 pr-2"
       >
-        <DateTile date={date} isToday={day === today} />
+        {!cramped && <DateTile date={date} isToday={day === today} />}
         <View className="flex-1 items-start gap-0.5">
           <Text variant="row" weight="semibold">
             {name}

@@ -1,23 +1,20 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { MinistryEvent } from '@ymd/core/contract/events';
-import { LIMITS } from '@ymd/core/contract/limits';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { NotAllowed } from '@/components/ui/EmptyState';
 import { FormScreen } from '@/components/ui/form/FormScreen';
 import { SelectField } from '@/components/ui/form/SelectField';
 import { TextField } from '@/components/ui/form/TextField';
 import { MenuGroup } from '@/components/ui/Menu';
-import { Screen } from '@/components/ui/Screen';
+import { addLabel } from '@/hooks/addLabel';
 import { changedFields } from '@/hooks/recordWrites';
 import { eventWrites } from '@/hooks/useEvents';
-import { useCan, useMinistry } from '@/hooks/useMe';
+import { useMinistry } from '@/hooks/useMe';
 import { seriesWrites, useSeries } from '@/hooks/useSeries';
 import { useToday } from '@/hooks/useToday';
 import { goBack } from '@/lib/navigation';
-import { attempt } from '@/stores/attempt';
 import { toast } from '@/stores/overlays';
 import { save } from '@/stores/writes';
 import { EventTimeFields } from './EventTimeFields';
@@ -27,7 +24,6 @@ export function EventForm({ event }: { event?: MinistryEvent }): ReactElement {
   const { t } = useTranslation();
   const { timeZone } = useMinistry();
   const today = useToday();
-  const canManage = useCan('manageEvents');
   const series = useSeries().items;
   // Changes are measured from the event as it was opened, so that another phone's edits meanwhile are kept.
   const [opened] = useState(event);
@@ -52,7 +48,7 @@ export function EventForm({ event }: { event?: MinistryEvent }): ReactElement {
 
   const onDelete = event && {
     label: t('events.delete.action'),
-    title: t('events.delete.title', { name: event.name }),
+    title: t('common.deleteTitle', { name: event.name }),
     message: t('events.delete.message'),
     remove() {
       eventWrites.remove(event.id);
@@ -62,21 +58,13 @@ export function EventForm({ event }: { event?: MinistryEvent }): ReactElement {
     leave: () => router.dismissTo('/events'),
   };
 
-  function addSeries(name: string): string | null {
-    let id: string | null = null;
-    attempt(() => (id = seriesWrites.create({ name: name.slice(0, LIMITS.nameLength) })));
-    return id;
-  }
-
-  const title = t(opened ? 'events.edit' : 'events.new');
-  if (!canManage)
-    return (
-      <Screen title={title}>
-        <NotAllowed />
-      </Screen>
-    );
   return (
-    <FormScreen form={form} title={title} onSave={onSave} onDelete={onDelete}>
+    <FormScreen
+      form={form}
+      title={t(opened ? 'events.edit' : 'events.new')}
+      onSave={onSave}
+      onDelete={onDelete}
+    >
       <MenuGroup footer={t('events.form.seriesHint')}>
         <TextField control={control} name="name" label={t('events.form.name')} />
         <SelectField
@@ -87,7 +75,7 @@ export function EventForm({ event }: { event?: MinistryEvent }): ReactElement {
             { value: null, label: t('events.form.noSeries') },
             ...series.map(({ id, name }) => ({ value: id, label: name })),
           ]}
-          onAdd={addSeries}
+          onAdd={(name) => addLabel(seriesWrites, name)}
         />
       </MenuGroup>
       <EventTimeFields form={form} canRepeat={!opened} />

@@ -1,4 +1,3 @@
-import { instantAt } from '@ymd/core/calendar/zones';
 import { router } from 'expo-router';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
@@ -11,9 +10,9 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { QueryState } from '@/components/ui/QueryState';
 import { TabListScreen } from '@/components/ui/TabScreen';
+import { useAgenda } from '@/hooks/useAgenda';
 import { useEvents } from '@/hooks/useEvents';
-import { useCan, useMinistry } from '@/hooks/useMe';
-import { useToday } from '@/hooks/useToday';
+import { useCan } from '@/hooks/useMe';
 import { EventCard } from './EventCard';
 
 const ICONS = { upcoming: CalendarClock, past: CalendarCheck };
@@ -25,18 +24,10 @@ export function EventsScreen(): ReactElement {
   const { t } = useTranslation();
   const events = useEvents();
   const canManage = useCan('manageEvents');
-  const { timeZone } = useMinistry();
-  const today = useToday();
+  const { past, today, later } = useAgenda();
   const [tense, setTense] = useState<Tense>('upcoming');
 
-  // An event stays upcoming until its last day is over, since its roll is often finished afterwards.
-  const split = useMemo(() => {
-    const midnight = new Date(instantAt(today, '00:00', timeZone)).toISOString();
-    return {
-      upcoming: events.items.filter(({ endAt }) => endAt > midnight),
-      past: events.items.filter(({ endAt }) => endAt <= midnight).reverse(),
-    };
-  }, [events.items, today, timeZone]);
+  const split = useMemo(() => ({ upcoming: [...today, ...later], past }), [past, today, later]);
 
   return (
     <TabListScreen
@@ -57,7 +48,7 @@ export function EventsScreen(): ReactElement {
       }
       stats={(['upcoming', 'past'] as const).map((each) => ({
         icon: ICONS[each],
-        value: split[each].length,
+        value: events.data ? split[each].length : '–',
         label: t(`events.${each}`),
         selected: tense === each,
         onPress: () => setTense(each),

@@ -11,12 +11,12 @@ import { Section } from '@/components/ui/Section';
 import { useEvents } from '@/hooks/useEvents';
 import { useCan } from '@/hooks/useMe';
 
-export function HomeEvents({ today, upcoming }: Record<'today' | 'upcoming', MinistryEvent[]>): ReactElement {
+export function HomeEvents({ today, later }: Record<'today' | 'later', MinistryEvent[]>): ReactElement {
   const { t } = useTranslation();
   const events = useEvents();
   const mayAdd = useCan('manageEvents');
   // Few enough that birthdays start on the first screen.
-  const shown = [...today, ...upcoming.slice(0, today.length > 0 ? 1 : 2)];
+  const shown = [...today, ...later.slice(0, today.length > 0 ? 1 : 2)];
   const seeAll = { label: t('common.seeAll'), onPress: () => router.navigate('/events') };
   return (
     <Section

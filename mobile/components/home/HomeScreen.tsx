@@ -34,7 +34,7 @@ export function HomeScreen(): ReactElement {
   const queryClient = useQueryClient();
   const students = useActiveStudents();
   const myIds = useMyStudentIds();
-  const { today, upcoming, lastHeld } = useAgenda();
+  const { today, later, lastHeld } = useAgenda();
   const mine = students.items.filter(({ id }) => myIds.has(id)).map(({ id }) => id);
 
   return (
@@ -59,7 +59,7 @@ export function HomeScreen(): ReactElement {
         },
         {
           icon: HeartHandshake,
-          value: mine.length,
+          value: students.data ? mine.length : '–',
           label: t('students.mine'),
           onPress:
             mine.length > 0 ? () => openNames({ title: t('students.mine'), studentIds: mine }) : undefined,
@@ -73,7 +73,7 @@ export function HomeScreen(): ReactElement {
           <NoStudents compact />
         </Card>
       )}
-      <HomeEvents today={today} upcoming={upcoming} />
+      <HomeEvents today={today} later={later} />
       <BirthdayCard />
       <FollowUpCard />
       <PinnedGroups />

@@ -10,6 +10,7 @@ import { OptionSheet } from '@/components/ui/OptionSheet';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useCan, useMinistry } from '@/hooks/useMe';
+import { useCramped } from '@/hooks/useTextScale';
 import { formatTime } from '@/lib/dates';
 
 const openRoll = (id: string): void => router.push(`/events/${id}/roll`);
@@ -19,6 +20,7 @@ export function TakeAttendance({ today }: { today: MinistryEvent[] }): ReactElem
   const { t } = useTranslation();
   const { timeZone } = useMinistry();
   const mayAdd = useCan('manageEvents');
+  const cramped = useCramped();
   const [choosing, setChoosing] = useState(false);
   const options = today.map(({ id, name, startAt }) => ({
     value: id,
@@ -39,14 +41,18 @@ export function TakeAttendance({ today }: { today: MinistryEvent[] }): ReactElem
   return (
     <>
       <Touchable onPress={onPress} className="flex-row items-center gap-3 rounded-card bg-primary p-4">
-        <View className="h-14 w-14 items-center justify-center rounded-2xl bg-gold">
-          <Icon as={ClipboardCheck} size={28} tone="on-gold" />
-        </View>
+        {!cramped && (
+          <View className="h-14 w-14 items-center justify-center rounded-2xl bg-gold">
+            <Icon as={ClipboardCheck} size={28} tone="on-gold" />
+          </View>
+        )}
         <View className="flex-1">
           <Text variant="cardTitle" tone="on-primary">
             {t('home.takeAttendance')}
           </Text>
-          <Text tone="on-primary">{hint}</Text>
+          <Text tone="on-primary" numberOfLines={3}>
+            {hint}
+          </Text>
         </View>
         <Icon as={ChevronRight} tone="on-primary" />
       </Touchable>

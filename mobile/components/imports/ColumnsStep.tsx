@@ -1,29 +1,21 @@
 import type { ColumnRead } from '@ymd/core/contract/imports';
-import { DATE_COLUMN, FIELDS_OF, type ImportKind, type Reading } from '@ymd/core/imports/fields';
+import { DATE_COLUMN, FIELDS_OF, type Reading } from '@ymd/core/imports/fields';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import type { Draft, ImportFlow } from '@/hooks/useImportFlow';
 import { ColumnRow } from './ColumnRow';
 import { FileChoices } from './FileChoices';
 import { LongGroup } from './LongGroup';
 import { StepBar } from './StepBar';
+import type { StepProps } from './stepProps';
 import { headerOf, readingLabel } from './words';
 
 const COLUMNS_SHOWN = 16;
 
-export function ColumnsStep({
-  kind,
-  flow,
-  draft,
-}: {
-  kind: ImportKind;
-  flow: ImportFlow;
-  draft: Draft;
-}): ReactElement {
+export function ColumnsStep({ kind, flow, draft }: StepProps): ReactElement {
   const { t } = useTranslation();
   const [editing, setEditing] = useState<{ column?: ColumnRead; open: boolean }>({ open: false });
   const { columns, rows } = draft.read;

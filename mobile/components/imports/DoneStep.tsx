@@ -1,23 +1,19 @@
 import { isoDay, parseDay } from '@ymd/core/calendar/days';
 import type { ImportResult } from '@ymd/core/contract/imports';
 import { LIMITS } from '@ymd/core/contract/limits';
-import type { ImportKind } from '@ymd/core/imports/fields';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
-import type { Draft, ImportFlow } from '@/hooks/useImportFlow';
 import { useUndoImport } from '@/hooks/useImports';
 import { useStatsChoice } from '@/hooks/useStatsChoice';
 import { Additions, Problems } from './Outcome';
 import { StepBar } from './StepBar';
+import type { StepProps } from './stepProps';
 
-interface Props {
+interface Props extends StepProps {
   id: string;
-  kind: ImportKind;
-  flow: ImportFlow;
-  draft: Draft;
   result: ImportResult;
 }
 

@@ -3,22 +3,15 @@ import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
-import { EmptyState, NotAllowed } from '@/components/ui/EmptyState';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { useFullExport } from '@/hooks/useImports';
-import { useCan } from '@/hooks/useMe';
 import { StepBar } from './StepBar';
 
 export function ExportScreen(): ReactElement {
   const { t } = useTranslation();
   const { mutate, isPending, error } = useFullExport();
-  if (!useCan('admin'))
-    return (
-      <Screen title={t('imports.export.title')}>
-        <NotAllowed />
-      </Screen>
-    );
   return (
     <Screen
       title={t('imports.export.title')}

@@ -1,27 +1,18 @@
 import { utcDate } from '@ymd/core/calendar/days';
-import type { ImportKind } from '@ymd/core/imports/fields';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MenuGroup } from '@/components/ui/Menu';
-import type { Draft, ImportFlow } from '@/hooks/useImportFlow';
 import { useSeries } from '@/hooks/useSeries';
 import { useToday } from '@/hooks/useToday';
 import { ChoiceRow } from './ChoiceRow';
+import type { StepProps } from './stepProps';
 
 const YEARS_OFFERED = 9;
 const named = (names: readonly string[]): { value: string; label: string }[] =>
   names.map((name) => ({ value: name, label: name }));
 
 /** What the file cannot say for itself: which sheet, which series, which year. */
-export function FileChoices({
-  kind,
-  flow,
-  draft,
-}: {
-  kind: ImportKind;
-  flow: ImportFlow;
-  draft: Draft;
-}): ReactElement {
+export function FileChoices({ kind, flow, draft }: StepProps): ReactElement {
   const { t } = useTranslation();
   const { read, choices } = draft;
   const thisYear = utcDate(useToday()).getUTCFullYear();

@@ -2,10 +2,10 @@ import { CSV_TYPE } from '@ymd/core/reports/csv';
 import { exportFileName } from '@ymd/core/reports/fileName';
 import { currentDay } from '@/hooks/useToday';
 import { shareFile } from '@/services/device/files';
-import { toast } from '@/stores/overlays';
+import { toastFailure } from '@/stores/overlays';
 
 export function shareCsv(title: string, content: string): Promise<void> {
   return shareFile({ name: exportFileName(title, currentDay(), 'csv'), mimeType: CSV_TYPE, content }).catch(
-    (error: Error) => toast(error.message, { tone: 'error' }),
+    toastFailure,
   );
 }

@@ -13,6 +13,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useMe } from '@/hooks/useMe';
 import { useStaff } from '@/hooks/useStaff';
 import { useStudents } from '@/hooks/useStudents';
+import { useCramped } from '@/hooks/useTextScale';
 import { useToday } from '@/hooks/useToday';
 import { formatRelativeDay } from '@/lib/dates';
 import { fewNames } from '@/lib/fewNames';
@@ -31,6 +32,7 @@ export function MomentRow({ moment, studentId, whole, last }: Props): ReactEleme
   const { t } = useTranslation();
   const me = useMe();
   const today = useToday();
+  const cramped = useCramped();
   const students = byId(useStudents().items);
   const author = byId(useStaff().items).get(moment.staffId);
   const type = t(`moments.types.${moment.type}`);
@@ -48,7 +50,7 @@ export function MomentRow({ moment, studentId, whole, last }: Props): ReactEleme
   const box = `flex-row gap-3 px-4 py-3 ${last ? '' : 'border-b border-line'}`;
   const content = (
     <>
-      <IconTile {...MOMENT_LOOKS[moment.type]} />
+      {!cramped && <IconTile {...MOMENT_LOOKS[moment.type]} />}
       <View className="flex-1 gap-0.5">
         <View className="flex-row items-start justify-between gap-2">
           <Text variant="row" weight="semibold" className="shrink">

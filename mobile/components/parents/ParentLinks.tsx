@@ -13,7 +13,7 @@ import { describeParent, type ParentDraft } from './parentValues';
 import { UnlinkButton } from './UnlinkButton';
 
 /** Held by the student's form, so that nothing is written until the student is saved. */
-interface ParentChanges {
+export interface ParentChanges {
   /** By parent id: true for a link made, false for one broken. */
   links: Record<string, boolean>;
   added: (ParentDraft & { id: string })[];

@@ -15,7 +15,7 @@ import { Notice } from '@/components/ui/Notice';
 import { type PhotoChange, usePhotoSource, useUnsentPhoto } from '@/hooks/usePhotos';
 import { runErrand } from '@/services/device/away';
 import { discardPhoto } from '@/services/device/photoFiles';
-import { type PhotoSource, pickPhoto } from '@/services/device/photos';
+import { type PhotoSource, type PickedPhoto, pickPhoto } from '@/services/device/photos';
 import { useQueue } from '@/stores/queue';
 
 interface Props {
@@ -23,11 +23,13 @@ interface Props {
   /** Hand it to `savePhoto` once the student is saved. */
   value: PhotoChange;
   onChange: (value: PhotoChange) => void;
+  /** Runs the picker, so that the form can save itself first. */
+  whileAway: (picking: () => Promise<PickedPhoto>) => Promise<PickedPhoto>;
 }
 
 const SIZE = 104;
 
-export function PhotoField({ student, value, onChange }: Props): ReactElement {
+export function PhotoField({ student, value, onChange, whileAway }: Props): ReactElement {
   const { t } = useTranslation();
   const [problem, setProblem] = useState<'denied' | 'unreadable'>();
   const unsent = useUnsentPhoto(student?.id);
@@ -46,7 +48,7 @@ export function PhotoField({ student, value, onChange }: Props): ReactElement {
   );
 
   const pick = async (source: PhotoSource): Promise<void> => {
-    const picked = await pickPhoto(source).catch(() => 'unreadable' as const);
+    const picked = await whileAway(() => pickPhoto(source)).catch(() => 'unreadable' as const);
     setProblem(picked === 'denied' || picked === 'unreadable' ? picked : undefined);
     if (typeof picked === 'object') onChange(picked.photo);
   };

@@ -6,7 +6,6 @@ import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { toastFailure } from '@/components/staff/toastFailure';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { TextField } from '@/components/ui/form/TextField';
@@ -18,7 +17,7 @@ import { useApiMutation } from '@/hooks/useApiMutation';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useMinistry } from '@/hooks/useMe';
 import { showFailure } from '@/hooks/useSignIn';
-import { confirm, toast } from '@/stores/overlays';
+import { confirm, toast, toastFailure } from '@/stores/overlays';
 import { account, leave } from '@/stores/session';
 
 export function HandOver({ others }: { others: readonly Staff[] }): ReactElement {

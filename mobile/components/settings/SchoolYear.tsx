@@ -3,7 +3,6 @@ import { dayOf } from '@ymd/core/calendar/zones';
 import { Refusal } from '@ymd/core/contract/refusal';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toastFailure } from '@/components/staff/toastFailure';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { MenuGroup, MenuRow } from '@/components/ui/Menu';
@@ -15,7 +14,7 @@ import { useApiQuery } from '@/hooks/useApiQuery';
 import { useMinistry } from '@/hooks/useMe';
 import { useActiveStudents } from '@/hooks/useStudents';
 import { formatDay } from '@/lib/dates';
-import { confirm, toast } from '@/stores/overlays';
+import { confirm, toast, toastFailure } from '@/stores/overlays';
 
 export function NextSchoolYear(): ReactElement {
   const { t } = useTranslation();

@@ -3,14 +3,12 @@ import { displayName } from '@ymd/core/people/names';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/ui/Button';
 import { changedFields } from '@/hooks/recordWrites';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useMe } from '@/hooks/useMe';
 import { goBack } from '@/lib/navigation';
-import { confirm, toast } from '@/stores/overlays';
+import { toast } from '@/stores/overlays';
 import { StaffForm, type StaffValues } from './StaffForm';
-import { toastFailure } from './toastFailure';
 
 export function EditStaff({ staff }: { staff: Staff }): ReactElement {
   const { t } = useTranslation();
@@ -31,32 +29,13 @@ export function EditStaff({ staff }: { staff: Staff }): ReactElement {
     goBack();
   };
 
-  const deleteAccount = async (): Promise<void> => {
-    const title = t('accounts.staff.deleteTitle', { name: displayName(staff) });
-    if (
-      !(await confirm({
-        title,
-        message: t('accounts.staff.deleteMessage'),
-        confirmLabel: t('common.delete'),
-        destructive: true,
-      }))
-    )
-      return;
-    await remove.mutateAsync({ params });
-    toast(t('accounts.staff.deleted'));
-    router.dismissTo('/staff');
+  const onDelete = {
+    label: t('accounts.staff.delete'),
+    title: t('accounts.staff.deleteTitle', { name: displayName(staff) }),
+    message: t('accounts.staff.deleteMessage'),
+    remove: () => remove.mutateAsync({ params }).then(() => toast(t('accounts.staff.deleted'))),
+    leave: () => router.dismissTo('/staff'),
   };
 
-  return (
-    <StaffForm staff={opened} onSave={save}>
-      {staff.id !== me.id && (
-        <Button
-          variant="destructive"
-          label={t('accounts.staff.delete')}
-          loading={remove.isPending}
-          onPress={() => deleteAccount().catch(toastFailure)}
-        />
-      )}
-    </StaffForm>
-  );
+  return <StaffForm staff={opened} onSave={save} onDelete={staff.id === me.id ? undefined : onDelete} />;
 }

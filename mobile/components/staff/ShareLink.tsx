@@ -11,8 +11,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { useMinistry } from '@/hooks/useMe';
 import { runErrand } from '@/services/device/away';
-import { toast } from '@/stores/overlays';
-import { toastFailure } from './toastFailure';
+import { toast, toastFailure } from '@/stores/overlays';
 
 export function ShareLink({ made: { staff, link, mailed } }: { made: SignInLink }): ReactElement {
   const { t } = useTranslation();

@@ -22,7 +22,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useCan, useMinistry } from '@/hooks/useMe';
-import { toastFailure } from './toastFailure';
+import { toastFailure } from '@/stores/overlays';
 import { ShareLink } from './ShareLink';
 
 export function StaffDetail({ staff }: { staff: Staff }): ReactElement {

@@ -3,11 +3,11 @@ import { PERMISSIONS } from '@ymd/core/contract/access';
 import { role, type Staff, staffFields } from '@ymd/core/contract/accounts';
 import { phoneIn } from '@ymd/core/contract/values';
 import { displayPhone } from '@ymd/core/people/phones';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
-import { FormScreen } from '@/components/ui/form/FormScreen';
+import { type Deletion, FormScreen } from '@/components/ui/form/FormScreen';
 import { SelectField } from '@/components/ui/form/SelectField';
 import { SwitchField } from '@/components/ui/form/SwitchField';
 import { TextField } from '@/components/ui/form/TextField';
@@ -36,10 +36,10 @@ interface Props {
   /** Without one, the form is an invite. */
   staff?: Staff;
   onSave: (values: StaffValues) => Promise<unknown>;
-  children?: ReactNode;
+  onDelete?: Deletion;
 }
 
-export function StaffForm({ staff, onSave, children }: Props): ReactElement {
+export function StaffForm({ staff, onSave, onDelete }: Props): ReactElement {
   const { t } = useTranslation();
   const { region } = useMinistry();
   const form = useForm({
@@ -59,6 +59,7 @@ export function StaffForm({ staff, onSave, children }: Props): ReactElement {
       title={t(staff ? 'accounts.staff.edit' : 'accounts.staff.invite')}
       saveLabel={staff ? undefined : t('accounts.staff.inviteSubmit')}
       onSave={onSave}
+      onDelete={onDelete}
     >
       <MenuGroup>
         <TextField control={control} name="firstName" kind="name" label={t('accounts.fields.firstName')} />
@@ -87,7 +88,6 @@ export function StaffForm({ staff, onSave, children }: Props): ReactElement {
           <SwitchField control={control} name="active" label={t('accounts.staff.active')} />
         </MenuGroup>
       )}
-      {children}
     </FormScreen>
   );
 }

@@ -13,7 +13,7 @@ import { useCan } from '@/hooks/useMe';
 import { studentWrites } from '@/hooks/useStudents';
 import { goBack } from '@/lib/navigation';
 import { attempt } from '@/stores/attempt';
-import { confirm, toast } from '@/stores/overlays';
+import { confirm, toast, toastFailure } from '@/stores/overlays';
 
 /** Archive and restore, and for an admin the two changes that cannot be undone. */
 export function ManageStudent({ student }: { student: Student }): ReactElement {
@@ -47,7 +47,7 @@ export function ManageStudent({ student }: { student: Student }): ReactElement {
           toast(t('students.manage.erased', { name }));
           goBack();
         },
-        onError: ({ message }) => toast(message, { tone: 'error' }),
+        onError: toastFailure,
       },
     );
   };

@@ -17,7 +17,7 @@ import { useStudents } from '@/hooks/useStudents';
 import { formatDay } from '@/lib/dates';
 import { goBack } from '@/lib/navigation';
 import { namesakes } from '@/lib/namesakes';
-import { confirm, toast } from '@/stores/overlays';
+import { confirm, toast, toastFailure } from '@/stores/overlays';
 import { describeStudent } from './describeStudent';
 import { StudentRow } from './StudentRow';
 
@@ -55,7 +55,7 @@ export function MergeScreen({ student }: { student: Student }): ReactElement {
           toast(t('students.merge.done', { name }));
           goBack();
         },
-        onError: ({ message }) => toast(message, { tone: 'error' }),
+        onError: toastFailure,
       },
     );
   };

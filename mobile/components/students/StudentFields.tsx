@@ -1,5 +1,4 @@
 import { isoDay } from '@ymd/core/calendar/days';
-import { LIMITS } from '@ymd/core/contract/limits';
 import type { ReactElement, ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -8,10 +7,10 @@ import { SelectField } from '@/components/ui/form/SelectField';
 import { SwitchField } from '@/components/ui/form/SwitchField';
 import { TextField } from '@/components/ui/form/TextField';
 import { MenuGroup } from '@/components/ui/Menu';
+import { addLabel } from '@/hooks/addLabel';
 import { useCan } from '@/hooks/useMe';
 import { schoolWrites, useSchools } from '@/hooks/useSchools';
 import { useToday } from '@/hooks/useToday';
-import { attempt } from '@/stores/attempt';
 import { ContactFields } from './ContactFields';
 import { genderOptions, gradeOptions, schoolOptions } from './studentOptions';
 import type { StudentDraft, StudentValues } from './studentValues';
@@ -24,12 +23,6 @@ interface Props {
 
 /** The picker opens near a likely birthday, not on today. */
 const USUAL_AGE_IN_DAYS = 14 * 365;
-
-function addSchool(name: string): string | null {
-  let id: string | null = null;
-  attempt(() => (id = schoolWrites.create({ name: name.slice(0, LIMITS.nameLength) })));
-  return id;
-}
 
 /** Someone who may not edit students gets the fields that anyone may fill in at the door. */
 export function StudentFields({ control, belowName, parents }: Props): ReactElement {
@@ -60,7 +53,7 @@ export function StudentFields({ control, belowName, parents }: Props): ReactElem
           name="schoolId"
           label={t('students.fields.school')}
           options={schoolOptions(schools)}
-          onAdd={mayEdit ? addSchool : undefined}
+          onAdd={mayEdit ? (name) => addLabel(schoolWrites, name) : undefined}
         />
         <SelectField {...field('gender')} options={genderOptions} />
         {mayEdit && (

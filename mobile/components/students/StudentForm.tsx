@@ -20,6 +20,7 @@ import { confirm, toast } from '@/stores/overlays';
 import { SameNameWarning } from './SameNameWarning';
 import { StudentFields } from './StudentFields';
 import { type StudentDraft, studentSchema, studentValues } from './studentValues';
+import { useCameraDraft } from './useCameraDraft';
 
 export function StudentForm({ student }: { student?: Student }): ReactElement {
   const { t } = useTranslation();
@@ -35,6 +36,19 @@ export function StudentForm({ student }: { student?: Student }): ReactElement {
   const form = useForm({
     resolver: zodResolver(studentSchema(region, today)),
     defaultValues: studentValues(opened, region),
+  });
+  const whileAway = useCameraDraft({
+    studentId: opened?.id ?? null,
+    unsaved: () => ({
+      changes: changedFields(studentValues(opened, region), form.getValues()),
+      links,
+      photo,
+    }),
+    restore: (draft) => {
+      form.reset({ ...form.getValues(), ...draft.changes }, { keepDefaultValues: true });
+      setLinks(draft.links);
+    },
+    setPhoto,
   });
 
   const meantToAdd = async (draft: StudentDraft): Promise<boolean> =>
@@ -71,7 +85,7 @@ export function StudentForm({ student }: { student?: Student }): ReactElement {
       changed={photo !== undefined || hasChanges(links)}
       onSave={onSave}
     >
-      {mayEdit && <PhotoField student={student} value={photo} onChange={setPhoto} />}
+      {mayEdit && <PhotoField student={student} value={photo} onChange={setPhoto} whileAway={whileAway} />}
       <StudentFields
         control={form.control}
         belowName={!opened && <SameNameWarning control={form.control} studentId={id} />}

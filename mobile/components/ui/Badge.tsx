@@ -15,7 +15,7 @@ export function Badge({ label, tint = 'grey', icon, className = '' }: Props): Re
   const { ink, ground } = tints[tint];
   return (
     <View
-      className={`max-w-full flex-row items-center gap-1 rounded-full px-2.5 py-1 bg-${ground} ${className}`}
+      className={`max-w-full flex-row items-center gap-1 rounded-[13px] px-2.5 py-1 bg-${ground} ${className}`}
     >
       {icon && <Icon as={icon} size={13} tone={ink} />}
       <Text variant="meta" weight="semibold" tone={ink} className="shrink">

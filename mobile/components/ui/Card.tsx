@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { cardShadow } from '@/constants/theme';
+import { useCramped } from '@/hooks/useTextScale';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -27,15 +28,18 @@ export function Card({
   children,
   ...rest
 }: Props): ReactElement {
+  const cramped = useCramped();
   const box = `rounded-card border border-line bg-card ${flush ? 'overflow-hidden' : 'gap-3 p-4'} ${className}`;
   const content = (
     <>
       {title !== undefined && (
-        <View className={`flex-row items-center gap-2 ${flush ? 'px-4 pb-2 pt-4' : ''}`}>
-          <Text variant="cardTitle" role="heading" className="flex-1">
+        <View
+          className={`flex-row flex-wrap items-center justify-between gap-2 ${flush ? 'px-4 pb-2 pt-4' : ''}`}
+        >
+          <Text variant="cardTitle" role="heading" className={cramped ? 'shrink' : 'flex-1'}>
             {title}
           </Text>
-          {action && <View className="-my-2.5 -mr-2">{action}</View>}
+          {action && <View className={cramped ? 'max-w-full' : '-my-2.5 -mr-2'}>{action}</View>}
         </View>
       )}
       {children}

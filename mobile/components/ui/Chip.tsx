@@ -18,7 +18,7 @@ export function Chip({ label, selected, icon, dropdown, ...rest }: Props): React
   const box = selected ? 'border-primary bg-primary' : 'border-line bg-card';
   return (
     <Touchable className="min-h-11 max-w-full justify-center" {...pressedState(selected)} {...rest}>
-      <View className={`flex-row items-center gap-1.5 rounded-full border px-3.5 py-1.5 ${box}`}>
+      <View className={`flex-row items-center gap-1.5 rounded-3xl border px-3.5 py-1.5 ${box}`}>
         {icon && <Icon as={icon} size={16} tone={tone} />}
         <Text weight="medium" tone={tone} className="shrink">
           {label}

@@ -1,6 +1,7 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { type ScrollViewProps, View } from 'react-native';
 import { gradients } from '@/constants/theme';
+import { useCramped } from '@/hooks/useTextScale';
 import { Band } from './Band';
 import { Frame, type FrameProps } from './Frame';
 import { List, type ListProps } from './List';
@@ -24,12 +25,13 @@ const TITLE_GONE_AT = 56;
 function HeroFrame(props: HeroProps & { body: Body }): ReactElement {
   const { title, subtitle, actions, onBack, leading, hero, stats, wide, bottomBar, body } = props;
   const [scrolled, setScrolled] = useState(false);
+  const cramped = useCramped();
   const band = (
     <Band colors={gradients.header}>
       <View className="gap-4 px-5 pb-6 pt-2">
-        <View className="flex-row items-center gap-4">
+        <View className={cramped ? 'items-start gap-3' : 'flex-row items-center gap-4'}>
           {leading}
-          <View className="flex-1 gap-1">
+          <View className={`gap-1 ${cramped ? 'w-full' : 'flex-1'}`}>
             <Text variant={title.length > 16 ? 'heading' : 'title'} tone="on-header" role="heading">
               {title}
             </Text>

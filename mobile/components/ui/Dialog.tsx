@@ -1,10 +1,12 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDismissKey } from '@/hooks/useDismissKey';
 import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import type { OpenDialog } from '@/stores/overlays';
 import { Button } from './Button';
+import { FieldScroll } from './FieldScroll';
 import { FieldError } from './form/FieldRow';
 import { Input } from './Input';
 import { ModalRegion } from './ModalRegion';
@@ -16,6 +18,7 @@ export function Dialog({ question, answer }: Omit<OpenDialog, 'id'>): ReactEleme
   const field = 'label' in question ? question : undefined;
   const [text, setText] = useState(field?.initialValue ?? '');
   const [error, setError] = useState<string>();
+  const { top, bottom } = useSafeAreaInsets();
   const keyboard = useKeyboardHeight();
   useDismissKey(true, () => answer(null));
   useEffect(() => {
@@ -31,49 +34,51 @@ export function Dialog({ question, answer }: Omit<OpenDialog, 'id'>): ReactEleme
 
   return (
     <View
-      className="absolute inset-0 items-center justify-center bg-scrim px-6 pt-12"
-      style={{ paddingBottom: keyboard + 24 }}
+      className="absolute inset-0 items-center justify-center bg-scrim px-5"
+      style={{ paddingTop: top + 12, paddingBottom: Math.max(bottom, keyboard) + 12 }}
     >
       <ModalRegion
         aria-label={question.title}
         className="max-h-full w-full max-w-sm rounded-3xl border border-line bg-card"
       >
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 p-5">
-          <Text variant="heading" role="heading">
-            {question.title}
-          </Text>
-          {question.message ? <Text>{question.message}</Text> : null}
-          {field && (
-            <View className="gap-1">
-              <Text variant="meta">{field.label}</Text>
-              <Input
-                autoFocus
-                selectTextOnFocus
-                label={field.label}
-                value={text}
-                maxLength={field.maxLength ?? 100}
-                onChangeText={setText}
-                onSubmitEditing={submit}
-              />
-              <FieldError message={error} />
-            </View>
-          )}
-          <View className="mt-2 flex-row flex-wrap gap-2">
-            <Button
-              variant="secondary"
-              label={question.cancelLabel ?? t('common.cancel')}
-              onPress={() => answer(null)}
-              className="grow"
-            />
-            <Button
-              variant={question.destructive ? 'destructive' : 'primary'}
-              label={question.confirmLabel}
-              disabled={blank}
-              onPress={submit}
-              className="grow"
-            />
+        <FieldScroll>
+          <View className="gap-3 px-5 pt-5">
+            <Text variant="heading" role="heading">
+              {question.title}
+            </Text>
+            {question.message ? <Text>{question.message}</Text> : null}
+            {field && (
+              <View className="gap-1">
+                <Text variant="meta">{field.label}</Text>
+                <Input
+                  autoFocus
+                  selectTextOnFocus
+                  label={field.label}
+                  value={text}
+                  maxLength={field.maxLength ?? 100}
+                  onChangeText={setText}
+                  onSubmitEditing={submit}
+                />
+                <FieldError message={error} />
+              </View>
+            )}
           </View>
-        </ScrollView>
+        </FieldScroll>
+        <View className="flex-row flex-wrap gap-2 p-5">
+          <Button
+            variant="secondary"
+            label={question.cancelLabel ?? t('common.cancel')}
+            onPress={() => answer(null)}
+            className="grow"
+          />
+          <Button
+            variant={question.destructive ? 'destructive' : 'primary'}
+            label={question.confirmLabel}
+            disabled={blank}
+            onPress={submit}
+            className="grow"
+          />
+        </View>
       </ModalRegion>
     </View>
   );

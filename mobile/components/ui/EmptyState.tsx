@@ -5,6 +5,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useCramped } from '@/hooks/useTextScale';
 import { Button } from './Button';
 import { Icon, type IconType } from './Icon';
 import { Text } from './Text';
@@ -20,9 +21,10 @@ interface Props {
 }
 
 export function EmptyState({ icon, title, message, action, compact, children }: Props): ReactElement {
+  const cramped = useCramped();
   const circle = compact ? 'h-14 w-14' : 'mb-2 h-[100px] w-[100px]';
   return (
-    <View className={`items-center gap-2 px-4 ${compact ? 'py-2' : 'py-10'}`}>
+    <View className={`items-center gap-2 ${cramped ? '' : 'px-4'} ${compact ? 'py-2' : 'py-10'}`}>
       <View className={`items-center justify-center rounded-full bg-fill ${circle}`}>
         <Icon as={icon} size={compact ? 26 : 48} strokeWidth={1.5} />
       </View>

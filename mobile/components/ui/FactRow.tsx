@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Tint } from '@/constants/theme';
+import { useCramped } from '@/hooks/useTextScale';
 import { IconTile, type IconType } from './Icon';
 import { Text } from './Text';
 
@@ -13,16 +14,18 @@ interface Props {
 }
 
 export function FactRow({ icon, label, value, tint, trailing }: Props): ReactElement {
+  const cramped = useCramped();
   return (
     <View className="flex-row items-center gap-3">
-      <IconTile icon={icon} tint={tint} />
+      {!cramped && <IconTile icon={icon} tint={tint} />}
       <View className="flex-1">
         <Text variant="meta">{label}</Text>
         <Text weight="semibold" tone="strong" selectable>
           {value}
         </Text>
+        {cramped && <View className="items-start">{trailing}</View>}
       </View>
-      {trailing}
+      {!cramped && trailing}
     </View>
   );
 }

@@ -21,7 +21,7 @@ export function Input({ label, bare, className = '', style, ...rest }: InputProp
       keyboardAppearance={scheme}
       maxFontSizeMultiplier={MAX_TEXT_SCALE}
       textAlignVertical={rest.multiline ? 'top' : 'center'}
-      className={`py-2.5 font-normal text-strong ${rest.multiline ? 'min-h-28' : 'min-h-11'} ${box} ${className}`}
+      className={`py-2.5 font-normal text-strong ${rest.multiline ? 'max-h-52 min-h-28' : 'min-h-11'} ${box} ${className}`}
       style={[{ fontSize: INPUT_TEXT_SIZE }, style]}
       {...rest}
     />

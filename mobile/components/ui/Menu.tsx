@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Tint } from '@/constants/theme';
+import { useCramped } from '@/hooks/useTextScale';
 import { Icon, IconTile, type IconType } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -55,17 +56,19 @@ interface RowProps {
 
 export function MenuRow(props: RowProps): ReactElement {
   const { label, detail, value, icon, tint, destructive, disabled, trailing, onPress } = props;
+  const cramped = useCramped();
   const box = 'min-h-[52px] flex-row items-center gap-3 px-4 py-2';
   const content = (
     <>
-      {icon && <IconTile icon={icon} tint={destructive ? 'red' : tint} size={29} />}
+      {icon && !cramped && <IconTile icon={icon} tint={destructive ? 'red' : tint} size={29} />}
       <View className="flex-1">
         <Text variant="row" tone={destructive ? 'danger' : 'strong'}>
           {label}
         </Text>
         {detail ? <Text variant="meta">{detail}</Text> : null}
+        {value && cramped ? <Text tone="muted">{value}</Text> : null}
       </View>
-      {value ? (
+      {value && !cramped ? (
         <Text tone="muted" className="max-w-[55%] text-right">
           {value}
         </Text>

@@ -4,6 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSearch } from '@/hooks/useSearch';
+import { useCramped } from '@/hooks/useTextScale';
 import { Button } from './Button';
 import { CheckMark } from './Checkbox';
 import { Icon, type IconType } from './Icon';
@@ -32,6 +33,7 @@ export interface OptionListProps<Value> {
 type RowProps<Value> = OptionListProps<Value> & { option: Option<Value> };
 
 export function OptionRow<Value>({ option, role, isChosen, onPick }: RowProps<Value>): ReactElement {
+  const cramped = useCramped();
   const chosen = isChosen(option.value);
   const box = chosen ? 'border-chosen-line bg-chosen' : 'border-line bg-card';
   const tone = chosen ? 'on-chosen' : 'strong';
@@ -43,7 +45,7 @@ export function OptionRow<Value>({ option, role, isChosen, onPick }: RowProps<Va
       onPress={() => onPick(option.value)}
       className={`min-h-[52px] flex-row items-center gap-3 rounded-2xl border px-4 py-2 ${box}`}
     >
-      {option.icon && <Icon as={option.icon} tone={tone} />}
+      {option.icon && !cramped && <Icon as={option.icon} tone={tone} />}
       <View className="flex-1">
         <Text variant="row" tone={tone} weight={chosen ? 'semibold' : 'normal'}>
           {option.label}

@@ -78,7 +78,7 @@ export function MultiOptionSheet<Value>({
       onPick={toggle}
       onAdd={onAdd && ((name) => toggle(onAdd(name)))}
       footer={
-        <View className="flex-row gap-2">
+        <View className="flex-row flex-wrap gap-2">
           <Button
             variant="secondary"
             label={t('common.clear')}

@@ -5,6 +5,7 @@ import { type ReactElement, useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { type ToastOptions, useDialog } from '@/stores/overlays';
 import { Dialog } from './Dialog';
 import { Icon } from './Icon';
@@ -22,12 +23,14 @@ function Message({
   return (
     <View
       role="status"
-      className="mx-4 min-h-12 max-w-md flex-row items-center gap-3 rounded-2xl border border-glass-strong bg-header px-4"
+      className="mx-4 min-h-12 max-w-md flex-row flex-wrap items-center justify-end gap-x-3 rounded-2xl border border-glass-strong bg-header px-4"
     >
-      <Icon as={ICONS[tone]} tone="gold" />
-      <Text tone="on-header" weight="medium" className="shrink py-3">
-        {text1}
-      </Text>
+      <View className="shrink grow flex-row items-center gap-3">
+        <Icon as={ICONS[tone]} tone="gold" />
+        <Text tone="on-header" weight="medium" className="shrink py-3">
+          {text1}
+        </Text>
+      </View>
       {action && (
         <Touchable
           className="min-h-11 min-w-11 justify-center"
@@ -56,10 +59,12 @@ const ABOVE_BOTTOM_BARS = 88;
 export function OverlayHost(): ReactElement {
   const dialog = useDialog((state) => state.open);
   const { bottom } = useSafeAreaInsets();
+  // The library clears the keyboard only on iOS, and Android would hide a failed save behind it.
+  const above = Math.max(bottom, useKeyboardHeight()) + ABOVE_BOTTOM_BARS;
   return (
     <>
       {dialog && <Dialog key={dialog.id} question={dialog.question} answer={dialog.answer} />}
-      <Toast config={toasts} type="message" position="bottom" bottomOffset={bottom + ABOVE_BOTTOM_BARS} />
+      <Toast config={toasts} type="message" position="bottom" avoidKeyboard={false} bottomOffset={above} />
     </>
   );
 }

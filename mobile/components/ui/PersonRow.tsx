@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { useCramped } from '@/hooks/useTextScale';
 import { Avatar } from './Avatar';
 import { CheckMark } from './Checkbox';
 import { Icon } from './Icon';
@@ -28,24 +29,28 @@ export interface PersonRowProps {
 
 export function PersonRow(props: PersonRowProps): ReactElement {
   const { name, detail, note, avatar, badge, trailing, checked, onPress, disabled, last } = props;
-  const box = `min-h-16 flex-1 flex-row items-center gap-3 py-2 pl-4 ${trailing ? 'pr-2' : 'pr-4'}`;
+  const cramped = useCramped();
+  const box = `min-h-16 flex-row items-center gap-3 py-2 pl-4 ${cramped ? 'grow basis-52' : 'flex-1'} ${trailing ? 'pr-2' : 'pr-4'}`;
   const content = (
     <>
-      {avatar ?? <Avatar name={name} />}
+      {!cramped && (avatar ?? <Avatar name={name} />)}
       <View className="flex-1">
         <Text variant="row" weight="medium">
           {name}
         </Text>
         {detail ? <Text tone="muted">{detail}</Text> : null}
         {note ? <Text variant="meta">{note}</Text> : null}
+        {cramped && badge ? <View className="items-start pt-1">{badge}</View> : null}
       </View>
-      {badge}
+      {!cramped && badge}
       {checked !== undefined && <CheckMark checked={checked} />}
-      {checked === undefined && onPress && !trailing && <Icon as={ChevronRight} size={18} tone="outline" />}
+      {checked === undefined && onPress && !trailing && !cramped && (
+        <Icon as={ChevronRight} size={18} tone="outline" />
+      )}
     </>
   );
   return (
-    <View className="flex-row items-center">
+    <View className={`flex-row items-center ${cramped ? 'flex-wrap' : ''}`}>
       {onPress ? (
         <Touchable
           role={checked === undefined ? 'button' : 'checkbox'}
@@ -60,8 +65,16 @@ export function PersonRow(props: PersonRowProps): ReactElement {
       ) : (
         <View className={box}>{content}</View>
       )}
-      {trailing ? <View className="flex-row items-center gap-2 pr-3">{trailing}</View> : null}
-      {!last && <View className="absolute bottom-0 left-[72px] right-0 h-px bg-line" />}
+      {trailing ? (
+        <View
+          className={`flex-row items-center gap-2 pr-3 ${cramped ? 'max-w-full flex-wrap py-2 pl-4' : ''}`}
+        >
+          {trailing}
+        </View>
+      ) : null}
+      {!last && (
+        <View className={`absolute bottom-0 right-0 h-px bg-line ${cramped ? 'left-4' : 'left-[72px]'}`} />
+      )}
     </View>
   );
 }

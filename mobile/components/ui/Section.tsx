@@ -12,8 +12,8 @@ interface Props {
 export function Section({ title, action, children }: Props): ReactElement {
   return (
     <View className="mt-2 gap-3">
-      <View className="flex-row items-center pl-1">
-        <Text variant="label" role="heading" className="flex-1">
+      <View className="flex-row flex-wrap items-center gap-y-3 pl-1">
+        <Text variant="label" role="heading" className="shrink grow">
           {title}
         </Text>
         {action && <Button small variant="link" className="-my-3 -mr-2" {...action} />}

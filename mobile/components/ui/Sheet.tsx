@@ -7,13 +7,15 @@ import {
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDismissKey } from '@/hooks/useDismissKey';
 import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
+import { FieldScroll } from './FieldScroll';
 import { IconButton } from './IconButton';
 import { ModalRegion } from './ModalRegion';
 import { Text } from './Text';
+import { BAR_TEXT_SCALE } from './TopBar';
 
 export interface SheetProps {
   open: boolean;
@@ -28,6 +30,7 @@ export interface SheetProps {
 
 const HANDLE_HEIGHT = 24;
 const MAX_WIDTH = 720;
+const ROOMY_HEIGHT = 640;
 
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
   return (
@@ -54,7 +57,7 @@ export function Sheet({ open, onClose, title, footer, tall, children }: SheetPro
   const sheet = useRef<BottomSheetModal>(null);
   const shown = useRef(false);
   const { width, height } = useWindowDimensions();
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   const keyboard = useKeyboardHeight();
   const [openHeight, setOpenHeight] = useState<number>();
   useDismissKey(open, onClose);
@@ -74,15 +77,17 @@ export function Sheet({ open, onClose, title, footer, tall, children }: SheetPro
     onClose();
   };
 
-  const maxHeight = height * 0.85 - HANDLE_HEIGHT;
+  // With little room, as above a keyboard, none is spent on showing the screen behind.
+  const maxHeight = (height - keyboard < ROOMY_HEIGHT ? height - top - 8 : height * 0.85) - HANDLE_HEIGHT;
   // A change of height on the way down would stop the sheet there, so a closing one keeps its last.
-  const size = { maxHeight, height: tall ? maxHeight : open ? undefined : openHeight };
+  const size = open ? { maxHeight, height: tall ? maxHeight : undefined } : { height: openHeight };
   return (
     <BottomSheetModal
       ref={sheet}
       onDismiss={onDismiss}
       stackBehavior="push"
-      // Only the handle drags, so ordinary lists and inputs work inside.
+      // Only the handle drags, so ordinary lists and inputs work inside. The library moves for the keyboard
+      // only when an input of its own has the focus, so the padding below is the one allowance made.
       enableContentPanningGesture={false}
       enableOverDrag={false}
       animationConfigs={{ duration: 220 }}
@@ -102,7 +107,13 @@ export function Sheet({ open, onClose, title, footer, tall, children }: SheetPro
           style={{ ...size, paddingBottom: Math.max(bottom, keyboard) }}
         >
           <View className="flex-row items-center gap-3 pb-3 pl-5 pr-4">
-            <Text variant="heading" role="heading" className="flex-1" numberOfLines={2}>
+            <Text
+              variant="heading"
+              role="heading"
+              className="flex-1"
+              numberOfLines={2}
+              maxFontSizeMultiplier={BAR_TEXT_SCALE}
+            >
               {title}
             </Text>
             <IconButton icon={X} variant="filled" label={t('common.close')} onPress={onClose} />
@@ -110,9 +121,9 @@ export function Sheet({ open, onClose, title, footer, tall, children }: SheetPro
           {tall ? (
             <View className="flex-1">{children}</View>
           ) : (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 px-4 pb-4">
-              {children}
-            </ScrollView>
+            <FieldScroll>
+              <View className="gap-3 px-4 pb-4">{children}</View>
+            </FieldScroll>
           )}
           {footer ? <View className="gap-2 border-t border-line px-4 py-3">{footer}</View> : null}
         </ModalRegion>

@@ -24,7 +24,7 @@ export function StatStrip({ stats }: { stats: readonly Stat[] }): ReactElement {
   return (
     <View className="flex-row overflow-hidden rounded-2xl bg-glass">
       {stats.map(({ icon, value, label, onPress, selected }, index) => {
-        const box = `min-h-16 flex-auto flex-row items-center justify-center gap-2 p-2 ${
+        const box = `min-h-16 flex-auto flex-row items-center justify-center gap-2 py-2 ${icons ? 'px-2' : 'px-1'} ${
           index > 0 ? 'border-l border-glass' : ''
         } ${selected ? 'bg-glass' : ''}`;
         const content = (
@@ -40,7 +40,12 @@ export function StatStrip({ stats }: { stats: readonly Stat[] }): ReactElement {
               <Text variant="cardTitle" tone="on-header" maxFontSizeMultiplier={1.5}>
                 {typeof value === 'number' ? value.toLocaleString('en') : value}
               </Text>
-              <Text variant="tiny" tone="on-header-muted" maxFontSizeMultiplier={1.5}>
+              <Text
+                variant="tiny"
+                tone="on-header-muted"
+                maxFontSizeMultiplier={1.3}
+                className={icons ? '' : 'text-center'}
+              >
                 {label}
               </Text>
             </View>

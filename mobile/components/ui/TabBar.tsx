@@ -7,7 +7,7 @@ import Layers from 'lucide-react-native/icons/layers';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -21,8 +21,12 @@ const TABS = [
   { name: 'more', icon: Ellipsis },
 ] as const;
 
+const ROOM_FOR_LABELS = 320;
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
+  // A label grows only as far as its share of the bar allows.
+  const labelScale = Math.min(1.5, Math.max(1, useWindowDimensions().width / ROOM_FOR_LABELS));
   const current = state.routes[state.index]?.name;
   return (
     <View className="items-center border-t border-line bg-card" style={{ paddingBottom: insets.bottom }}>
@@ -45,7 +49,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
                 tone={tone}
                 numberOfLines={1}
                 adjustsFontSizeToFit
-                maxFontSizeMultiplier={1.2}
+                maxFontSizeMultiplier={labelScale}
               >
                 {t(`common.tabs.${name}`)}
               </Text>

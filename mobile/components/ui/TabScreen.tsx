@@ -10,6 +10,7 @@ import { List, type ListProps } from './List';
 import { ScrollBody } from './ScrollBody';
 import { type Stat, StatStrip } from './StatStrip';
 import { Text } from './Text';
+import { BAR_TEXT_SCALE } from './TopBar';
 
 interface HeaderProps {
   title: string;
@@ -25,6 +26,8 @@ interface HeaderProps {
 }
 
 type Body = (parts: { band: ReactNode; onScroll: ScrollViewProps['onScroll'] }) => ReactNode;
+
+const LONG_TITLE = 16;
 
 function TabFrame(props: HeaderProps & { body: Body }): ReactElement {
   const { title, subtitle, subtitleIcon, actions, stats, gradient = 'header', wide, bottomBar, body } = props;
@@ -53,10 +56,10 @@ function TabFrame(props: HeaderProps & { body: Body }): ReactElement {
         <View className="flex-row items-center gap-2 pb-4 pl-5 pr-4 pt-1">
           <View className="flex-1 gap-0.5">
             <Text
-              variant="title"
+              variant={title.length > LONG_TITLE ? 'heading' : 'title'}
               tone="on-header"
               role="heading"
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={1}
               numberOfLines={2}
             >
               {title}
@@ -64,7 +67,13 @@ function TabFrame(props: HeaderProps & { body: Body }): ReactElement {
             {subtitle ? (
               <View className="flex-row items-center gap-1.5">
                 {subtitleIcon && <Icon as={subtitleIcon} size={14} tone="gold" />}
-                <Text variant="meta" tone="on-header-muted" className="shrink">
+                <Text
+                  variant="meta"
+                  tone="on-header-muted"
+                  numberOfLines={2}
+                  maxFontSizeMultiplier={BAR_TEXT_SCALE}
+                  className="shrink"
+                >
                   {subtitle}
                 </Text>
               </View>

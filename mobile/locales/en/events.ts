@@ -44,17 +44,13 @@ export const events = {
   },
   delete: {
     action: 'Delete event',
-    title: 'Delete “{{name}}”?',
     message: 'Its attendance is deleted too. This can’t be undone.',
     done: 'Event deleted',
   },
   series: {
     title: 'Series',
     add: 'Add series',
-    rename: 'Rename',
-    renameNamed: 'Rename {{name}}',
-    deleteNamed: 'Delete {{name}}',
-    deleteTitle: 'Delete “{{name}}”?',
+    rename: 'Rename series',
     deleteHint: 'Its events and their attendance stay, without a series.',
     taken: 'A series already has that name',
     events_one: '1 event',

@@ -96,6 +96,13 @@ export const imports = {
     marks_one: '{{count, number}} mark',
     marks_other: '{{count, number}} marks',
   },
+  leave: {
+    title: 'Leave this import?',
+    notYet: 'Nothing has been added yet. You would need to choose the file again.',
+    running: 'It carries on without you. Look under Past imports to see whether it went in.',
+    confirm: 'Leave',
+    stay: 'Stay',
+  },
   review: {
     title: 'Preview',
     willAdd: 'Will be added',
@@ -140,8 +147,9 @@ export const imports = {
     saveProblems: 'Save problems as CSV',
     problemsFile: 'import problems',
     confirm: 'Import',
-    sending: 'Sending the file',
-    saving: 'Saving. If this stops, nothing is added.',
+    sending: 'Step 1 of 2: sending the file',
+    saving: 'Step 2 of 2: adding the rows',
+    savingHint: 'The file has arrived. A large one can take a minute. It is added whole or not at all.',
   },
   done: {
     title: 'Imported',

@@ -94,15 +94,11 @@ export const students = {
   schools: {
     title: 'Schools',
     add: 'Add school',
-    name: 'Name',
     rename: 'Rename school',
-    renameNamed: 'Rename {{name}}',
-    deleteNamed: 'Delete {{name}}',
     taken: 'There is already a school with that name',
-    deleteTitle: 'Delete {{name}}?',
     deleteMessage_one: '{{count}} student will be left with no school.',
     deleteMessage_other: '{{count, number}} students will be left with no school.',
-    emptyTitle: 'No schools yet',
+    empty: 'No schools yet',
     emptyHint: 'Schools let you filter students and see where they come from.',
   },
 } as const;

@@ -1,5 +1,11 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import {
+  getPendingResultAsync,
+  type ImagePickerResult,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from 'expo-image-picker';
 import { PHOTO_PIXELS, PHOTO_QUALITY } from '@ymd/core/contract/photos';
 import { runErrand } from './away';
 import { type KeptPhoto, keepPhoto } from './photoFiles';
@@ -24,13 +30,22 @@ async function squareJpeg(uri: string): Promise<string> {
   return (await square.saveAsync({ format: SaveFormat.JPEG, compress: PHOTO_QUALITY })).uri;
 }
 
+async function keepPicked({ assets }: ImagePickerResult): Promise<PickedPhoto> {
+  const asset = assets?.[0];
+  return asset ? { photo: await keepPhoto(await squareJpeg(asset.uri)) } : 'cancelled';
+}
+
 /** Rejects when the chosen file cannot be read as a picture. The system's library picker needs no permission. */
 export function pickPhoto(source: PhotoSource): Promise<PickedPhoto> {
   return runErrand(async () => {
     if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) return 'denied';
     const launch = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
-    const result = await launch({ mediaTypes: 'images', allowsEditing: true, aspect: [1, 1] });
-    const asset = result.assets?.[0];
-    return asset ? { photo: await keepPhoto(await squareJpeg(asset.uri)) } : 'cancelled';
+    return keepPicked(await launch({ mediaTypes: 'images', allowsEditing: true, aspect: [1, 1] }));
   });
+}
+
+/** The picture that was being taken when Android closed the app, which it hands over once. */
+export async function recoverPhoto(): Promise<PickedPhoto> {
+  const result = await getPendingResultAsync();
+  return result && 'assets' in result ? keepPicked(result) : 'cancelled';
 }

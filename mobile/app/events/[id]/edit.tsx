@@ -1,7 +1,14 @@
 import type { ReactElement } from 'react';
 import { EventForm } from '@/components/events/EventForm';
-import { WithEvent } from '@/components/events/WithEvent';
+import { WithRecord } from '@/components/ui/WithRecord';
+import { useEvent } from '@/hooks/useEvents';
+import { useCan } from '@/hooks/useMe';
+import { useRouteId } from '@/hooks/useRouteId';
 
 export default function EditEvent(): ReactElement {
-  return <WithEvent>{(event) => <EventForm event={event} />}</WithEvent>;
+  return (
+    <WithRecord query={useEvent(useRouteId())} allowed={useCan('manageEvents')}>
+      {(event) => <EventForm event={event} />}
+    </WithRecord>
+  );
 }

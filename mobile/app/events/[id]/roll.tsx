@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
-import { WithEvent } from '@/components/events/WithEvent';
 import { RollScreen } from '@/components/roll/RollScreen';
+import { WithRecord } from '@/components/ui/WithRecord';
+import { useEvent } from '@/hooks/useEvents';
+import { useRouteId } from '@/hooks/useRouteId';
 
 export default function TakeAttendance(): ReactElement {
-  return <WithEvent>{(event) => <RollScreen event={event} />}</WithEvent>;
+  return <WithRecord query={useEvent(useRouteId())}>{(event) => <RollScreen event={event} />}</WithRecord>;
 }

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { AdminOnly } from '@/components/staff/AdminOnly';
 import { EditStaff } from '@/components/staff/EditStaff';
-import { WithStaff } from '@/components/staff/WithStaff';
+import { WithRecord } from '@/components/ui/WithRecord';
+import { useCan } from '@/hooks/useMe';
+import { useRouteId } from '@/hooks/useRouteId';
+import { useStaffMember } from '@/hooks/useStaff';
 
 export default function EditStaffScreen(): ReactElement {
-  const { t } = useTranslation();
   return (
-    <AdminOnly title={t('accounts.staff.edit')}>
-      <WithStaff>{(staff) => <EditStaff staff={staff} />}</WithStaff>
-    </AdminOnly>
+    <WithRecord query={useStaffMember(useRouteId())} allowed={useCan('admin')}>
+      {(staff) => <EditStaff staff={staff} />}
+    </WithRecord>
   );
 }

@@ -1,7 +1,11 @@
 import type { ReactElement } from 'react';
 import { StaffDetail } from '@/components/staff/StaffDetail';
-import { WithStaff } from '@/components/staff/WithStaff';
+import { WithRecord } from '@/components/ui/WithRecord';
+import { useRouteId } from '@/hooks/useRouteId';
+import { useStaffMember } from '@/hooks/useStaff';
 
 export default function StaffScreen(): ReactElement {
-  return <WithStaff>{(staff) => <StaffDetail staff={staff} />}</WithStaff>;
+  return (
+    <WithRecord query={useStaffMember(useRouteId())}>{(staff) => <StaffDetail staff={staff} />}</WithRecord>
+  );
 }

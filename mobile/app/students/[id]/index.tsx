@@ -1,7 +1,13 @@
 import type { ReactElement } from 'react';
 import { StudentDetail } from '@/components/students/StudentDetail';
-import { WithStudent } from '@/components/students/WithStudent';
+import { WithRecord } from '@/components/ui/WithRecord';
+import { useRouteId } from '@/hooks/useRouteId';
+import { useStudent } from '@/hooks/useStudents';
 
 export default function StudentRoute(): ReactElement {
-  return <WithStudent>{(student) => <StudentDetail student={student} />}</WithStudent>;
+  return (
+    <WithRecord query={useStudent(useRouteId())}>
+      {(student) => <StudentDetail student={student} />}
+    </WithRecord>
+  );
 }

@@ -1,7 +1,14 @@
 import type { ReactElement } from 'react';
 import { MergeScreen } from '@/components/students/MergeScreen';
-import { WithStudent } from '@/components/students/WithStudent';
+import { WithRecord } from '@/components/ui/WithRecord';
+import { useCan } from '@/hooks/useMe';
+import { useRouteId } from '@/hooks/useRouteId';
+import { useStudent } from '@/hooks/useStudents';
 
 export default function MergeStudentRoute(): ReactElement {
-  return <WithStudent needs="admin">{(student) => <MergeScreen student={student} />}</WithStudent>;
+  return (
+    <WithRecord query={useStudent(useRouteId())} allowed={useCan('admin')}>
+      {(student) => <MergeScreen student={student} />}
+    </WithRecord>
+  );
 }

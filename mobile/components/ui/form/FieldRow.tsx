@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
+import { useCramped } from '@/hooks/useTextScale';
 import { Text } from '../Text';
 
 export interface FieldProps<Values extends FieldValues, Output> {
@@ -30,13 +31,14 @@ interface Props {
 
 /** A row of a `MenuGroup`: label on the left, value on the right, and the error underneath. */
 export function FieldRow({ label, hint, error, stacked, children }: Props): ReactElement {
+  const below = useCramped() || stacked;
   return (
     <View className="px-4 web:focus-within:bg-chosen">
-      <View className={stacked ? 'pt-3' : 'min-h-[52px] flex-row flex-wrap items-center gap-x-3 py-1'}>
-        <Text aria-hidden variant={stacked ? 'meta' : 'row'} tone={error ? 'danger' : 'body'}>
+      <View className={below ? 'pt-3' : 'min-h-[52px] flex-row flex-wrap items-center gap-x-3 py-1'}>
+        <Text aria-hidden variant={below ? 'meta' : 'row'} tone={error ? 'danger' : 'body'}>
           {label}
         </Text>
-        <View className={stacked ? '' : 'grow basis-32'}>{children}</View>
+        <View className={below ? '' : 'grow basis-32'}>{children}</View>
       </View>
       {error || hint ? (
         <View className="-mt-1 pb-2.5">

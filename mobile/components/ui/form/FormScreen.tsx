@@ -1,12 +1,20 @@
-import { useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
 import { type ReactElement, useRef } from 'react';
 import { type FieldPath, type FieldValues, useFormState, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { goBack } from '@/lib/navigation';
-import { confirm, toast } from '@/stores/overlays';
+import { confirmDelete, confirmDiscard, toast } from '@/stores/overlays';
 import { Button } from '../Button';
 import { Screen, type ScreenProps } from '../Screen';
+import { BAR_TEXT_SCALE } from '../TopBar';
+
+export interface Deletion {
+  label: string;
+  title: string;
+  message?: string;
+  remove: () => unknown;
+  leave?: () => void;
+}
 
 interface Props<Values extends FieldValues, Output> extends Omit<ScreenProps, 'actions'> {
   form: UseFormReturn<Values, unknown, Output>;
@@ -16,30 +24,18 @@ interface Props<Values extends FieldValues, Output> extends Omit<ScreenProps, 'a
   /** Whether something outside the form's fields has changed. */
   changed?: boolean;
   /** Adds a last button that asks, removes the record and leaves: by default, back. */
-  onDelete?: { label: string; title: string; message?: string; remove: () => unknown; leave?: () => void };
+  onDelete?: Deletion;
 }
 
 /** Back, title and Save stay above the keyboard. Leaving with unsaved changes asks first. */
 export function FormScreen<Values extends FieldValues, Output>(props: Props<Values, Output>): ReactElement {
   const { form, onSave, saveLabel, changed = false, onDelete, children, ...screen } = props;
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
   const saving = useRef(false);
   const finished = useRef(false);
 
-  usePreventRemove(isDirty || changed, async ({ data }) => {
-    const leave =
-      finished.current ||
-      (await confirm({
-        title: t('common.discard.title'),
-        message: t('common.discard.message'),
-        confirmLabel: t('common.discard.confirm'),
-        cancelLabel: t('common.discard.cancel'),
-        destructive: true,
-      }));
-    if (leave) navigation.dispatch(data.action);
-  });
+  useLeaveGuard(isDirty || changed, () => finished.current || confirmDiscard());
 
   const finish = async (work: () => unknown): Promise<void> => {
     finished.current = true;
@@ -54,13 +50,8 @@ export function FormScreen<Values extends FieldValues, Output>(props: Props<Valu
     }
   };
 
-  const askToDelete = async ({
-    title,
-    message,
-    remove,
-    leave = goBack,
-  }: NonNullable<typeof onDelete>): Promise<void> => {
-    if (!(await confirm({ title, message, confirmLabel: t('common.delete'), destructive: true }))) return;
+  const askToDelete = async ({ title, message, remove, leave = goBack }: Deletion): Promise<void> => {
+    if (!(await confirmDelete(title, message))) return;
     await finish(async () => {
       await remove();
       leave();
@@ -84,6 +75,7 @@ export function FormScreen<Values extends FieldValues, Output>(props: Props<Valu
       actions={
         <Button
           small
+          maxTextScale={BAR_TEXT_SCALE}
           variant="gold"
           label={saveLabel ?? t('common.save')}
           loading={isSubmitting}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import type { TextInputProps } from 'react-native';
+import { useCramped } from '@/hooks/useTextScale';
 import { Input } from '../Input';
 import { type FieldProps, FieldRow } from './FieldRow';
 
@@ -32,6 +33,7 @@ export function TextField<Values extends FieldValues, Output>(props: Props<Value
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
   } = useController({ control, name });
+  const cramped = useCramped();
   return (
     <FieldRow label={label} hint={hint} error={error?.message} stacked={stacked}>
       <Input
@@ -42,7 +44,7 @@ export function TextField<Values extends FieldValues, Output>(props: Props<Value
         value={String(value ?? '')}
         onChangeText={(text) => onChange(kind === 'number' ? wholeNumber(text) : text)}
         onBlur={onBlur}
-        className={stacked ? '' : 'text-right'}
+        className={stacked || cramped ? '' : 'text-right'}
         {...KINDS[kind]}
         {...input}
       />

@@ -1,6 +1,7 @@
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useCramped } from '@/hooks/useTextScale';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -16,14 +17,19 @@ interface Props {
 /** A field's value, which opens its picker. */
 export function ValueButton({ label, value, placeholder, ...touch }: Props): ReactElement {
   const { t } = useTranslation();
+  const cramped = useCramped();
   const shown = value || (placeholder ?? t('common.choose'));
   return (
     <Touchable
       aria-label={`${label}: ${shown}`}
-      className="min-h-11 grow shrink flex-row items-center justify-end gap-1.5"
+      className="min-h-11 grow shrink flex-row items-center justify-end gap-1.5 py-1.5"
       {...touch}
     >
-      <Text variant="row" tone={value ? 'strong' : 'muted'} className="shrink text-right">
+      <Text
+        variant="row"
+        tone={value ? 'strong' : 'muted'}
+        className={cramped ? 'flex-1' : 'shrink text-right'}
+      >
         {shown}
       </Text>
       <Icon as={ChevronsUpDown} size={16} tone="outline" />
