@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { isoDay, parseDay } from '@ymd/core/calendar/days';
-import { attendanceFiles } from '@ymd/core/imports/exportRoster';
+import { attendanceFiles } from '@ymd/core/imports/exportAttendance';
 import { ExampleMinistry } from '@ymd/core/testing/example';
 import fc from 'fast-check';
 import { strFromU8, unzipSync } from 'fflate';
