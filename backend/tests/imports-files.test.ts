@@ -174,8 +174,8 @@ test('a workbook says which sheets were not read, another can be chosen, and its
 });
 
 /** A small workbook with something added to the end of its sheet. */
-async function workbookWith(rowsXml: string) {
-  const files = unzipSync(await xlsx([['Name'], ['Otis Hale']]));
+async function workbookWith(rowsXml: string, headings = ['Name']) {
+  const files = unzipSync(await xlsx([headings, ['Otis Hale']]));
   const sheet = 'xl/worksheets/sheet1.xml';
   return zipSync(
     {
@@ -185,6 +185,27 @@ async function workbookWith(rowsXml: string) {
     { level: 1 },
   );
 }
+
+test('a formula’s error in a workbook is listed, as it is in the same sheet saved as CSV', async () => {
+  const headings = ['Name', 'Grade', 'Birth date', 'Notes', 'Parent name', 'Status', 'Household'];
+  const errors = ['#DIV/0!', '#VALUE!', '#NAME?', '#N/A', '#REF!', '#N/A'];
+  const cells = errors.map((error, at) => `<c r="${'BCDEFG'[at]}3" t="e"><f>1/0</f><v>${error}</v></c>`);
+  const book = await workbookWith(
+    `<row r="3"><c r="A3" t="str"><v>Inés Muñoz</v></c>${cells.join('')}</row>`,
+    headings,
+  );
+  const admin = await api.signUp();
+  const { problems, created } = await importRoster(admin, book, {}, 'true');
+  expect(created).toMatchObject({ students: 2, parents: 0 });
+  expect(problems.map(({ row, column }) => `${row} ${column}`).sort()).toEqual(
+    headings
+      .slice(1)
+      .map((heading) => `3 ${heading}`)
+      .sort(),
+  );
+  const asCsv = lines(headings.join(), 'Otis Hale', `Inés Muñoz,${errors.join()}`);
+  expect((await importRoster(admin, asCsv, {}, 'true')).problems).toEqual(problems);
+});
 
 test.each<[string, () => Promise<Uint8Array> | Uint8Array | string, number, string]>([
   ['a PDF', () => '%PDF-1.7\n1 0 obj', 422, 'A PDF cannot be imported'],

@@ -35,7 +35,7 @@ function mayBeSeveral(key: string, members: Member[]): boolean {
 }
 
 function households(members: readonly Member[]): [key: string, members: Member[]][] {
-  return [...groupBy(members, ({ reader }) => foldName(reader.text('household')))].flatMap(([key, all]) =>
+  return [...groupBy(members, ({ reader }) => reader.household ?? '')].flatMap(([key, all]) =>
     key && mayBeSeveral(key, all)
       ? [...groupBy(all, ({ reader }) => `${key}/${foldName(reader.text('address'))}`)]
       : [[key, all] as [string, Member[]]],

@@ -1,6 +1,6 @@
 import { email } from '../contract/values';
-import { foldName, type Named } from '../people/names';
-import { readPhone, readYesNo, saysNothing } from './cells';
+import type { Named } from '../people/names';
+import { isFormulaError, readPhone, readYesNo, saysNothing } from './cells';
 import { type Field, PARENT_SLOTS, type ParentSlot } from './fields';
 import { relationIn } from './headings';
 import { fullName, splitName } from './personNames';
@@ -49,6 +49,10 @@ function parentsInSlot(reader: RowReader, slot: ParentSlot, student: Named, regi
   const nameField: Field = reader.table.has(`parent${slot}Name`)
     ? `parent${slot}Name`
     : `parent${slot}FirstName`;
+  if (isFormulaError(reader.text(nameField)) && !reader.isOwn) {
+    reader.problem(nameField, `${quote(reader.text(nameField))} is not a name, so the parent was not added`);
+    return [];
+  }
   const names = namesIn(reader, slot);
   if (names.length === 0) {
     const stray = (['Phone', 'Email', 'LastName'] as const).find(
@@ -85,7 +89,7 @@ function parentsInSlot(reader: RowReader, slot: ParentSlot, student: Named, regi
       ...parent,
       ...(at === 0 ? details : { phone: null, email: null }),
       row: reader.row.number,
-      household: foldName(reader.text('household')) || null,
+      household: reader.household,
       relation: reader.shortText(`parent${slot}Relation`) ?? relationIn(reader.table.heading(nameField)),
       doNotText: reader.value(`parent${slot}DoNotText`, 'yes or no', readYesNo) ?? false,
     };

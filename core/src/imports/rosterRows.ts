@@ -6,7 +6,7 @@ import { IMPORT_LIMITS } from './limits';
 import { invalid } from '../contract/refusal';
 import type { Gender } from '../contract/values';
 import { FIRST_GRADE, LAST_GRADE } from '../people/grades';
-import { foldName, type Named } from '../people/names';
+import type { Named } from '../people/names';
 import {
   isFormulaError,
   readActive,
@@ -104,7 +104,8 @@ function birthDateOf(
 
 function notesOf(reader: RowReader): string | null {
   const notes = reader.table.cell(reader.row, 'notes');
-  if (notes.length <= LIMITS.longTextLength) return isFormulaError(notes) ? null : notes || null;
+  if (isFormulaError(notes)) return reader.value('notes', 'a note', String);
+  if (notes.length <= LIMITS.longTextLength) return notes || null;
   reader.problem(
     'notes',
     `Notes can have at most ${LIMITS.longTextLength} characters, so they were left blank`,
@@ -125,7 +126,7 @@ function readStudent(reader: RowReader, name: Named, dates: DateColumn, setting:
     ...name,
     row: reader.row.number,
     sourceId: reader.shortText('studentId'),
-    household: foldName(reader.text('household')) || null,
+    household: reader.value('household', 'a household', () => reader.household),
     preferredName: reader.shortText('preferredName') ?? name.preferredName ?? null,
     gender: reader.value('gender', 'a gender', readGender),
     birthDate: birthDateOf(reader, dates, grade, setting),
@@ -133,7 +134,7 @@ function readStudent(reader: RowReader, name: Named, dates: DateColumn, setting:
     school: reader.shortText('school'),
     ...contactDetails(reader, 'phone', 'email', setting.region),
     notes: notesOf(reader),
-    active: reader.text('active') === '' || readActive(reader.text('active')),
+    active: reader.value('active', 'a status', readActive) ?? true,
     alreadyAttending: reader.value('alreadyAttending', 'yes or no', readYesNo) ?? true,
     doNotText: reader.value('doNotText', 'yes or no', readYesNo) ?? false,
     addedOn: reader.pastDate('addedOn', dates, setting.today),

@@ -21,12 +21,18 @@ export interface Setting {
 
 /** Everything that did not go in as written. */
 export class Findings {
-  /** Rows and cells that someone should look at. */
-  readonly problems: Problem[] = [];
-  /** Rows that are not imported by design, such as totals. */
-  readonly passedOver: Problem[] = [];
-  /** About the file as a whole. */
-  readonly notes = new Set<string>();
+  constructor(
+    /** Rows and cells that someone should look at. */
+    readonly problems: Problem[] = [],
+    /** Rows that are not imported by design, such as totals. */
+    readonly passedOver: Problem[] = [],
+    /** About the file as a whole. */
+    readonly notes = new Set<string>(),
+  ) {}
+
+  copy(): Findings {
+    return new Findings([...this.problems], [...this.passedOver], new Set(this.notes));
+  }
 
   leaveOut(row: number, reason: string, column?: string): void {
     this.problems.push({ row, column, message: `Left out: ${reason}`, leftOut: true });
@@ -54,6 +60,12 @@ export class RowReader {
 
   get isOwn(): boolean {
     return isOwnId(this.text('studentId') || this.text('eventId'));
+  }
+
+  /** Null where the row names none. Rows that share a formula's error are no family. */
+  get household(): string | null {
+    const cell = this.text('household');
+    return isFormulaError(cell) ? null : foldName(cell) || null;
   }
 
   text(field: Field): string {
