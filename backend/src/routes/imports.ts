@@ -9,18 +9,10 @@ const fullExport = () => import('../services/imports/export');
 export const importHandlers: Handlers<typeof importRoutes> = {
   'imports.columns': async ({ store, file, body }) => (await imports()).describeFile(store, file.bytes, body),
   'imports.roster': {
-    prepare: async ({ store, file, body }) => {
-      const { readRosterFile, runImport } = await imports();
-      const read = await readRosterFile(store, file.bytes, body);
-      return (call) => runImport(call.actor, call.store, read, call.query.dryRun);
-    },
+    prepare: async (call) => (await imports()).prepareRoster(call, call.file.bytes, call.body),
   },
   'imports.attendance': {
-    prepare: async ({ store, file, body }) => {
-      const { readHistoryFile, runImport } = await imports();
-      const read = await readHistoryFile(store, file.bytes, body);
-      return (call) => runImport(call.actor, call.store, read, call.query.dryRun);
-    },
+    prepare: async (call) => (await imports()).prepareHistory(call, call.file.bytes, call.body),
   },
   'imports.list': async ({ store }) => (await imports()).listImports(store),
   'imports.get': async ({ store, params }) => (await imports()).getImport(store, params.id),

@@ -1,77 +1,84 @@
+import type { NewMarks } from '@ymd/core/imports/newMarks';
 import type { ImportPlan } from '@ymd/core/imports/plan';
 import { byId } from '@ymd/core/memo';
 import { chunks } from '../../db/database';
-import type { EventRecord, Stored, StudentRecord } from '../../db/kinds';
-import type { NewRecord, RecordTable } from '../../db/records';
+import type { StudentRecord } from '../../db/kinds';
 import type { Store } from '../../db/store';
 import { takeTurns } from '../../turns';
-import { correctRecentMarks, studentMarker } from '../attendance';
+import { correctRecentMarks } from '../attendance';
 import type { Actor } from '../context';
 import { ADDED_KINDS, type FilledKind, type Trace } from './trace';
 
-/** Writes a plan in the store's transaction, so all of it lands or none, and gives what Undo needs. */
-export async function applyPlan(actor: Actor, store: Store, plan: ImportPlan): Promise<Trace> {
+const RECORDS_AT_ONCE = 50;
+
+async function inTurns<Item>(
+  items: readonly Item[],
+  write: (some: Item[]) => Promise<unknown>,
+): Promise<void> {
   const pause = takeTurns();
-  const before = await store.snapshot();
-
-  async function add<Item extends Stored>(
-    table: RecordTable<Item>,
-    records: readonly NewRecord<Item>[],
-  ): Promise<Item[]> {
-    const made: Item[] = [];
-    for (const chunk of chunks(records)) {
-      made.push(...(await table.createMany(chunk)));
-      await pause();
-    }
-    return made;
-  }
-  async function fill(kind: FilledKind): Promise<Trace['filled'][FilledKind]> {
-    const filled: Trace['filled'][FilledKind] = {};
-    for (const [id, edits] of await store.bulk.editsOf(kind, [...plan.fills[kind].keys()])) {
-      const values = plan.fills[kind].get(id) ?? {};
-      await store.bulk.fill(kind, id, values);
-      filled[id] = { fields: Object.keys(values), edits };
-      await pause();
-    }
-    return filled;
-  }
-
-  const schools = byId([...before.schools, ...(await add(store.schools, plan.schools))]);
-  await add(store.series, plan.series);
-  const students = byId([...before.students, ...(await add(store.students, plan.students))]);
-  await add(store.parents, plan.parents);
-  const events = byId([...before.gatherings, ...(await add(store.events, plan.events))]);
-  for (const links of chunks(plan.links)) {
-    await store.parentLinks.put(
-      links.map((link) => ({ ...link, present: true, stamp: store.now, stamped: false })),
-    );
+  for (const chunk of chunks(items, RECORDS_AT_ONCE)) {
+    await write(chunk);
     await pause();
   }
+}
+
+async function fill(store: Store, plan: ImportPlan, kind: FilledKind): Promise<Trace['filled'][FilledKind]> {
+  const pause = takeTurns();
+  const filled: Trace['filled'][FilledKind] = {};
+  for (const [id, edits] of await store.bulk.editsOf(kind, [...plan.fills[kind].keys()])) {
+    const values = plan.fills[kind].get(id) ?? {};
+    await store.bulk.fill(kind, id, values);
+    filled[id] = { fields: Object.keys(values), edits };
+    await pause();
+  }
+  return filled;
+}
+
+/**
+ * Writes a plan in the store's transaction, so all of it lands or none, and gives what Undo needs.
+ * The events of `heldBack` are there already with their marks, and only have to be shown.
+ */
+export async function applyPlan(
+  actor: Actor,
+  store: Store,
+  plan: ImportPlan,
+  marks: NewMarks,
+  heldBack: ReadonlySet<string>,
+): Promise<Trace> {
+  const pause = takeTurns();
+  const before = byId((await store.snapshot()).students);
+  await inTurns(plan.schools, (some) => store.schools.createMany(some));
+  await inTurns(plan.series, (some) => store.series.createMany(some));
+  await inTurns(plan.students, (some) => store.students.createMany(some));
+  await inTurns(plan.parents, (some) => store.parents.createMany(some));
+  await inTurns(plan.links, (some) =>
+    store.parentLinks.put(some.map((link) => ({ ...link, present: true, stamp: store.now, stamped: false }))),
+  );
+  await inTurns(plan.events, async (some) => {
+    await store.events.createMany(some.filter(({ id }) => !heldBack.has(id)));
+    for (const event of some) if (heldBack.has(event.id)) await store.bulk.heldBack.release(event);
+  });
 
   const filled = {
-    students: await fill('students'),
-    parents: await fill('parents'),
-    events: await fill('events'),
+    students: await fill(store, plan, 'students'),
+    parents: await fill(store, plan, 'parents'),
+    events: await fill(store, plan, 'events'),
   };
   for (const [id, values] of plan.fills.students) {
-    const student = students.get(id) as StudentRecord;
+    const student = before.get(id) as StudentRecord;
     await correctRecentMarks(store, student, { ...student, ...values });
     await pause();
   }
 
-  const markPresent = store.bulk.newMarkWriter();
-  const marks: Trace['marks'] = {};
-  for (const [eventId, studentIds] of plan.marks) {
-    const marker = studentMarker(actor, store, events.get(eventId) as EventRecord, schools);
-    // In the order of the table's key, so that its pages fill one after another.
-    const present = studentIds.sort().map((id) => students.get(id) as StudentRecord);
-    await markPresent(eventId, present.map(marker));
+  const seats: Trace['marks'] = {};
+  for (const [eventId, roll] of marks.rolls) {
+    if (!heldBack.has(eventId)) await store.bulk.addMarks(eventId, marks, actor.id);
+    seats[eventId] = Array.from(roll.seats);
     await pause();
-    marks[eventId] = present.map(({ seat }) => seat);
   }
 
   const added = Object.fromEntries(
     ADDED_KINDS.map((kind) => [kind, plan[kind].map(({ id }) => id)]),
   ) as Trace['added'];
-  return { added, links: plan.links, marks, filled, sourceIds: Object.fromEntries(plan.sourceIds) };
+  return { added, links: plan.links, marks: seats, filled, sourceIds: Object.fromEntries(plan.sourceIds) };
 }

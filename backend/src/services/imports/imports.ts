@@ -1,27 +1,17 @@
-import { randomUUID } from 'node:crypto';
-import type { FileColumns, ImportResult, OrderRead, PastImport } from '@ymd/core/contract/imports';
+import type { FileColumns, ImportResult, PastImport } from '@ymd/core/contract/imports';
 import type { ImportKind } from '@ymd/core/imports/fields';
-import { type HistoryContext, planHistory } from '@ymd/core/imports/historyPlan';
+import { planHistory } from '@ymd/core/imports/historyPlan';
 import { needsYear, readHistory } from '@ymd/core/imports/historyRows';
-import { emptyPlan, type ImportPlan, reviewOf } from '@ymd/core/imports/plan';
+import { emptyPlan, reviewOf } from '@ymd/core/imports/plan';
 import { planRoster } from '@ymd/core/imports/rosterPlan';
 import { readRoster } from '@ymd/core/imports/rosterRows';
 import { Findings, type Setting } from '@ymd/core/imports/rowReader';
 import type { Store } from '../../db/store';
 import { takeTurns } from '../../turns';
-import type { Actor, Body } from '../context';
-import { applyPlan } from './apply';
+import type { Body } from '../context';
+import { type Asking, type Finish, prepareImport } from './run';
 import { type OpenedFile, openFile } from './sheets';
-import { type Summary, summaryOf, traceOf } from './trace';
-
-/** A file that has been read. Reading is the slow part and needs no lock; planning needs the ministry to stand still. */
-interface ReadFile {
-  kind: ImportKind;
-  columns: ImportResult['columns'];
-  findings: Findings;
-  dateOrder: OrderRead | null;
-  plan: (context: HistoryContext) => Promise<ImportPlan>;
-}
+import { summaryOf } from './trace';
 
 function settingOf({ today, ministry: { region, timeZone } }: Store): Setting {
   return { today, region, timeZone, pause: takeTurns() };
@@ -55,73 +45,35 @@ function described({ table, sheet, sheets }: OpenedFile, { notes }: Findings): I
   return columns;
 }
 
-export async function readRosterFile(
-  store: Store,
+export async function prepareRoster(
+  asking: Asking,
   bytes: Buffer,
   body: Body<'imports.roster'>,
-): Promise<ReadFile> {
+): Promise<Finish> {
   const opened = await openFile('roster', bytes, body);
-  const file = await readRoster(opened.table, { ...settingOf(store), dateOrder: body.dateOrder });
-  return {
+  const file = await readRoster(opened.table, { ...settingOf(asking.store), dateOrder: body.dateOrder });
+  return prepareImport(asking, {
     ...file,
     kind: 'roster',
     columns: described(opened, file.findings),
-    plan: (context) => planRoster(file, context, body),
-  };
+    plan: (context, findings) => planRoster({ ...file, findings }, context, body),
+  });
 }
 
-export async function readHistoryFile(
-  store: Store,
+export async function prepareHistory(
+  asking: Asking,
   bytes: Buffer,
   body: Body<'imports.attendance'>,
-): Promise<ReadFile> {
+): Promise<Finish> {
   const opened = await openFile('attendance', bytes, body);
-  const file = await readHistory(opened.table, {
-    ...settingOf(store),
-    dateOrder: body.dateOrder,
-    firstYear: body.firstYear,
-  });
-  return {
+  const { dateOrder, firstYear } = body;
+  const file = await readHistory(opened.table, { ...settingOf(asking.store), dateOrder, firstYear });
+  return prepareImport(asking, {
     ...file,
     kind: 'attendance',
     columns: described(opened, file.findings),
-    plan: (context) => planHistory(file, context, body),
-  };
-}
-
-/** A dry run plans exactly as the import does, and writes nothing. */
-export async function runImport(
-  actor: Actor,
-  store: Store,
-  file: ReadFile,
-  dryRun = false,
-): Promise<ImportResult> {
-  const { kind, columns, dateOrder } = file;
-  const plan = await file.plan({
-    ...settingOf(store),
-    snapshot: await store.snapshot(),
-    sourceIds: new Map(
-      (await store.imports.all()).flatMap((record) => Object.entries(traceOf(record).sourceIds)),
-    ),
-    newId: randomUUID,
-    markedAbsent: async (eventId) =>
-      new Set(
-        (await store.attendance.list(eventId)).flatMap(({ personId, present }) => (present ? [] : personId)),
-      ),
+    plan: (context, findings) => planHistory({ ...file, findings }, context, body),
   });
-  const review = reviewOf(plan, file.findings);
-  if (dryRun) return { id: null, ...review, columns, dateOrder };
-
-  const { created, matchedStudents, filled, linked } = review;
-  const summary: Summary = { created, matchedStudents, filled, linked };
-  const { id } = await store.imports.create({
-    staffId: actor.id,
-    kind,
-    summary,
-    undo: await applyPlan(actor, store, plan),
-  });
-  await store.audit(actor.id, 'import', id, created);
-  return { id, ...review, columns, dateOrder };
 }
 
 /** An import's counts. Its lists quoted the file, so they were not kept. */

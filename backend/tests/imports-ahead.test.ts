@@ -1,0 +1,118 @@
+import { afterEach, expect, test, vi } from 'vitest';
+import { Lookups } from '../src/db/lookups';
+import { RecordTable } from '../src/db/records';
+import { Stores } from '../src/db/stores';
+import { prepareHistory } from '../src/services/imports/imports';
+import type { Member } from '../testing/client';
+import { everything, importHistory, lines } from './importSupport';
+import { addEvent, addStudent, mark, useServer } from './support';
+
+const api = useServer();
+afterEach(() => void vi.restoreAllMocks());
+
+const HISTORY = lines(
+  'Name,Date,Event',
+  'Jo Kerr,2026-09-02,Midweek',
+  'Ivy Lund,2026-09-02,Midweek',
+  'Jo Kerr,2026-09-09,Midweek',
+  'Quin New,2026-09-09,Midweek',
+  'Rae New,2026-09-16,Midweek',
+  'Ivy Lund,2026-10-07,Gathering',
+);
+
+async function established() {
+  const admin = await api.signUp();
+  const jo = await addStudent(admin, { firstName: 'Jo', lastName: 'Kerr' });
+  const ivy = await addStudent(admin, { firstName: 'Ivy', lastName: 'Lund', grade: 9 });
+  const twin = await addStudent(admin, { firstName: 'Joanna', lastName: 'Kerr', grade: 7 });
+  return { admin, jo, ivy, twin, event: await addEvent(admin, '2026-10-07') };
+}
+
+/** The ministry as a process that has never read it would see it. */
+async function freshStore({ staff }: Member) {
+  const sessions = api.database.reader.selectFrom('sessions').select('id').where('staff_id', '=', staff.id);
+  const caller = await new Lookups(api.database).caller(staff.ministryId, (await sessions.execute())[0]!.id);
+  return new Stores(api.database, api.server.clock).read(caller!.state);
+}
+
+/** Writes the file's marks ahead, and gives the function that finishes the import. */
+async function begin(admin: Member) {
+  const asking = { server: api.server, actor: admin.staff, store: await freshStore(admin), query: {} };
+  const finish = await prepareHistory(asking, Buffer.from(HISTORY), {});
+  return () => api.server.stores.write(admin.staff.ministryId, (store) => finish({ store }));
+}
+
+/** Every stored mark, seen or not, in terms that two ministries can share. */
+async function storedMarks({ staff }: Member) {
+  const rows = await api.database.reader
+    .selectFrom('attendance as a')
+    .innerJoin('events as e', 'e.id', 'a.event_id')
+    .leftJoin('students as s', 's.id', 'a.person_id')
+    .leftJoin('series', 'series.id', 'e.series_id')
+    .select([
+      'e.start_at',
+      'series.name',
+      's.first_name',
+      's.seat as own_seat',
+      'a.seat',
+      'a.grade',
+      'a.present',
+    ])
+    .where('a.ministry_id', '=', staff.ministryId)
+    .execute();
+  return rows.map((row) => JSON.stringify(row)).sort();
+}
+
+test('marks written ahead are seen by nobody until the import finishes', async () => {
+  const { admin } = await established();
+  const before = await everything(admin);
+  const finish = await begin(admin);
+  expect(await storedMarks(admin)).toHaveLength(5);
+  expect(await everything(admin)).toEqual(before);
+  expect((await (await freshStore(admin)).snapshot()).gatherings).toHaveLength(1);
+
+  await finish();
+  const present = (await admin.call('events.list')).items.map(({ studentsPresent }) => studentsPresent);
+  expect(present.sort()).toEqual([1, 1, 2, 2]);
+});
+
+type Ministry = Awaited<ReturnType<typeof established>>;
+const MEANWHILE: Record<string, (ministry: Ministry) => Promise<unknown>> = {
+  'a mark': ({ admin, event, jo }) => mark(admin, event, [jo]),
+  'an absence': ({ admin, event, ivy }) => mark(admin, event, [ivy], { present: false }),
+  'a new grade': ({ admin, jo }) =>
+    admin.call('students.update', { params: { id: jo.id }, body: { grade: 8 } }),
+  'a new student': ({ admin }) => addStudent(admin),
+  'a student of the file added by hand': ({ admin }) =>
+    addStudent(admin, { firstName: 'Quin', lastName: 'New' }),
+  'an erasure': ({ admin, ivy }) => admin.call('students.remove', { params: { id: ivy.id } }),
+  'a merge': ({ admin, jo, twin }) =>
+    admin.call('students.merge', { params: { id: twin.id }, body: { duplicateId: jo.id } }),
+  'an event of the file added by hand': ({ admin }) => addEvent(admin, '2026-09-02', { name: 'Midweek' }),
+  'the same import': ({ admin }) => importHistory(admin, HISTORY),
+};
+
+test.each(Object.entries(MEANWHILE))(
+  'an import that meets %s ends as if it had begun after',
+  async (_, act) => {
+    const [during, after] = [await established(), await established()];
+    const finish = await begin(during.admin);
+    await act(during);
+    await act(after);
+    const { id, ...expected } = await importHistory(after.admin, HISTORY);
+    expect(await finish()).toMatchObject(expected);
+    expect(await storedMarks(during.admin)).toEqual(await storedMarks(after.admin));
+    const trend = async ({ admin }: Ministry) =>
+      (await admin.call('stats.trends', { query: { weeks: '12' } })).points;
+    expect(await trend(during)).toEqual(await trend(after));
+  },
+);
+
+test('the next import clears what a failed one wrote ahead', async () => {
+  const { admin } = await established();
+  vi.spyOn(RecordTable.prototype, 'create').mockRejectedValueOnce(new Error('power cut'));
+  await expect(importHistory(admin, HISTORY)).rejects.toThrow(/answered 500/);
+  expect(await storedMarks(admin)).toHaveLength(5);
+  await importHistory(admin, lines('Date,Headcount', '2026-08-05,12'));
+  expect(await storedMarks(admin)).toEqual([]);
+});
