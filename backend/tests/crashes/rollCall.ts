@@ -99,3 +99,5 @@ export async function startRollCall(url: string) {
 
   return { adminAt, event, statuses, run, check };
 }
+
+export type RollCall = Awaited<ReturnType<typeof startRollCall>>;
