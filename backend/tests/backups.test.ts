@@ -134,9 +134,10 @@ it('moves a serving SQLite database to a fresh server with the commands, and bac
   expect((await moved.call('students.list')).items).toEqual([student]);
 
   await serving.stop();
-  expect(readdirSync(join(from.dataDir, 'backups'))).toContainEqual(
-    expect.stringMatching(/^daily-.{10}\.sqlite$/),
-  );
+  const folder = join(from.dataDir, 'backups');
+  const [daily] = readdirSync(folder);
+  expect(daily).toMatch(/^daily-.{10}\.sqlite$/);
+  expect([folder, join(folder, daily)].map(modeOf)).toEqual([0o700, 0o600]);
 });
 
 describe('daily backups', () => {

@@ -43,6 +43,14 @@ it('rides out a database that goes away while it is idle, and says so at /health
   expect(await health()).toBe(200);
 });
 
+it('does not start without its database, and says why', async () => {
+  const cable = await cableTo((await emptyPlace('postgres')).databaseUrl!);
+  cable.unplug();
+  await expect(processAt({ env: { DATABASE_URL: cable.url } })).rejects.toThrow(
+    /\(1\).*cannot be opened just now: \w/,
+  );
+});
+
 it.each([
   ['a full disk', 'raise disk_full'],
   ['a standby that takes no writes', 'raise read_only_sql_transaction'],

@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 import type { Settings } from '../settings';
-import type { Database } from './database';
+import { type Database, isUnavailable } from './database';
 import { backupFolder, databaseFile, prepareDataFolder } from './dataFolder';
 import { migrate, MIGRATIONS, type Migrations, refuseNewer } from './migrate';
 
@@ -19,7 +19,10 @@ export async function openDatabase(
     return database;
   } catch (error) {
     await database.close();
-    throw error;
+    if (!isUnavailable(error)) throw error;
+    // A refusal from each of a host's addresses comes as one error with no message.
+    const { message, code } = error as NodeJS.ErrnoException;
+    throw new Error(`The database cannot be opened just now: ${message || code}`, { cause: error });
   }
 }
 
