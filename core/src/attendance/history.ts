@@ -26,11 +26,15 @@ export interface Habit {
   outOfWeeks: number;
 }
 
+const same = (a: Int32Array, b: Int32Array): boolean =>
+  a.length === b.length && a.every((value, at) => value === b[at]);
+
 /**
  * Each student's visits, over the held events at which someone was marked by name: a bare headcount
  * makes nobody absent. With a series, only that series' events count at all.
  */
 export class History {
+  private readonly visits: Visits;
   private readonly days: Int32Array;
   /** For each event, its series as a position in `weeksMet`. Events without a series count as one. */
   private readonly series: Int32Array;
@@ -39,31 +43,35 @@ export class History {
   /** By seat. A habit is the dearest thing to read, and rules, their words and reports all want it. */
   private readonly habits: (Habit | undefined)[];
 
+  /** `events` are oldest first. An `older` history changes no answer, but lends what still holds. */
   constructor(
-    /** Oldest first. */
     readonly events: readonly Gathering[],
-    private readonly visits: Visits,
     private readonly today: Day,
+    older?: History,
   ) {
+    const rolls = events.map(({ roll }) => roll);
+    this.visits = visitsTo(rolls, older?.visits);
     this.days = new Int32Array(events.length);
     this.series = new Int32Array(events.length);
-    this.habits = new Array<Habit | undefined>(visits.bySeat.length);
     const numberOf = memoById((_seriesId: string | null) => this.weeksMet.push([]) - 1);
     events.forEach(({ day, seriesId }, position) => {
       this.days[position] = day;
       const weeks = this.weeksMet[(this.series[position] = numberOf(seriesId))] as Day[];
       if (weeks.at(-1) !== weekOf(day)) weeks.push(weekOf(day));
     });
+    const sameCalendar =
+      older?.today === today && same(older.days, this.days) && same(older.series, this.series);
+    this.habits = this.visits.bySeat.map((visits, seat) =>
+      sameCalendar && visits === older.visits.bySeat[seat] ? older.habits[seat] : undefined,
+    );
   }
 
   firstVisit(seat: number): Gathering | null {
-    const visits = this.visitsOf(seat);
-    return visits.length === 0 ? null : (this.events[visits[0] as number] as Gathering);
+    return this.eventAt(this.visits.first[seat]);
   }
 
   lastVisit(seat: number): Gathering | null {
-    const visits = this.visitsOf(seat);
-    return visits.length === 0 ? null : (this.events[visits[visits.length - 1] as number] as Gathering);
+    return this.eventAt(this.visits.last[seat]);
   }
 
   /** The day of a student's first visit after a day, or Infinity. */
@@ -100,8 +108,9 @@ export class History {
    * in which only another series goes on, is not missed. Null if they never came.
    */
   habit(seat: number): Habit | null {
-    const visits = this.visitsOf(seat);
-    return visits.length === 0 ? null : (this.habits[seat] ??= this.habitOf(visits));
+    return (
+      this.habits[seat] ?? (this.lastVisit(seat) && (this.habits[seat] = this.habitOf(this.visitsOf(seat))))
+    );
   }
 
   private habitOf(visits: Uint32Array): Habit {
@@ -145,16 +154,20 @@ export class History {
     return this.visits.bySeat[seat] ?? NO_VISITS;
   }
 
+  private eventAt(position: number = -1): Gathering | null {
+    return position < 0 ? null : (this.events[position] as Gathering);
+  }
+
   private positions({ from, to }: DayRange): [first: number, end: number] {
     return [lowerBound(this.days, from), lowerBound(this.days, to + 1)];
   }
 }
 
 /**
- * The visits last made for each series, for the next to start from. A mark replaces the list of gatherings but
+ * The history last made for each series, for the next to start from. A mark replaces the list of gatherings but
  * not the oldest one in it, which therefore stands for the ministry here.
  */
-const latestVisits = memo((_oldest: object) => new Map<string | null, Visits>());
+const latestHistories = memo((_oldest: object) => new Map<string | null, History>());
 
 const historiesOf = memoForDay((gatherings: readonly Gathering[], today) =>
   memoById((seriesId: string | null) => {
@@ -164,11 +177,10 @@ const historiesOf = memoForDay((gatherings: readonly Gathering[], today) =>
         event.roll.seats.length > 0 &&
         (seriesId === null || event.seriesId === seriesId),
     );
-    const latest = latestVisits(gatherings[0] ?? gatherings);
-    const rolls = events.map(({ roll }) => roll);
-    const visits = visitsTo(rolls, latest.get(seriesId));
-    latest.set(seriesId, visits);
-    return new History(events, visits, today);
+    const latest = latestHistories(gatherings[0] ?? gatherings);
+    const history = new History(events, today, latest.get(seriesId));
+    latest.set(seriesId, history);
+    return history;
   }),
 );
 

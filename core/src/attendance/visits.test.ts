@@ -30,7 +30,13 @@ it('equals a recount through any changes to the rolls, and leaves older visits a
       all.push(visitsTo(rolls, older));
       if (older.bySeat.some((visits, seat) => visits === all.at(-1)!.bySeat[seat])) shared++;
     }
-    for (const visits of all) expect(listed(visits)).toEqual(recount(visits.rolls));
+    for (const visits of all) {
+      const expected = recount(visits.rolls);
+      expect(listed(visits)).toEqual(expected);
+      expect(SEATS.map((seat) => [visits.first[seat] ?? -1, visits.last[seat] ?? -1])).toEqual(
+        expected.map((positions) => [positions[0] ?? -1, positions.at(-1) ?? -1]),
+      );
+    }
   });
   fc.assert(property, { seed: 1014, numRuns: 300 });
   expect(shared).toBeGreaterThan(100);

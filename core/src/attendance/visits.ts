@@ -4,6 +4,9 @@ import { EMPTY_ROLL, isOnRoll, lowerBound, type Roll } from './roll';
 export interface Visits {
   rolls: readonly Roll[];
   bySeat: readonly (Uint32Array | undefined)[];
+  /** By seat, the first and the last of those positions, or -1. Side by side, they are read far faster for a whole roster. */
+  first: Int32Array;
+  last: Int32Array;
 }
 
 export const NO_VISITS = new Uint32Array();
@@ -13,7 +16,16 @@ const MOST_AMENDED = 6;
 
 /** The visits of these rolls. Any `older` ones give the same result, and those of nearly the same rolls give it sooner. */
 export function visitsTo(rolls: readonly Roll[], older?: Visits): Visits {
-  return { rolls, bySeat: (older && amend(older, rolls)) ?? invert(rolls) };
+  const bySeat = (older && amend(older, rolls)) ?? invert(rolls);
+  const first = new Int32Array(bySeat.length);
+  const last = new Int32Array(bySeat.length);
+  for (let seat = 0; seat < bySeat.length; seat++) {
+    const positions = bySeat[seat];
+    const same = older && positions && positions === older.bySeat[seat];
+    first[seat] = (same ? older.first[seat] : positions?.[0]) ?? -1;
+    last[seat] = (same ? older.last[seat] : positions?.at(-1)) ?? -1;
+  }
+  return { rolls, bySeat, first, last };
 }
 
 /** A counting sort, into one buffer. */

@@ -6,8 +6,9 @@ import type { Sheet } from './report';
  */
 export function* reportJson({ columns, students, cellsOf }: Sheet): Generator<string> {
   const keys = columns.map(({ key }) => `,${JSON.stringify(key)}:`);
-  const yes = keys.map((key) => `${key}true`);
-  const no = keys.map((key) => `${key}false`);
+  // Joined, not added: V8 would keep a sum as its two halves, and walk them again for every cell.
+  const yes = keys.map((key) => [key, true].join(''));
+  const no = keys.map((key) => [key, false].join(''));
   yield `{"columns":${JSON.stringify(columns)},"rows":[`;
   for (const [index, student] of students.entries()) {
     let row = `${index === 0 ? '' : ','}{"studentId":${JSON.stringify(student.id)}`;

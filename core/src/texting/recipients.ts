@@ -44,17 +44,17 @@ export function peopleFor(
   directory: Directory,
   student: Student,
   { audience, parentId }: Omit<Addressing, 'studentIds'>,
-): Person[] {
+): readonly Person[] {
   if (audience === 'students') return [student];
   const linked = parentsByStudent(directory.parents).get(student.id) ?? [];
-  const parents = linked.filter((parent) => parentId === undefined || parent.id === parentId);
+  const parents = parentId === undefined ? linked : linked.filter(({ id }) => id === parentId);
   return audience === 'parents' ? parents : [student, ...parents];
 }
 
 /** Each student once, in the order given. An id that is no longer on the roster is passed over. */
 export function studentsNamed(directory: Directory, studentIds: readonly string[]): Student[] {
   const students = byId(directory.students);
-  return [...new Set(studentIds)].flatMap((id) => students.get(id) ?? []);
+  return [...new Set(studentIds)].map((id) => students.get(id)).filter((student) => student !== undefined);
 }
 
 export function findLines(directory: Directory, to: Addressing): { lines: Line[]; skipped: Skipped[] } {
