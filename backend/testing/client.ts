@@ -4,7 +4,6 @@ import type { ErrorReply } from '@ymd/core/contract/refusal';
 import { type ParamsOf, pathFor, type ReplyOf, type Route, type Sent } from '@ymd/core/contract/route';
 import { type RouteName, type Routes, routes } from '@ymd/core/contract/routes';
 import { request } from 'node:http';
-import { buffer } from 'node:stream/consumers';
 
 export const PASSWORD = 'a quiet harbour at dusk';
 
@@ -83,7 +82,8 @@ export class Client {
     };
     return new Promise((resolve, reject) => {
       request(this.url + path, { method, headers: all }, (reply) => {
-        buffer(reply).then((bytes) => {
+        reply.toArray().then((chunks) => {
+          const bytes = Buffer.concat(chunks);
           const isJson =
             bytes.length > 0 &&
             reply.headers['content-type']?.startsWith('application/json') &&

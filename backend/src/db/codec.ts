@@ -12,8 +12,7 @@ const WRITE: Record<ColumnType, (value: unknown) => Cell> = {
   instant: (value) => Date.parse(value as string),
   json: (value) => JSON.stringify(value),
 };
-const READ: Record<ColumnType, (cell: Cell) => unknown> = {
-  plain: (cell) => cell,
+const READ: Record<Exclude<ColumnType, 'plain'>, (cell: Cell) => unknown> = {
   flag: (cell) => cell === 1,
   instant: (cell) => isoInstant(cell as number),
   json: (cell) => JSON.parse(cell as string),
@@ -22,6 +21,7 @@ const READ: Record<ColumnType, (cell: Cell) => unknown> = {
 /** Turns a record's fields into a row's columns and back, the same way on both engines. */
 export class Codec<Shape> {
   private readonly columns: { field: string; column: string; type: ColumnType }[];
+  private readonly blank: Record<string, unknown>;
 
   constructor(types: Record<keyof Shape & string, ColumnType>) {
     this.columns = Object.entries<ColumnType>(types).map(([field, type]) => ({
@@ -29,6 +29,7 @@ export class Codec<Shape> {
       column: columnName(field),
       type,
     }));
+    this.blank = Object.fromEntries(this.columns.map(({ field }) => [field, null]));
   }
 
   /** Fields that are undefined, or not this record's, are left out. */
@@ -42,9 +43,12 @@ export class Codec<Shape> {
   }
 
   fromRow(row: Row): Shape {
-    // Adding this many keys one by one would leave a slow dictionary object; fromEntries does not.
-    return Object.fromEntries(
-      this.columns.map(({ field, column, type }) => [field, READ[type](row[column] as Cell)]),
-    ) as Shape;
+    // Adding this many keys one by one would leave a slow dictionary object; a copy has them all already.
+    const record = { ...this.blank };
+    for (const { field, column, type } of this.columns) {
+      const cell = row[column] as Cell;
+      record[field] = type === 'plain' ? cell : READ[type](cell);
+    }
+    return record as Shape;
   }
 }

@@ -1,6 +1,8 @@
 import type { Snapshot } from '@ymd/core/attendance/snapshot';
+import { sql } from 'kysely';
+import { takeTurns } from '../turns';
 import type { Codec } from './codec';
-import type { Row } from './database';
+import { chunks, type Row } from './database';
 import { KINDS } from './kinds';
 import type { MinistryState } from './ministries';
 import { unpackRoll } from './rolls';
@@ -60,6 +62,8 @@ const CASCADES: Partial<Record<string, readonly SourceName[]>> = {
   checklists: ['ticks'],
 };
 
+const ROWS_A_TURN = 100;
+
 /** A ministry's rows at one revision, and the snapshot made of them. Nothing in it ever changes. */
 export interface Mirror {
   revision: number;
@@ -80,12 +84,13 @@ export async function advance(
     older.snapshot.ministry.timeZone === state.ministry.timeZone;
   const base = usable ? older : undefined;
   const since = base?.revision ?? 0;
-  const deleted = base
+  const changed = base && (await changedTables(scope, since));
+  const deleted = changed?.has('tombstones')
     ? ((await scope.select('tombstones').select(['kind', 'id']).where('rev', '>', since).execute()) as Row[])
     : [];
   const reread = new Set(deleted.flatMap(({ kind }) => CASCADES[kind as string] ?? []));
-  const changed = base && (await changedTables(scope, since));
 
+  const pause = takeTurns();
   const tables: Record<string, ReadonlyMap<string, unknown>> = {};
   for (const name of Object.keys(SOURCES) as SourceName[]) {
     const { table, entry } = SOURCES[name];
@@ -102,24 +107,30 @@ export async function advance(
       .selectAll()
       .where('rev', '>', held ? since : 0)
       .execute()) as Row[];
-    for (const row of rows) next.set(...(entry(row) as [string, unknown]));
+    for (const some of chunks(rows, ROWS_A_TURN)) {
+      await pause();
+      for (const row of some) next.set(...(entry(row) as [string, unknown]));
+    }
     tables[name] = next;
   }
   return {
     revision: state.revision,
     epoch: state.epoch,
     tables: tables as Tables,
-    snapshot: buildSnapshot(state, tables as Tables, base),
+    snapshot: await buildSnapshot(state, tables as Tables, base),
   };
 }
 
+const LATEST_REVISIONS = sql.raw(
+  [...Object.values(SOURCES).map(({ table }) => table), 'tombstones']
+    .map((table) => `(select max(rev) from ${table} where ministry_id = ministries.id) as ${table}`)
+    .join(),
+);
+
 /** One round trip, in place of one for each table. */
-async function changedTables(scope: Scope, since: number): Promise<Set<string>> {
-  const names = Object.values(SOURCES).map(({ table }) => table);
-  const row = (await scope.queries
-    .selectNoFrom((eb) =>
-      names.map((table) => eb.exists(scope.select(table).select('rev').where('rev', '>', since)).as(table)),
-    )
-    .executeTakeFirstOrThrow()) as Record<string, unknown>;
-  return new Set(names.filter((table) => row[table]));
+async function changedTables({ queries, ministryId }: Scope, since: number): Promise<Set<string>> {
+  const { rows } =
+    await sql<Row>`select ${LATEST_REVISIONS} from ministries where id = ${ministryId}`.execute(queries);
+  const latest = rows[0] as Record<string, number | null>;
+  return new Set(Object.keys(latest).filter((table) => (latest[table] ?? 0) > since));
 }

@@ -26,6 +26,16 @@ export class RecordTable<Item extends Stored> {
     return ((await ordered.execute()) as Row[]).map((row) => this.kind.codec.fromRow(row));
   }
 
+  /** The moments or contacts about a student, oldest first. */
+  async about(studentId: string): Promise<Item[]> {
+    const query = this.scope
+      .select(this.kind.table)
+      .selectAll()
+      .where('student_ids', 'like', `%"${studentId}"%`);
+    const rows = (await query.orderBy('created_at').orderBy('id').execute()) as Row[];
+    return rows.map((row) => this.kind.codec.fromRow(row));
+  }
+
   async find(id: string): Promise<Item | undefined> {
     const row = await this.row(id);
     return row && this.kind.codec.fromRow(row);
@@ -119,7 +129,7 @@ export class RecordTable<Item extends Stored> {
       ...kind.codec.toRow(accepted),
       rev: scope.revision,
       updated_at: Math.max(row.updated_at as number, incoming.stamp),
-      stamps: keepStamps ? row.stamps : JSON.stringify(stamps),
+      stamps: keepStamps ? (row.stamps as string) : JSON.stringify(stamps),
     };
     const merged = kind.codec.fromRow({ ...row, ...columns });
     await check?.(merged, before);

@@ -1,7 +1,8 @@
 import Sqlite from 'better-sqlite3';
-import { type DatabaseConnection, Kysely, SqliteDialect, SqliteDriver } from 'kysely';
+import { type DatabaseConnection, Kysely, SqliteDialect, SqliteDriver, type SqliteStatement } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Database, Queries } from './database';
+import { prepare } from './statements';
 
 export const IN_MEMORY = ':memory:';
 
@@ -18,10 +19,12 @@ function connect(
   // An erased student must not linger in the file's free pages.
   connection.pragma('secure_delete = ON');
   connection.pragma('wal_autocheckpoint = 10000');
+  // The default is 16 MB for each connection. What readers need most is in the mirror, and the system caches the rest.
+  if (begin === 'begin') connection.pragma('cache_size = -2000');
 
-  const statements = new LRUCache<string, Sqlite.Statement>({
+  const statements = new LRUCache<string, SqliteStatement>({
     max: 300,
-    memoMethod: (sql) => connection.prepare(sql),
+    memoMethod: (sql) => prepare(connection, sql),
   });
   const config = {
     database: { prepare: (sql: string) => statements.memo(sql), close: () => connection.close() },
@@ -29,7 +32,7 @@ function connect(
 
   class Driver extends SqliteDriver {
     override async beginTransaction(): Promise<void> {
-      statements.memo(begin).run();
+      statements.memo(begin).run([]);
     }
 
     // SQLite rolls back by itself when the disk is full. A second rollback would fail and hide that error.
@@ -47,18 +50,21 @@ function connect(
   return { queries, close: () => queries.destroy().finally(() => connection.close()) };
 }
 
-/** Reads have a connection of their own, so that a long import does not hold them up. */
+/**
+ * Single reads and read transactions each have a connection of their own, so that neither a long import nor the
+ * loading of a ministry holds up other requests.
+ */
 export function openSqlite(file: string): Database {
   const writer = connect(file, 'begin immediate');
-  const reader = file === IN_MEMORY ? writer : connect(file, 'begin');
+  const [reader, loader] =
+    file === IN_MEMORY ? [writer, writer] : [connect(file, 'begin'), connect(file, 'begin')];
   return {
     engine: 'sqlite',
     reader: reader.queries,
-    read: (work) => reader.queries.transaction().execute(work),
+    read: (work) => loader.queries.transaction().execute(work),
     write: (work) => writer.queries.transaction().execute(work),
     close: async () => {
-      if (reader !== writer) await reader.close();
-      await writer.close();
+      for (const connection of new Set([reader, loader, writer])) await connection.close();
     },
   };
 }

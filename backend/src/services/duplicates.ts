@@ -10,8 +10,7 @@ import { shownStudent } from './students';
 /** Puts another student, or nobody, in a student's place in moments and contacts. One that is left about nobody is deleted. */
 async function replaceInNotes(store: Store, id: string, replacement: string | null): Promise<void> {
   for (const table of [store.moments, store.contacts] as RecordTable<Moment | Contact>[]) {
-    for (const record of await table.all()) {
-      if (!record.studentIds.includes(id)) continue;
+    for (const record of await table.about(id)) {
       const studentIds = [
         ...new Set(record.studentIds.flatMap((other) => (other === id ? (replacement ?? []) : other))),
       ];

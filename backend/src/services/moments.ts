@@ -24,9 +24,8 @@ export async function listMoments(
   studentId?: string,
 ): Promise<{ items: Moment[] }> {
   if (studentId) await store.students.get(studentId);
-  const moments = (await store.moments.all()).filter(
-    (moment) => mayRead(actor, moment) && (!studentId || moment.studentIds.includes(studentId)),
-  );
+  const all = await (studentId ? store.moments.about(studentId) : store.moments.all());
+  const moments = all.filter((moment) => mayRead(actor, moment));
   return { items: moments.reverse().sort((a, b) => b.occurredOn.localeCompare(a.occurredOn)) };
 }
 
