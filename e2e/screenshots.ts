@@ -7,7 +7,7 @@ import { launchOptions, PHONE } from './support/browser';
 import { type Picture, saveContactSheets } from './support/contactSheet';
 import { findExamples, lengthenNames } from './support/examples';
 import { layoutProblems, setTextSize } from './support/layout';
-import { canOpen, forgetSignIn, openScreen, SCREENS } from './support/screens';
+import { SCREENS, Tour } from './support/screens';
 import { ANDROID_BROWSER } from './support/texts';
 
 const { values, positionals } = parseArgs({
@@ -52,15 +52,16 @@ try {
   if (unanswered)
     await page.route(/:\d+\/(?!app|health)/, (request) => (state === 'failed' ? request.abort() : undefined));
 
+  const tour = new Tour(page, member, examples);
   const pictures: Picture[] = [];
   const screens = [...listed.filter((screen) => !(unanswered && screen.includes(' > '))), ...positionals];
-  for (const screen of screens.filter((screen) => canOpen(screen, examples))) {
-    if (unanswered) await forgetSignIn(page, member);
-    await openScreen(page, member, screen, examples).catch(({ message }) => console.error(screen, message));
-    if (state !== 'loading') await page.waitForLoadState('networkidle');
+  for (const screen of screens.filter((screen) => tour.canOpen(screen))) {
+    if (unanswered) await tour.restart();
+    await tour.open(screen).catch(({ message }) => console.error(screen, message));
+    await (state === 'loading' ? page.waitForTimeout(500) : tour.settle());
     for (const colorScheme of themes) {
       await page.emulateMedia({ colorScheme });
-      await page.waitForTimeout(400);
+      await page.waitForTimeout(150);
       const path = join(values.out, `${screen.match(/\w+/g)?.join('-') ?? 'home'}-${colorScheme}.png`);
       pictures.push({ caption: screen, png: await page.screenshot({ path }) });
       const problems = [

@@ -38,11 +38,13 @@ export async function openAs(page: Page, member: Member, path = '/'): Promise<vo
   await visit(page, member.url, path);
 }
 
+const WCAG_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'];
+
 /** What axe finds against WCAG 2.1 AA on the page as it is now, a line each. */
-export async function accessibilityProblems(page: Page): Promise<string[]> {
-  const { violations } = await new AxeBuilder({ page })
-    .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
-    .analyze();
+export async function accessibilityProblems(page: Page, onlyRule?: string): Promise<string[]> {
+  // The app has no frames, which spares axe a second page for each check.
+  const axe = new AxeBuilder({ page }).setLegacyMode();
+  const { violations } = await (onlyRule ? axe.withRules(onlyRule) : axe.withTags(WCAG_AA)).analyze();
   return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 300)}`));
 }
 

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Page, Request } from '@playwright/test';
 import type { Member } from '@ymd/backend/testing/client';
 import { openAs, visit } from './app';
 import type { Examples } from './examples';
@@ -71,31 +71,73 @@ export const SCREENS: Record<string, string> = {
 const SIGNED_OUT = ['/sign-in', '/create-ministry'];
 const PLACEHOLDER = /:([a-z]+)/g;
 
-/** False where the address names a kind of record that the ministry lacks. */
-export function canOpen(screen: string, examples: Examples): boolean {
-  const [address = ''] = screen.split(' > ');
-  return [...address.matchAll(PLACEHOLDER)].every(([, kind = '']) => examples[kind] !== undefined);
-}
+/** Opens one screen after another, each written as in `SCREENS`. */
+export class Tour {
+  private readonly unanswered = new Set<Request>();
+  private signedIn = false;
 
-/** Loads the app afresh at a screen, written as in `SCREENS`. */
-export async function openScreen(page: Page, member: Member, screen: string, examples: Examples) {
-  const [address = '/', ...taps] = screen.split(' > ');
-  const path = address.replace(PLACEHOLDER, (name, kind) => examples[kind] ?? name);
-  if (SIGNED_OUT.includes(path)) {
-    await forgetSignIn(page, member);
-    await visit(page, member.url, path);
-  } else await openAs(page, member, path);
-  await page.getByRole('button').or(page.getByRole('tab')).first().waitFor();
-
-  for (const tap of taps) {
-    const name = /^\/.+\/$/.test(tap) ? new RegExp(tap.slice(1, -1)) : tap;
-    const control = page.getByLabel(name, { exact: true }).or(page.getByText(name, { exact: true }));
-    await control.filter({ visible: true }).last().click();
+  constructor(
+    private readonly page: Page,
+    private readonly member: Member,
+    private readonly examples: Examples,
+  ) {
+    page.on('request', (request) => this.unanswered.add(request));
+    page.on('requestfinished', (request) => this.unanswered.delete(request));
+    page.on('requestfailed', (request) => this.unanswered.delete(request));
   }
-}
 
-/** The tab's cache goes with it. */
-export async function forgetSignIn(page: Page, { url }: Member) {
-  await page.goto(`${url}/health`);
-  await page.evaluate(() => sessionStorage.clear());
+  /** False where the address names a kind of record that the ministry lacks. */
+  canOpen(screen: string): boolean {
+    const [address = ''] = screen.split(' > ');
+    return [...address.matchAll(PLACEHOLDER)].every(([, kind = '']) => this.examples[kind] !== undefined);
+  }
+
+  /** The next screen starts the app afresh, with nothing in its cache. */
+  async restart(): Promise<void> {
+    await this.page.goto(`${this.member.url}/health`);
+    await this.page.evaluate(() => [sessionStorage, localStorage].forEach((storage) => storage.clear()));
+    this.unanswered.clear();
+    this.signedIn = false;
+  }
+
+  async open(screen: string): Promise<void> {
+    const { page, member } = this;
+    const [address = '/', ...taps] = screen.split(' > ');
+    const path = address.replace(PLACEHOLDER, (name, kind) => this.examples[kind] ?? name);
+    if (SIGNED_OUT.includes(path)) {
+      await this.restart();
+      await visit(page, member.url, path);
+    } else if (this.signedIn) {
+      // As the browser's Back and Forward do, which is much quicker than loading the app again.
+      await page.evaluate((url) => {
+        history.pushState(null, '', url);
+        dispatchEvent(new PopStateEvent('popstate'));
+      }, `/app${path}`);
+    } else {
+      await openAs(page, member, path);
+      this.signedIn = true;
+    }
+    await page.locator('button:visible, [role=tab]:visible').first().waitFor();
+
+    for (const tap of taps) {
+      await this.settle();
+      const name = /^\/.+\/$/.test(tap) ? new RegExp(tap.slice(1, -1)) : tap;
+      const control = page.getByLabel(name, { exact: true }).or(page.getByText(name, { exact: true }));
+      await control.filter({ visible: true }).last().click();
+    }
+    // A tap can leave a sheet open or a form changed.
+    if (taps.length > 0) this.signedIn = false;
+  }
+
+  /** Waits until every request is answered, and the page has stopped changing. */
+  async settle(): Promise<void> {
+    let [before, now] = ['', ''];
+    do {
+      before = now;
+      now = await this.page.evaluate(async () => {
+        for (let frame = 0; frame < 3; frame++) await new Promise(requestAnimationFrame);
+        return document.body.innerHTML;
+      });
+    } while (now !== before || this.unanswered.size > 0);
+  }
 }

@@ -13,15 +13,17 @@ interface Place {
 
 export const REGIONS: Place[] = Object.entries(regions).map(([value, label]) => ({ value, label }));
 
-function zoneOption(value: string, name?: string): Place {
-  const city = value.slice(value.lastIndexOf('/') + 1).replaceAll('_', ' ');
-  return { value, label: name ? t('accounts.fields.timeZoneOption', { city, name }) : city };
+/** "Chicago (Central Time)". */
+export function zoneName(zone: string): string {
+  const city = zone.slice(zone.lastIndexOf('/') + 1).replaceAll('_', ' ');
+  const name = (timeZones as Record<string, string | undefined>)[zone];
+  return name ? t('accounts.fields.timeZoneOption', { city, name }) : city;
 }
 
 /** Every zone, led by the one in use, which may go by a name that the list lacks. */
 export function timeZonesFrom(current: string): Place[] {
-  const names: Record<string, string | undefined> = { [current]: undefined, ...timeZones };
-  return Object.entries(names).map(([zone, name]) => zoneOption(zone, name));
+  const zones = new Set([current, ...Object.keys(timeZones)]);
+  return [...zones].map((value) => ({ value, label: zoneName(value) }));
 }
 
 export function devicePlace(): { timeZone: string; region: string } {

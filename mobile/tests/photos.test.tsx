@@ -1,4 +1,4 @@
-import { screen } from 'expo-router/testing-library';
+import { screen, waitFor } from 'expo-router/testing-library';
 import { useQueue } from '@/stores/queue';
 import { camera } from './fakes/camera';
 import { files } from './fakes/files';
@@ -39,4 +39,31 @@ test('a denied camera is explained, with a way to Settings', async () => {
   await press('Take photo');
   expect(await screen.findByText(/not allowed to use the camera/)).toBeTruthy();
   expect(screen.getByRole('button', { name: 'Open Settings' })).toBeTruthy();
+});
+
+test('a form and its photo come back when Android closes the app for the camera', async () => {
+  const admin = await server.signUp();
+  const { id } = await admin.call('students.create', { body: { firstName: 'Ava', lastName: 'Reyes' } });
+  await openAs(admin, `/students/${id}/edit`);
+  await type('Notes', 'Allergic to nuts');
+  camera.closesApp = true;
+  await press('Take photo');
+  await waitFor(() => expect(camera.held).not.toBeNull());
+  await admin.call('students.update', { params: { id }, body: { grade: 10 } });
+
+  await launch();
+  expect(await screen.findByDisplayValue('Allergic to nuts')).toBeTruthy();
+  await screen.findByTestId('chosen-photo');
+  await setSignal(false);
+  await press('Save');
+  await waitFor(() => expect(screen).toHavePathname('/'));
+  expect(useQueue.getState().unsent.map(({ route, body }) => [route, body])).toEqual([
+    ['students.update', expect.objectContaining({ notes: 'Allergic to nuts' })],
+    ['photos.upload', undefined],
+  ]);
+  expect(useQueue.getState().unsent[0].body).not.toHaveProperty('grade');
+
+  await launch();
+  await screen.findByText('Hi, Pat');
+  expect(screen).toHavePathname('/');
 });

@@ -2,19 +2,20 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { profileFields } from '@ymd/core/contract/accounts';
 import { phoneIn } from '@ymd/core/contract/values';
 import { displayPhone } from '@ymd/core/people/phones';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormScreen } from '@/components/ui/form/FormScreen';
+import { FormScreen, savedAndBack } from '@/components/ui/form/FormScreen';
 import { TextField } from '@/components/ui/form/TextField';
 import { MenuGroup } from '@/components/ui/Menu';
+import { changedFields } from '@/hooks/recordWrites';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useMe, useMinistry } from '@/hooks/useMe';
-import { goBack } from '@/lib/navigation';
 
 export default function EditProfileScreen(): ReactElement {
   const { t } = useTranslation();
-  const { firstName, lastName, phone } = useMe();
+  const [opened] = useState(useMe());
+  const { firstName, lastName, phone } = opened;
   const { region } = useMinistry();
   const update = useApiMutation('auth.updateMe');
   const form = useForm({
@@ -26,7 +27,7 @@ export default function EditProfileScreen(): ReactElement {
     <FormScreen
       form={form}
       title={t('accounts.profile.edit')}
-      onSave={(body) => update.mutateAsync({ body }).then(goBack)}
+      onSave={(values) => update.mutateAsync({ body: changedFields(opened, values) }).then(savedAndBack)}
     >
       <MenuGroup footer={t('accounts.profile.emailHint')}>
         <TextField control={control} name="firstName" kind="name" label={t('accounts.fields.firstName')} />

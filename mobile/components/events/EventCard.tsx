@@ -45,6 +45,7 @@ export function EventCard({ event }: { event: MinistryEvent }): ReactElement {
   const thisYear = date.slice(0, 4) === isoDay(today).slice(0, 4);
   const dayText = day === today ? t('common.today') : formatDay(date, thisYear ? 'weekday' : 'full');
   const time = formatTimeRange(startAt, endAt, timeZone);
+  const unbroken = time.replace(/ (?=[AP]M)/g, '\u00A0');
   const count = event.studentsPresent + event.guests;
   const turnout =
     count > 0 ? t(day < today ? 'events.came' : 'events.here', { count }) : day < today && t('events.noRoll');
@@ -60,7 +61,7 @@ export function EventCard({ event }: { event: MinistryEvent }): ReactElement {
           <Text variant="row" weight="semibold">
             {name}
           </Text>
-          <Text variant="meta">{[dayText, time].join(' · ')}</Text>
+          <Text variant="meta">{[dayText, unbroken].join(' · ')}</Text>
           {location ? <Text variant="meta">{location}</Text> : null}
           {day === today && count === 0 && (
             <Badge className="mt-1" tint="gold" label={t('events.takeRoll')} />

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { DateField } from '@/components/ui/form/DateField';
 import { MenuGroup } from '@/components/ui/Menu';
 import { useMinistry } from '@/hooks/useMe';
+import { zoneName } from '@/lib/places';
 import type { EventDraft, EventValues } from './eventValues';
 
 interface Props {
@@ -28,7 +29,7 @@ export function EventTimeFields({ form: { control, getValues, setValue }, canRep
   }, [startDate, getValues, setValue]);
 
   return (
-    <MenuGroup footer={t('events.form.zone', { zone: timeZone.replaceAll('_', ' ') })}>
+    <MenuGroup footer={t('events.form.zone', { zone: zoneName(timeZone) })}>
       <DateField control={control} name="startDate" label={t('events.form.startDate')} />
       <DateField control={control} name="startAt" mode="time" label={t('events.form.startTime')} />
       <DateField control={control} name="endDate" label={t('events.form.endDate')} />

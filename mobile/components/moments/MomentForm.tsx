@@ -93,7 +93,7 @@ export function MomentForm({ moment, studentIds = [] }: Props): ReactElement {
         <DateField control={control} name="occurredOn" label={t('moments.date')} />
       </MenuGroup>
       <MenuGroup>
-        <TextField control={control} name="body" kind="long" label={t('moments.body')} className="min-h-40" />
+        <TextField control={control} name="body" kind="long" label={t('moments.body')} optional={false} />
       </MenuGroup>
       <MenuGroup footer={t(`moments.visibilityHints.${visibility}`)}>
         <SelectField

@@ -17,7 +17,6 @@ export function ParentFields({ control }: Pick<ParentForm, 'control'>): ReactEle
             name={name}
             kind="name"
             label={t(`students.fields.${name}`)}
-            placeholder={t('students.form.required')}
           />
         ))}
         <TextField

@@ -3,10 +3,10 @@ import { displayName } from '@ymd/core/people/names';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { savedAndBack } from '@/components/ui/form/FormScreen';
 import { changedFields } from '@/hooks/recordWrites';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useMe } from '@/hooks/useMe';
-import { goBack } from '@/lib/navigation';
 import { toast } from '@/stores/overlays';
 import { StaffForm, type StaffValues } from './StaffForm';
 
@@ -25,8 +25,7 @@ export function EditStaff({ staff }: { staff: Staff }): ReactElement {
       permissions: changedFields(opened.permissions, permissions),
     };
     await update.mutateAsync({ params, body });
-    toast(t('common.saved'));
-    goBack();
+    savedAndBack();
   };
 
   const onDelete = {

@@ -17,11 +17,10 @@ export function ContactFields<Values extends Reachable, Output>(props: {
     name: name as FieldPath<Values>,
     label: t(`students.fields.${name}`),
   });
-  const placeholder = t('students.form.optional');
   return (
     <MenuGroup title={t('students.form.contact')}>
-      <TextField {...field('phone')} kind="phone" placeholder={placeholder} />
-      <TextField {...field('email')} kind="email" autoComplete="off" placeholder={placeholder} />
+      <TextField {...field('phone')} kind="phone" />
+      <TextField {...field('email')} kind="email" autoComplete="off" optional />
       <SwitchField {...field('doNotText')} hint={t('students.fields.doNotTextHint')} />
     </MenuGroup>
   );

@@ -35,15 +35,12 @@ export function StudentFields({ control, belowName, parents }: Props): ReactElem
     name,
     label: t(`students.fields.${name}`),
   });
-  const required = t('students.form.required');
   return (
     <>
       <MenuGroup>
-        <TextField {...field('firstName')} kind="name" placeholder={required} />
-        <TextField {...field('lastName')} kind="name" placeholder={required} />
-        {mayEdit && (
-          <TextField {...field('preferredName')} kind="name" placeholder={t('students.form.optional')} />
-        )}
+        <TextField {...field('firstName')} kind="name" />
+        <TextField {...field('lastName')} kind="name" />
+        {mayEdit && <TextField {...field('preferredName')} kind="name" optional />}
       </MenuGroup>
       {belowName}
       <MenuGroup title={t('students.form.about')} footer={mayEdit ? undefined : t('students.form.limited')}>

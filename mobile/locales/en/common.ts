@@ -1,6 +1,5 @@
 export const common = {
   appName: 'Youth Ministry',
-  add: 'Add',
   addNamed: 'Add “{{name}}”',
   all: 'All',
   back: 'Back',
@@ -17,7 +16,10 @@ export const common = {
   edit: 'Edit',
   loading: 'Loading',
   name: 'Name',
-  none: 'None',
+  optional: 'Optional',
+  required: 'Required',
+  showTyped: 'Show what is typed',
+  hideTyped: 'Hide what is typed',
   remove: 'Remove',
   renameNamed: 'Rename {{name}}',
   retry: 'Retry',

@@ -39,8 +39,6 @@ export const students = {
     alreadyAttendingHint: 'Not a visitor, so never counted as new.',
   },
   form: {
-    required: 'Required',
-    optional: 'Optional',
     about: 'About',
     contact: 'Contact',
     notesPlaceholder: 'Allergies, interests, anything leaders should know',

@@ -1,18 +1,27 @@
 import { files } from './files';
 
-export const camera = { allowed: true };
+/** With `closesApp`, Android ends the app while the camera is open, and holds the picture for its next launch. */
+export const camera = { allowed: true, closesApp: false, held: null as object | null };
 const mockCamera = camera;
 const mockDisk = files;
 
-beforeEach(() => void (camera.allowed = true));
+beforeEach(() => void Object.assign(camera, { allowed: true, closesApp: false, held: null }));
 
 // A "picture" is its size as JSON. The picker's crop is not square, as on some phones.
 jest.mock('expo-image-picker', () => {
   const pick = async () => {
     mockDisk.set('file:///cache/picked', JSON.stringify({ width: 3000, height: 2000 }));
-    return { canceled: false, assets: [{ uri: 'file:///cache/picked' }] };
+    const result = { canceled: false, assets: [{ uri: 'file:///cache/picked' }] };
+    if (!mockCamera.closesApp) return result;
+    mockCamera.held = result;
+    return new Promise(() => undefined);
   };
   return {
+    getPendingResultAsync: async () => {
+      const { held } = mockCamera;
+      mockCamera.held = null;
+      return held;
+    },
     requestCameraPermissionsAsync: async () => ({ granted: mockCamera.allowed }),
     launchCameraAsync: pick,
     launchImageLibraryAsync: pick,

@@ -2,6 +2,7 @@ import { type ReactElement, useRef } from 'react';
 import { type FieldPath, type FieldValues, useFormState, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { t as say } from '@/lib/i18n';
 import { goBack } from '@/lib/navigation';
 import { confirmDelete, confirmDiscard, toast } from '@/stores/overlays';
 import { Button } from '../Button';
@@ -25,6 +26,11 @@ interface Props<Values extends FieldValues, Output> extends Omit<ScreenProps, 'a
   changed?: boolean;
   /** Adds a last button that asks, removes the record and leaves: by default, back. */
   onDelete?: Deletion;
+}
+
+export function savedAndBack(): void {
+  toast(say('common.saved'));
+  goBack();
 }
 
 /** Back, title and Save stay above the keyboard. Leaving with unsaved changes asks first. */
