@@ -131,6 +131,33 @@ describe('merging two students', () => {
     });
   });
 
+  const pointer = '\n\nMore notes, from a merged duplicate, are in a moment.';
+  it.each([
+    [2499, 2499, `\n\n${'😀'.repeat(2499)}`, []],
+    [2499, 2500, pointer, [2500]],
+    [5000, 5000, '', [5000]],
+    // Only a merge by the first release made notes this long.
+    [10, 10_002, pointer, [2, 5000, 5000]],
+  ])(
+    'loses nothing of notes of %i and %i characters, and leaves a student who can be saved',
+    async (own, other, added, moved) => {
+      const { admin, kept, twin, merge } = await twins();
+      await api.server.stores.write(kept.ministryId, async ({ students }) => {
+        await students.update(kept.id, { notes: 'k'.repeat(own) });
+        await students.update(twin.id, { notes: '😀'.repeat(other) });
+      });
+      const merged = await merge();
+      expect(merged.notes).toBe('k'.repeat(own) + added);
+      const { items } = await admin.call('moments.list', { query: { studentId: kept.id } });
+      expect(items.map(({ body, visibility }) => [body, visibility]).sort()).toEqual(
+        moved.map((length) => ['😀'.repeat(length), 'staff']),
+      );
+      expect((await admin.send('students.update', { params: { id: kept.id }, body: merged })).status).toBe(
+        200,
+      );
+    },
+  );
+
   it.each(['the duplicate', 'both'])(
     'keeps once each parent, connection, membership, tick and moment of %s',
     async (whose) => {
