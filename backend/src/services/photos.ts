@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { inFigures, LIMITS } from '@ymd/core/contract/limits';
 import { PHOTO_PIXELS, PHOTO_QUALITY } from '@ymd/core/contract/photos';
 import { invalid, notFound } from '@ymd/core/contract/refusal';
+import type { Metadata } from 'sharp';
 import type { Store } from '../db/store';
 import { Download } from './download';
-
-/** A small file can unpack to a huge picture. This is above any phone's ordinary photo. */
-const MOST_PIXELS = 64_000_000;
 
 /** Loaded on the first upload, as it would slow every start. Its decoders for other formats are never reached. */
 async function loadSharp() {
@@ -16,21 +15,36 @@ async function loadSharp() {
 }
 let loading: ReturnType<typeof loadSharp> | undefined;
 
+function noPhoto(): never {
+  throw invalid('That file is not a photo. Use a JPEG, PNG or WebP', 'photo');
+}
+
+/** A small file can unpack to a huge picture. These limits are above any phone's ordinary photo. */
+function checkSize({ width, height, isProgressive }: Metadata): void {
+  const megapixels = isProgressive ? LIMITS.progressiveMegapixels : LIMITS.photoMegapixels;
+  if (width * height > megapixels * 1e6)
+    throw invalid(`Use a smaller photo, of at most ${megapixels} megapixels`, 'photo');
+  if (Math.max(width, height) > LIMITS.photoSidePixels)
+    throw invalid(
+      `Use a smaller photo, of at most ${inFigures(LIMITS.photoSidePixels)} pixels a side`,
+      'photo',
+    );
+}
+
 /** Draws the picture afresh, upright and square, which leaves behind its metadata and with it where it was taken. */
 export async function cleanPhoto(bytes: Buffer): Promise<Buffer> {
   const sharp = await (loading ??= loadSharp());
-  try {
-    const image = sharp(bytes, { limitInputPixels: MOST_PIXELS, autoOrient: true, failOn: 'error' });
-    const { width, height } = await image.metadata();
-    const side = Math.min(width, height, PHOTO_PIXELS);
-    return await image
-      .resize(side, side)
-      .flatten({ background: 'white' })
-      .jpeg({ quality: PHOTO_QUALITY * 100 })
-      .toBuffer();
-  } catch {
-    throw invalid('That file is not a photo. Use a JPEG, PNG or WebP of up to 64 megapixels', 'photo');
-  }
+  if (bytes.length === 0) noPhoto();
+  const image = sharp(bytes, { limitInputPixels: false, autoOrient: true, failOn: 'error' });
+  const header = await image.metadata().catch(noPhoto);
+  checkSize(header);
+  const side = Math.min(header.width, header.height, PHOTO_PIXELS);
+  return image
+    .resize(side, side)
+    .flatten({ background: 'white' })
+    .jpeg({ quality: PHOTO_QUALITY * 100 })
+    .toBuffer()
+    .catch(noPhoto);
 }
 
 /** Null removes the photo. As with any field, a change made before the one that stands is passed over. */

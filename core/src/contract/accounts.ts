@@ -4,6 +4,7 @@ import { isEasilyGuessed } from '../people/passwords';
 import { isRegion } from '../people/phones';
 import { defineRoutes } from './route';
 import {
+  atMost,
   email,
   firstName,
   id,
@@ -19,7 +20,11 @@ import {
 export const ministryFields = z.object({
   name: requiredText('Enter the ministry’s name'),
   timeZone: requiredText('Choose a time zone').refine(isTimeZone, 'Choose a time zone'),
-  region: z.string('Choose a region').toUpperCase().refine(isRegion, 'Choose a region'),
+  region: z
+    .string('Choose a region')
+    .max(2, 'Choose a region')
+    .toUpperCase()
+    .refine(isRegion, 'Choose a region'),
 });
 export const ministry = ministryFields.extend({ id, createdAt: instant, updatedAt: instant });
 export type Ministry = z.infer<typeof ministry>;
@@ -46,12 +51,11 @@ export const staff = z.object({
 });
 export type Staff = z.infer<typeof staff>;
 
-export const password = z
-  .string('Enter a password')
+const typedPassword = z.string('Enter your password').max(...atMost(200));
+export const password = typedPassword
   .min(8, 'Use at least 8 characters')
-  .max(200, 'Use at most 200 characters')
   .refine((value) => !isEasilyGuessed(value), 'That password is too easy to guess. Try a few words');
-const token = z.string().min(1).max(200);
+const token = z.string('Send the token as it was given').min(1).max(200);
 
 export const session = z.object({
   accessToken: z.string(),
@@ -74,7 +78,7 @@ const staffChanges = staffFields.extend({ permissions: permissions.partial() }).
 const signInLink = z.object({ staff, link: z.string(), token, mailed: flag });
 export type SignInLink = z.infer<typeof signInLink>;
 
-const currentPassword = z.string().max(200).optional().describe('Needed when GET /auth/password says so');
+const currentPassword = typedPassword.optional().describe('Needed when GET /auth/password says so');
 
 const signsIn = { method: 'POST', access: 'public', reply: session } as const;
 
@@ -100,7 +104,7 @@ export const accountRoutes = defineRoutes({
     summary: 'Sign in with a password',
     body: z.object({
       email,
-      password: z.string('Enter your password').min(1, 'Enter your password').max(200),
+      password: typedPassword.min(1, 'Enter your password'),
     }),
   },
   'auth.refresh': {

@@ -2,13 +2,13 @@ import { z } from 'zod';
 import { message } from '../texting/mergeFields';
 import { LIMITS } from './limits';
 import { defineRoutes, resource } from './route';
-import { id, ownIdentity, plainDate, requiredText, stamped, stored } from './values';
+import { id, ownIdentity, plainDate, requiredText, stamped, stored, studentIds } from './values';
 
-const studentIds = z.array(id, 'Choose at least one student').min(1, 'Choose at least one student');
+const someStudents = studentIds.min(1, 'Choose at least one student');
 
 export const MOMENT_TYPES = ['conversation', 'decision', 'prayer', 'milestone', 'other'] as const;
 export const momentFields = z.object({
-  studentIds,
+  studentIds: someStudents,
   type: z.enum(MOMENT_TYPES, 'Choose a type'),
   occurredOn: plainDate,
   body: requiredText('Write what happened', LIMITS.longTextLength),
@@ -21,7 +21,7 @@ export const audience = z.enum(['students', 'parents', 'both'], 'Choose students
 export type Audience = z.infer<typeof audience>;
 
 const contactFields = z.object({
-  studentIds,
+  studentIds: someStudents,
   channel: z.enum(['text', 'call']),
   audience,
   outcome: z.enum(['opened', 'sent']),

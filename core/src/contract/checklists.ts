@@ -1,11 +1,11 @@
 import { z } from 'zod';
-import { LIMITS } from './limits';
+import { inFigures, LIMITS } from './limits';
 import { defineRoutes, resource } from './route';
 import { batchReply, id, itemsOf, ownIdentity, requiredText, stamped, stored, text } from './values';
 
 export const MOST_ITEMS = 50;
 const TOO_MANY_ITEMS = `A checklist holds at most ${MOST_ITEMS} items`;
-const TOO_MANY_TICKS = `Send at most ${LIMITS.marksPerRequest.toLocaleString('en-US')} ticks at once`;
+const TOO_MANY_TICKS = `Send at most ${inFigures(LIMITS.marksPerRequest)} ticks at once`;
 
 const title = requiredText('Enter a title');
 const itemText = requiredText('Name the item');

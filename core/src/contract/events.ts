@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { LIMITS } from './limits';
+import { inFigures, LIMITS } from './limits';
 import { defineRoutes, resource } from './route';
 import {
   batchReply,
@@ -18,7 +18,7 @@ export const seriesFields = z.object({ name: requiredText('Enter a name') });
 export const series = seriesFields.extend(stored);
 export type Series = z.infer<typeof series>;
 
-const CHECK_GUESTS = `Enter a whole number from 0 to ${LIMITS.guests.toLocaleString('en-US')}`;
+const CHECK_GUESTS = `Enter a whole number from 0 to ${inFigures(LIMITS.guests)}`;
 
 export const eventFields = z.object({
   name: requiredText('Enter a name'),
@@ -101,10 +101,7 @@ export const eventRoutes = defineRoutes({
     body: z.object({
       marks: z
         .array(markChange)
-        .max(
-          LIMITS.marksPerRequest,
-          `Send at most ${LIMITS.marksPerRequest.toLocaleString('en-US')} marks at once`,
-        ),
+        .max(LIMITS.marksPerRequest, `Send at most ${inFigures(LIMITS.marksPerRequest)} marks at once`),
     }),
     reply: batchReply,
     onRepeat: 'sameReply',

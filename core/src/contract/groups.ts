@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { LIMITS } from './limits';
+import { inFigures, LIMITS } from './limits';
 import { defineRoutes, membership, resource } from './route';
-import { id, itemsOf, ownIdentity, requiredText, stamped, stored } from './values';
+import { id, itemsOf, ownIdentity, requiredText, stamped, stored, studentIds } from './values';
 
 export const RULE_FIELDS = [
   'attendedLastNWeeks',
@@ -37,13 +37,18 @@ const aboutRule =
 
 const scalar = z.union([z.string(), z.number(), z.boolean()]);
 export type Scalar = z.infer<typeof scalar>;
+const ruleValue = z.union([z.string().max(LIMITS.nameLength), z.number(), z.boolean()]);
+const CHOOSE_VALUE = aboutRule('choose a value');
+const TOO_MANY_VALUES = aboutRule(`choose at most ${inFigures(LIMITS.valuesPerRule)} values`);
 
 /** A rule's shape. It is strict, as a misspelt `weeks` would silently widen a group. `checkRules` judges its meaning. */
 export const rule = z.strictObject(
   {
     field: z.enum(RULE_FIELDS, { error: aboutRule('there is no such field') }),
     op: z.enum(RULE_OPS, { error: aboutRule('the operator must be eq, neq, gte, lte or in') }),
-    value: z.union([scalar, z.array(scalar)], { error: aboutRule('choose a value') }),
+    value: z.union([ruleValue, z.array(ruleValue).max(LIMITS.valuesPerRule, { error: TOO_MANY_VALUES })], {
+      error: CHOOSE_VALUE,
+    }),
     weeks: z.int({ error: aboutRule('weeks must be a whole number') }).nullish(),
     seriesId: z
       .guid({ error: aboutRule('that series was not found') })
@@ -132,7 +137,7 @@ export const groupRoutes = defineRoutes({
     record: group,
     create: groupFields
       .partial({ match: true, rules: true })
-      .extend({ memberIds: z.array(id).optional(), ...ownIdentity }),
+      .extend({ memberIds: studentIds.optional(), ...ownIdentity }),
     update: groupFields.partial().extend(stamped),
     write: 'manageGroups',
   }),

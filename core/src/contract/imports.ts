@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { IMPORT_KINDS, READINGS } from '../imports/fields';
 import { LIMITS } from './limits';
 import { defineRoutes } from './route';
-import { id, instant, itemsOf, plainDate, requiredText } from './values';
+import { atMost, id, instant, itemsOf, plainDate, requiredText } from './values';
 
 const kind = z.enum(IMPORT_KINDS, 'Choose roster or attendance');
 const reading = z.enum(READINGS, 'That is not a field that can be imported').nullable();
@@ -19,7 +19,11 @@ function jsonText<Schema extends z.ZodType>(schema: Schema): z.ZodType<z.output<
   }, schema);
 }
 
-const mapping = z.record(z.string(), reading, 'Send an object of headings and fields');
+const mapping = z.record(
+  z.string().max(LIMITS.longTextLength),
+  reading,
+  'Send an object of headings and fields',
+);
 export type Mapping = z.infer<typeof mapping>;
 
 const dateOrder = z.enum(['monthFirst', 'dayFirst'], 'Choose monthFirst or dayFirst');
@@ -91,7 +95,10 @@ const pastImport = z.object({ id, kind, createdAt: instant, staffId: id, created
 export type PastImport = z.infer<typeof pastImport>;
 
 const fileChoices = z.object({
-  sheet: z.string().optional(),
+  sheet: z
+    .string()
+    .max(...atMost(200))
+    .optional(),
   mapping: jsonText(mapping)
     .optional()
     .describe('Corrections, keyed by heading or by position: {"Pupil": "name", "#4": null}'),
@@ -127,7 +134,11 @@ export const importRoutes = defineRoutes({
     path: '/imports/roster',
     summary: 'Import students and parents from a CSV or .xlsx file',
     body: readChoices.extend({
-      split: jsonText(z.array(z.int(), 'Send a list of row numbers'))
+      split: jsonText(
+        z
+          .array(z.int(), 'Send a list of row numbers')
+          .max(LIMITS.studentsPerList, 'Send each row number once'),
+      )
         .optional()
         .describe('Rows that are someone new, although their name matches'),
       leaveOutByAge: z.stringbool().optional(),

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from './limits';
 import { defineRoutes, resource } from './route';
-import { id, ownIdentity, plainDate, requiredText, stamped, stored, text } from './values';
+import { id, ownIdentity, plainDate, requiredText, stamped, stored, studentIds, text } from './values';
 
 export const DEFAULT_WEEKS = 12;
 export const MOST_CELLS = 1_000_000;
@@ -71,7 +71,7 @@ export const reportRoutes = defineRoutes({
     method: 'POST',
     path: '/reports',
     summary: 'Report on any list of students, as rows or as CSV',
-    body: reportOptions.extend({ studentIds: z.array(id, 'List the students') }),
+    body: reportOptions.extend({ studentIds }),
     readOnly: true,
   },
   'reports.logExport': {

@@ -15,6 +15,7 @@ import {
   requiredText,
   stamped,
   stored,
+  studentIds,
   text,
   typedPhone,
 } from './values';
@@ -129,7 +130,7 @@ export const rosterRoutes = defineRoutes({
     record: parent,
     create: parentFields
       .partial()
-      .extend({ firstName, lastName, studentIds: z.array(id).optional(), ...ownIdentity }),
+      .extend({ firstName, lastName, studentIds: studentIds.optional(), ...ownIdentity }),
     update: parentFields.partial().extend(stamped),
     write: 'editStudents',
   }),

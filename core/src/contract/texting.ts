@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { audience } from './care';
 import { defineRoutes } from './route';
-import { id } from './values';
+import { id, studentIds } from './values';
 
 const reach = z.object({
   recipients: z.array(z.object({ phone: z.string(), studentIds: z.array(id) })),
@@ -28,7 +28,7 @@ export const textingRoutes = defineRoutes({
     access: 'sendTexts',
     readOnly: true,
     query: options,
-    body: z.object({ studentIds: z.array(id, 'List the students'), audience: audience.optional() }),
+    body: z.object({ studentIds, audience: audience.optional() }),
     reply: reach,
   },
 });

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { defineRoutes } from './route';
-import { gender, id, plainDate } from './values';
+import { anyDate, gender, id, plainDate } from './values';
 
 export const TREND_WEEKS = [4, 12, 52] as const;
 export const DIMENSIONS = ['grade', 'school', 'gender', 'series'] as const;
@@ -52,7 +52,7 @@ const average = z.number().nullable();
 const ratio = z.number().nullable().describe('Students for each staff member, to one decimal');
 const slice = z.object({ key: z.union([z.string(), z.int()]).nullable(), label: z.string() });
 export type Slice = z.infer<typeof slice>;
-export const dateRange = z.object({ from: plainDate, to: plainDate });
+export const dateRange = z.object({ from: anyDate, to: anyDate });
 
 const namedStudent = z.object({
   id,
@@ -65,7 +65,7 @@ const names = z.object({ items: z.array(namedStudent), unnamed: count.describe('
 export type Names = z.infer<typeof names>;
 
 const point = z.object({
-  weekStart: plainDate,
+  weekStart: anyDate,
   attendance: average,
   visits: count,
   events: count,
@@ -119,7 +119,7 @@ export type Trend = z.infer<typeof trend>;
 const countedEvent = z.object({
   id,
   name: z.string(),
-  date: plainDate,
+  date: anyDate,
   note: z.string().nullable(),
   students: count.describe('Guests included'),
   guests: count,
@@ -179,16 +179,16 @@ export type EventStats = z.infer<typeof eventStats>;
 
 const studentAttendance = z.object({
   recent: z
-    .array(z.object({ eventId: id, name: z.string(), date: plainDate, present: z.boolean() }))
+    .array(z.object({ eventId: id, name: z.string(), date: anyDate, present: z.boolean() }))
     .describe('The last 20 events with a roll since the student was first seen, newest first'),
   rate: average,
   weeks: z
-    .array(z.object({ weekStart: plainDate, events: count, visits: count }))
+    .array(z.object({ weekStart: anyDate, events: count, visits: count }))
     .describe(
       'The last 52 weeks, oldest first. `events` counts those with a roll since they were first seen',
     ),
-  firstSeenOn: plainDate,
-  lastAttendedOn: plainDate.nullable(),
+  firstSeenOn: anyDate,
+  lastAttendedOn: anyDate.nullable(),
 });
 export type StudentAttendance = z.infer<typeof studentAttendance>;
 

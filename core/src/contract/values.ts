@@ -2,22 +2,37 @@ import { z } from 'zod';
 import { type Day, parseDay } from '../calendar/days';
 import { FIRST_GRADE, LAST_GRADE } from '../people/grades';
 import { toE164 } from '../people/phones';
-import { LIMITS } from './limits';
+import { inFigures, LIMITS } from './limits';
 
 export const id = z.guid('That id is not valid').toLowerCase();
 
-const inOurEra = (value: string): boolean => value >= '1900' && value < '2200';
-export const plainDate = z.iso.date('Check the date').refine(inOurEra, 'Check the year');
+/** A list is measured before its items are read, so a bound also caps what a list of wrong values can cost. */
+export const studentIds = z
+  .array(id, 'List the students')
+  .max(LIMITS.studentsPerList, `List at most ${inFigures(LIMITS.studentsPerList)} students at once`);
+
+/** A date that the server works out, such as the same week a year before. It can lie outside the years that we take. */
+export const anyDate = z.iso.date('Check the date');
+export const plainDate = anyDate.refine((date) => date >= '1900' && date < '2200', 'Check the year');
+
+/** A day inside those years at each end, so that an instant's date is a `plainDate` in every zone. */
+const ERA = { from: Date.parse('1900-01-02'), to: Date.parse('2199-12-31') };
 export const instant = z.iso
   .datetime({ offset: true, error: 'Check the date and time' })
-  .refine(inOurEra, 'Check the year');
+  .refine((value) => Date.parse(value) >= ERA.from && Date.parse(value) < ERA.to, 'Check the year');
+
+/** The options of a text's `.max`. Its later checks are passed over, so that none works through a megabyte. */
+export const atMost = (max: number): [number, { error: string; abort: true }] => [
+  max,
+  { error: `Use at most ${inFigures(max)} characters`, abort: true },
+];
 
 /** Trimmed text. PostgreSQL cannot store NUL, and neither engine keeps half of a surrogate pair. */
 export function text(max: number, missing = 'Enter some text'): z.ZodString {
   return z
     .string(missing)
     .trim()
-    .max(max, `Use at most ${max.toLocaleString('en-US')} characters`)
+    .max(...atMost(max))
     .refine((value) => !/[\0\ud800-\udfff]/u.test(value), 'Remove the unreadable characters');
 }
 
@@ -29,11 +44,10 @@ export function requiredText(missing: string, max: number = LIMITS.nameLength): 
 export function blankable<Schema extends z.ZodType<string, string>>(
   schema: Schema,
 ): z.ZodType<string | null, string | null> {
-  return z
-    .string('Enter text, or leave it empty')
-    .transform((value) => value.trim() || null)
-    .pipe((schema as z.ZodType<string, string>).nullable())
-    .nullable();
+  return z.preprocess(
+    (value: string | null) => (typeof value === 'string' ? value.trim() || null : value),
+    (schema as z.ZodType<string, string>).nullable(),
+  );
 }
 
 export const firstName = requiredText('Enter a first name');
@@ -47,7 +61,7 @@ export const email = z
 
 const CHECK_PHONE = 'Check phone number';
 /** A phone as it was typed. Only `phoneIn` can judge it, since that takes the ministry's region. */
-export const typedPhone = blankable(z.string().max(60, CHECK_PHONE));
+export const typedPhone = blankable(z.string(CHECK_PHONE).max(60, CHECK_PHONE));
 
 export function phoneIn(region: string): z.ZodType<string | null, string | null> {
   return typedPhone.transform((value, context) => {
