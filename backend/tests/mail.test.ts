@@ -76,6 +76,19 @@ it('answers every request for a link alike, and mails links that last 15 minutes
   expect(await verify(inbox[1].token)).toBe(401);
 });
 
+it('answers a request for a link before it looks for the account, so the wait tells nothing', async () => {
+  const { staff } = await api.signUp();
+  const { lookups } = api.server;
+  const account = lookups.account.bind(lookups);
+  let release: () => void;
+  const held = new Promise<void>((resolve) => (release = resolve));
+  vi.spyOn(lookups, 'account').mockImplementation((email) => held.then(() => account(email)));
+  const stuck = new Promise((resolve) => setTimeout(resolve, 20_000, 'no answer').unref());
+  expect(await Promise.race([ask(staff.email), stuck])).toMatchObject({ status: 202 });
+  release();
+  await vi.waitFor(() => expect(inbox).toHaveLength(1), 20_000);
+});
+
 it('makes a link for the server’s command', async () => {
   await api.signUp({ email: 'pat@example.org' });
   expect(await verify((await linkForEmail(api.server, 'Pat@Example.org')).split('#')[1])).toBe(200);

@@ -1,5 +1,7 @@
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
+import { inFigures } from '@ymd/core/contract/limits';
+import { Refusal } from '@ymd/core/contract/refusal';
 import type { FastifyInstance } from 'fastify';
 import type { Settings } from '../settings';
 
@@ -22,5 +24,13 @@ export async function protect(app: FastifyInstance, settings: Settings): Promise
     },
     strictTransportSecurity: settings.publicUrl?.startsWith('https:') ? { includeSubDomains: false } : false,
   });
-  await app.register(rateLimit, { global: false });
+  await app.register(rateLimit, {
+    global: false,
+    errorResponseBuilder: (_request, { max }) =>
+      new Refusal(
+        429,
+        'too_many_requests',
+        `This address has made over ${inFigures(max)} such requests in a minute. Try again shortly`,
+      ),
+  });
 }

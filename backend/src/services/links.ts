@@ -1,4 +1,5 @@
-import { setImmediate } from 'node:timers/promises';
+import { randomInt } from 'node:crypto';
+import { setImmediate, setTimeout } from 'node:timers/promises';
 import { DAY_MS } from '@ymd/core/calendar/days';
 import type { Session, SignInLink, Staff } from '@ymd/core/contract/accounts';
 import { conflict, Refusal } from '@ymd/core/contract/refusal';
@@ -12,6 +13,7 @@ const FROM_ADMIN = { ms: 7 * DAY_MS, words: '7 days' };
 const SELF_SERVICE = { ms: 15 * 60_000, words: '15 minutes' };
 /** In one self-service link's lifetime, so that a stranger cannot flood an inbox. */
 const MOST_REQUESTS = 5;
+const LONGEST_PAUSE_MS = 2000;
 
 interface AdminCall {
   actor: Actor;
@@ -71,6 +73,8 @@ async function mailOwnLink(server: Server, email: string): Promise<void> {
   );
   const account = requests <= MOST_REQUESTS && (await server.lookups.account(email));
   if (!account) return;
+  // Made at once, the link would hold up the asker's next request, and so show that the account exists.
+  await setTimeout(randomInt(LONGEST_PAUSE_MS), undefined, { ref: false });
   const letter = await server.stores.write(account.ministryId, async (store) => {
     const staff = await store.staff.get(account.staffId);
     if (!staff.active) return undefined;

@@ -58,12 +58,19 @@ export async function proveIdentity(call: SignedIn, currentPassword: string | un
     throw invalid('That is not your current password', 'currentPassword');
 }
 
+/** The schema has refused the common guesses. This one differs for each person. */
+export function hashNewPassword(password: string, email: string): Promise<string> {
+  if (password.trim().toLowerCase() === email)
+    throw invalid('Do not use your email address as your password', 'password');
+  return hash(password);
+}
+
 /** The slow half of setting a password. Gives the hash to store. */
 export async function acceptPassword(call: SignedIn, body: Body<'auth.setPassword'>): Promise<string> {
   await proveIdentity(call, body.currentPassword);
   // Someone who was locked out, and came in by a link, can use the new password at once.
   await call.server.lookups.clearAttempts(hashToken(call.actor.email));
-  return hash(body.password);
+  return hashNewPassword(body.password, call.actor.email);
 }
 
 export async function storePassword(

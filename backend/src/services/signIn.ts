@@ -1,17 +1,16 @@
-import { hash } from '@node-rs/argon2';
 import { PERMISSIONS } from '@ymd/core/contract/access';
 import type { Session } from '@ymd/core/contract/accounts';
 import { Refusal } from '@ymd/core/contract/refusal';
 import { signupClosed } from '../db/stores';
 import type { Body, Server } from './context';
-import { tryPassword } from './passwords';
+import { hashNewPassword, tryPassword } from './passwords';
 import { startSession } from './sessions';
 import { addStaff } from './staff';
 
 export async function signUp(server: Server, body: Body<'auth.signup'>): Promise<Session> {
   const { signup } = server.settings;
   if (signup === 'closed') throw signupClosed();
-  const passwordHash = await hash(body.password);
+  const passwordHash = await hashNewPassword(body.password, body.email);
   const ministry = { name: body.ministryName, timeZone: body.timeZone, region: body.region ?? 'US' };
   return server.stores.found(ministry, signup === 'first', async (store) => {
     const permissions = Object.fromEntries(PERMISSIONS.map((name) => [name, true]));

@@ -9,7 +9,8 @@ import type { Actor, Body } from './context';
 import { localised } from './people';
 
 /** Moments and contacts name their author, so a deleted account leaves a blank row, marked by an address that cannot exist. */
-const deletedEmail = (id: string): string => `${id}@deleted.invalid`;
+const DELETED = '@deleted.invalid';
+const deletedEmail = (id: string): string => id + DELETED;
 const isDeleted = ({ id, email }: Staff): boolean => email === deletedEmail(id);
 
 const isActiveAdmin = ({ role, active }: Staff): boolean => active && role === 'admin';
@@ -19,6 +20,11 @@ export const accessOf = ({ role, permissions }: Staff): Record<string, boolean> 
   admin: role === 'admin',
   ...permissions,
 });
+
+/** With such an address an admin could keep an account that no other admin sees, or can switch off. */
+function refuseDeletedEmail(email: string | undefined): void {
+  if (email?.endsWith(DELETED)) throw invalid('Check email address', 'email');
+}
 
 function refuseTakenEmail(error: unknown): never {
   throw isDuplicate(error)
@@ -52,6 +58,7 @@ export async function addStaff(
   person: Body<'auth.invite'>,
   passwordHash: string | null,
 ): Promise<Staff> {
+  refuseDeletedEmail(person.email);
   const { firstName, lastName, email, phone = null, role = 'staff' } = localised(store, person);
   const permissions = Object.fromEntries(
     PERMISSIONS.map((name) => [name, person.permissions?.[name] ?? false]),
@@ -70,6 +77,7 @@ export async function updateStaff(
   body: Body<'staff.update'>,
 ): Promise<Staff> {
   const before = await getStaff(store, id);
+  refuseDeletedEmail(body.email);
   const permissions = body.permissions && { ...before.permissions, ...body.permissions };
   const after = await store.staff
     .update(id, { ...localised(store, body), permissions }, (merged) => keepAnAdmin(store, merged, before))
