@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { PERMISSIONS } from '@ymd/core/contract/access';
+import { strFromU8, unzipSync } from 'fflate';
 import sharp from 'sharp';
-import type { Client, Member } from '../testing/client';
+import type { Client, Member, Response } from '../testing/client';
 import type { TestServer } from '../testing/server';
 import type { Sample } from './accessTable';
 import { addEvent, addStudent, mark } from './support';
@@ -15,15 +16,31 @@ export const placeholders = (part: unknown) => [
   ...new Set(Array.from(JSON.stringify(part ?? {}).matchAll(PLACEHOLDER), (match) => match[1])),
 ];
 
+/** All that a reply shows, with a zip's files opened. */
+export const textOf = ({ headers, bytes }: Response<unknown>) =>
+  JSON.stringify(headers) +
+  (headers['content-type'] === 'application/zip'
+    ? Object.values(unzipSync(bytes))
+        .map((file) => strFromU8(file))
+        .join()
+    : bytes.toString());
+
 export type Ministry = Awaited<ReturnType<typeof plantMinistry>>;
 
-/** A ministry whose records are made when a request first names them. Each carries `word` in its text. */
-export async function plantMinistry(api: TestServer, word: string) {
+/**
+ * A ministry whose records are made when a request first names them. Each carries `word` in its text.
+ * With `twin`, those that can carry their own id get the id of its record of the same kind.
+ */
+export async function plantMinistry(
+  api: TestServer,
+  word: string,
+  twin?: { idOf(kind: string): Promise<string> },
+) {
   const admin = await api.signUp({ lastName: word });
   const volunteer = await admin.invite({ lastName: word });
-  const made = new Map<string, Promise<string>>();
+  const made = new Map([['volunteer', Promise.resolve(volunteer.staff.id)]]);
   const idOf = (kind: string): Promise<string> => {
-    if (!made.has(kind)) made.set(kind, Promise.resolve(makers[kind]()));
+    if (!made.has(kind)) made.set(kind, Promise.resolve(twin?.idOf(kind)).then(makers[kind]));
     return made.get(kind);
   };
 
@@ -43,18 +60,21 @@ export async function plantMinistry(api: TestServer, word: string) {
       if (status >= 300) throw new Error(`${route} answered ${status}: ${JSON.stringify(body)}`);
       return pick(body);
     };
-  const add = (things: string, body: object, who = admin) => make(who, `${things}.create`, { body });
+  const add =
+    (things: string, body: object, who = admin) =>
+    (id?: string) =>
+      make(who, `${things}.create`, { body: { ...body, id } })();
   const studentIds = ['$student'];
   const name = word;
 
-  const makers: Record<string, () => string | Promise<string>> = {
+  const makers: Record<string, (id?: string) => string | Promise<string>> = {
     admin: () => admin.staff.id,
-    volunteer: () => volunteer.staff.id,
+    volunteer: async () => (await admin.invite()).staff.id,
     adminEmail: () => admin.staff.email,
     newEmail: () => `${randomUUID()}@example.org`,
     refreshToken: () => admin.session.refreshToken,
     linkToken: make(admin, 'staff.link', { params: { id: '$volunteer' } }, (reply) => reply.token),
-    student: async () => (await addStudent(admin, { lastName: word, notes: word, grade: 8 })).id,
+    student: async (id) => (await addStudent(admin, { id, lastName: word, notes: word, grade: 8 })).id,
     duplicate: add('students', { firstName: 'Sammy', lastName: word }),
     photo: make(
       admin,
@@ -68,8 +88,8 @@ export async function plantMinistry(api: TestServer, word: string) {
     adminConnection: add('connections', { studentId: '$student' }),
     promotion: add('promotions', {}),
     series: add('series', { name }),
-    event: async () => {
-      const event = await addEvent(admin, '2026-10-07', { name, seriesId: await idOf('series') });
+    event: async (id) => {
+      const event = await addEvent(admin, '2026-10-07', { id, name, seriesId: await idOf('series') });
       await mark(admin, event, [{ id: await idOf('student') }]);
       return event.id;
     },
@@ -97,6 +117,9 @@ export async function plantMinistry(api: TestServer, word: string) {
     volunteer,
     idOf,
     send,
+    /** From now on a placeholder stands for this record or, without an id, for a new one. */
+    replace: (kind: string, id?: string) =>
+      void (id ? made.set(kind, Promise.resolve(id)) : made.delete(kind)),
     async fill() {
       for (const kind of Object.keys(makers)) await idOf(kind);
     },

@@ -212,3 +212,9 @@ export const VARIANTS: [what: string, route: string, ...Row][] = [
   ['for another', 'staffStudents.add', 'editStudents', withStudent('$admin')],
   ['for another', 'staffStudents.remove', 'editStudents', withStudent('$admin')],
 ];
+
+export const cases = [
+  ...Object.entries(ACCESS).map(([route, row]) => [route, route, ...row]),
+  ...VARIANTS.map(([what, route, ...row]) => [`${route}, ${what}`, route, ...row]),
+].map(([title, route, need, sample]: [string, string, ...Row]) => ({ title, route, need, sample }));
+export const guarded = cases.filter(({ need }) => need !== 'nothing');
