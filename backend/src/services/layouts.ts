@@ -8,7 +8,10 @@ export async function createLayout(store: Store, body: Body<'layouts.create'>): 
   return store.layouts.create(body);
 }
 
+/** A layout may keep a field whose checklist item was removed since, or it could not be saved as it was read. */
 export async function updateLayout(store: Store, id: string, body: Body<'layouts.update'>): Promise<Layout> {
-  checkFields(body.fields ?? [], (await store.snapshot()).checklists);
+  const { fields: held } = await store.layouts.get(id);
+  const added = (body.fields ?? []).filter((field) => !held.includes(field));
+  checkFields(added, (await store.snapshot()).checklists);
   return store.layouts.update(id, body);
 }
