@@ -2,6 +2,7 @@ import Sqlite from 'better-sqlite3';
 import { type DatabaseConnection, Kysely, SqliteDialect, SqliteDriver, type SqliteStatement } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Database, Queries } from './database';
+import { groupCommit } from './groupCommit';
 import { prepare } from './statements';
 
 export const IN_MEMORY = ':memory:';
@@ -18,7 +19,6 @@ function connect(
   connection.pragma('foreign_keys = ON');
   // An erased student must not linger in the file's free pages.
   connection.pragma('secure_delete = ON');
-  connection.pragma('wal_autocheckpoint = 10000');
   // The default is 16 MB for each connection. What readers need most is in the mirror, and the system caches the rest.
   if (begin === 'begin') connection.pragma('cache_size = -2000');
 
@@ -62,7 +62,7 @@ export function openSqlite(file: string): Database {
     engine: 'sqlite',
     reader: reader.queries,
     read: (work) => loader.queries.transaction().execute(work),
-    write: (work) => writer.queries.transaction().execute(work),
+    write: groupCommit(writer.queries),
     close: async () => {
       for (const connection of new Set([reader, loader, writer])) await connection.close();
     },

@@ -1,3 +1,4 @@
+import { getHeapStatistics } from 'node:v8';
 import type { Snapshot } from '@ymd/core/attendance/snapshot';
 import type { Ministry } from '@ymd/core/contract/accounts';
 import { notFound, Refusal } from '@ymd/core/contract/refusal';
@@ -9,8 +10,8 @@ import { advance, type Mirror } from './mirror';
 import { Scope } from './scope';
 import { createStore, type Store } from './store';
 
-/** Roughly how much memory the mirrors of recently used ministries may take. */
-const MIRROR_BYTES = 256 * 1024 * 1024;
+/** Roughly how much the mirrors of recently used ministries may take. Node sizes its heap to the machine. */
+const MIRROR_BYTES = Math.floor(getHeapStatistics().heap_size_limit / 4);
 
 function sizeOf({ tables, snapshot }: Mirror): number {
   const rows = Object.values(tables).reduce((sum, table) => sum + table.size, 1);
