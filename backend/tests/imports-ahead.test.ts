@@ -1,10 +1,11 @@
 import { afterEach, expect, test, vi } from 'vitest';
+import { HeldBackEvents } from '../src/db/heldBack';
 import { Lookups } from '../src/db/lookups';
 import { RecordTable } from '../src/db/records';
 import { Stores } from '../src/db/stores';
 import { prepareHistory } from '../src/services/imports/imports';
 import type { Member } from '../testing/client';
-import { everything, importHistory, lines } from './importSupport';
+import { everything, importHistory, lines, undo } from './importSupport';
 import { addEvent, addStudent, mark, useServer } from './support';
 
 const api = useServer();
@@ -114,5 +115,29 @@ test('the next import clears what a failed one wrote ahead', async () => {
   await expect(importHistory(admin, HISTORY)).rejects.toThrow(/answered 500/);
   expect(await storedMarks(admin)).toHaveLength(5);
   await importHistory(admin, lines('Date,Headcount', '2026-08-05,12'));
+  expect(await storedMarks(admin)).toEqual([]);
+});
+
+test('an undone import’s events are gone at once, even if deleting their marks fails', async () => {
+  const { admin, jo } = await established();
+  const before = await everything(admin);
+  const done = await importHistory(admin, HISTORY);
+  const event = (await admin.call('events.list')).items.find(({ name }) => name === 'Midweek')!;
+  vi.spyOn(HeldBackEvents.prototype, 'discard').mockRejectedValueOnce(new Error('power cut'));
+  expect((await undo(admin, done)).status).toBe(204);
+
+  expect(await storedMarks(admin)).toHaveLength(5);
+  expect(await everything(admin)).toEqual(before);
+  expect((await (await freshStore(admin)).snapshot()).gatherings).toHaveLength(1);
+  const params = { id: event.id };
+  await expect(mark(admin, event, [jo])).rejects.toThrow(/answered 410/);
+  for (const reply of [
+    await admin.send('events.get', { params }),
+    await admin.send('attendance.list', { params }),
+    await admin.send('events.update', { params, body: { name: 'Back again' } }),
+  ])
+    expect(reply.status).toBe(410);
+
+  await undo(admin, await importHistory(admin, HISTORY));
   expect(await storedMarks(admin)).toEqual([]);
 });

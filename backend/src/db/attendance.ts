@@ -124,8 +124,12 @@ export class AttendanceTable {
   /** Stores students' marks as they are, whatever is held. */
   async rewrite(marks: readonly StoredMark[]): Promise<void> {
     await this.marks.put(marks);
-    for (const mark of marks)
-      await amendRoll(this.scope, mark.eventId, new Map([[mark.seat as number, entryOf(mark)]]), 0);
+    const byEvent = new Map<string, Map<number, RollEntry | null>>();
+    for (const mark of marks) {
+      const entries = byEvent.get(mark.eventId) ?? new Map();
+      byEvent.set(mark.eventId, entries.set(mark.seat, entryOf(mark)));
+    }
+    for (const [eventId, entries] of byEvent) await amendRoll(this.scope, eventId, entries, 0);
   }
 
   /** Gives one student's marks to another. Present beats absent, and a blank grade or school is filled. */

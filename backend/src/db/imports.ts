@@ -8,7 +8,7 @@ import { HeldBackEvents, unseen } from './heldBack';
 import { KINDS } from './kinds';
 import type { Stamps } from './merge';
 import { amendRoll } from './rolls';
-import { rowsAmong, type Scope } from './scope';
+import { rowsAmong, type Scope, UNSEEN } from './scope';
 
 // prettier-ignore
 const MARK_COLUMNS = [
@@ -40,12 +40,18 @@ export class BulkTables {
 
   /** When each field of these records was last edited. One that was never edited is absent, as is a deleted record. */
   async editsOf(kind: keyof typeof KINDS, ids: readonly string[]): Promise<Map<string, Stamps>> {
-    const rows = await rowsAmong(this.scope.select(KINDS[kind].table).select(['id', 'stamps']), 'id', ids);
+    const rows = await rowsAmong(
+      this.scope.select(KINDS[kind].table).select(['id', 'rev', 'stamps']),
+      'id',
+      ids,
+    );
     return new Map(
-      rows.map((row) => {
-        const { '*': made, ...edited } = JSON.parse(row.stamps as string) as Stamps;
-        return [row.id as string, edited];
-      }),
+      rows
+        .filter((row) => row.rev !== UNSEEN)
+        .map((row) => {
+          const { '*': made, ...edited } = JSON.parse(row.stamps as string) as Stamps;
+          return [row.id as string, edited];
+        }),
     );
   }
 

@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import { chunks, type Row } from './database';
 import type { Fields, Kind, Stored } from './kinds';
 import { mergeFields, stampOf } from './merge';
-import { rowsAmong, type Scope } from './scope';
+import { rowsAmong, type Scope, UNSEEN } from './scope';
 
 export type NewRecord<Item> = Fields<Item> & Partial<Pick<Stored, 'id' | 'createdAt' | 'updatedAt'>>;
 /** Without `updatedAt` a change is made now, and wins. */
@@ -54,7 +54,7 @@ export class RecordTable<Item extends Stored> {
     const wanted = [...new Set(ids)];
     const found = new Map<string, Item | null>();
     for (const row of await rowsAmong(this.scope.select(this.kind.table).selectAll(), 'id', wanted)) {
-      found.set(row.id as string, this.kind.codec.fromRow(row));
+      if (row.rev !== UNSEEN) found.set(row.id as string, this.kind.codec.fromRow(row));
     }
     for (const { id, merged_into } of await this.tombstones(wanted.filter((id) => !found.has(id)))) {
       found.set(
@@ -169,6 +169,12 @@ export class RecordTable<Item extends Stored> {
           .where('merged_into', 'in', chunk)
           .execute();
     }
+    await this.bury(ids, mergedInto);
+  }
+
+  /** Leaves the tombstones of records that are gone. */
+  async bury(ids: readonly string[], mergedInto: string | null = null): Promise<void> {
+    const { scope, kind } = this;
     const tombstones = ids.map((id) => ({
       kind: kind.table,
       id,
@@ -179,8 +185,9 @@ export class RecordTable<Item extends Stored> {
   }
 
   private async row(id: string): Promise<Row | undefined> {
-    return (await this.scope.select(this.kind.table).selectAll().where('id', '=', id).executeTakeFirst()) as
-      Row | undefined;
+    const query = this.scope.select(this.kind.table).selectAll().where('id', '=', id);
+    const row = (await query.executeTakeFirst()) as Row | undefined;
+    return row?.rev === UNSEEN ? undefined : row;
   }
 
   private tombstones(ids: readonly string[]): Promise<Row[]> {

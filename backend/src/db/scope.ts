@@ -3,6 +3,9 @@ import { chunks, type Queries, type Row } from './database';
 
 /* eslint-disable @typescript-eslint/no-explicit-any -- as for Queries */
 
+/** The revision of a row that no read may see. Only imports write such rows: see `heldBack.ts`. */
+export const UNSEEN = 0;
+
 /** Queries bound to one ministry. Every table class goes through this, so none can forget the filter. */
 export class Scope {
   constructor(

@@ -17,10 +17,7 @@ export const importHandlers: Handlers<typeof importRoutes> = {
   'imports.list': async ({ store }) => (await imports()).listImports(store),
   'imports.get': async ({ store, params }) => (await imports()).getImport(store, params.id),
   'imports.remove': {
-    prepare: async () => {
-      const { undoImport } = await undo();
-      return ({ actor, store, params }) => undoImport(actor, store, params.id);
-    },
+    prepare: async ({ server, store, params }) => (await undo()).prepareUndo(server, store, params.id),
   },
   'ministry.export': async ({ server, actor, store }) =>
     (await fullExport()).exportMinistry(server, actor, store),

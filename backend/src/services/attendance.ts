@@ -2,7 +2,7 @@ import { schoolYearStart } from '@ymd/core/calendar/days';
 import { dayOf, instantAt } from '@ymd/core/calendar/zones';
 import type { Mark, MarkChange } from '@ymd/core/contract/events';
 import { gradeAtTheTime } from '@ymd/core/people/grades';
-import type { MarkFields } from '../db/attendance';
+import type { MarkFields, StoredMark } from '../db/attendance';
 import type { EventRecord, StudentRecord } from '../db/kinds';
 import type { ElementChange } from '../db/sets';
 import type { Store } from '../db/store';
@@ -20,7 +20,7 @@ export async function listMarks(store: Store, eventId: string): Promise<{ items:
 }
 
 /** Makes the fields of a student's mark at an event, with the grade and school of its time. */
-export function studentMarker(
+function studentMarker(
   actor: Actor,
   store: Store,
   event: EventRecord,
@@ -80,14 +80,14 @@ export async function markAttendance(
 }
 
 /** A new grade or school corrects the last 14 days' marks and fills the blanks of this school year. Other marks keep theirs. */
-export async function correctRecentMarks(
+export async function correctedMarks(
   store: Store,
   before: StudentRecord,
   after: StudentRecord,
-): Promise<void> {
+): Promise<StoredMark[]> {
   const newGrade = after.grade !== before.grade;
   const newSchool = after.schoolId !== before.schoolId;
-  if (!newGrade && !newSchool) return;
+  if (!newGrade && !newSchool) return [];
   const { timeZone } = store.ministry;
   const recent = store.today - CORRECTION_DAYS;
   const schoolSeat = after.schoolId === null ? null : (await store.schools.get(after.schoolId)).seat;
@@ -95,7 +95,7 @@ export async function correctRecentMarks(
     after.id,
     instantAt(Math.min(recent, schoolYearStart(store.today)), '00:00', timeZone),
   );
-  const corrected = marks.flatMap(({ mark, startAt }) => {
+  return marks.flatMap(({ mark, startAt }) => {
     const day = dayOf(startAt, timeZone);
     const fixed = {
       ...mark,
@@ -107,5 +107,12 @@ export async function correctRecentMarks(
     };
     return fixed.grade === mark.grade && fixed.schoolSeat === mark.schoolSeat ? [] : fixed;
   });
-  await store.attendance.rewrite(corrected);
+}
+
+export async function correctRecentMarks(
+  store: Store,
+  before: StudentRecord,
+  after: StudentRecord,
+): Promise<void> {
+  await store.attendance.rewrite(await correctedMarks(store, before, after));
 }

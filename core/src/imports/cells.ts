@@ -1,3 +1,4 @@
+import { LIMITS } from '../contract/limits';
 import type { Gender } from '../contract/values';
 import { foldName } from '../people/names';
 import { toE164 } from '../people/phones';
@@ -7,13 +8,18 @@ import { removeGuard } from '../reports/csv';
 // eslint-disable-next-line no-control-regex
 const INVISIBLE = /\x1b\[[\d;]*m|[\0-\x08\x0b-\x1f\x7f\u200b\u200e\u200f\u202a-\u202e\ufeff\ud800-\udfff]/gu;
 
+/** Cells are cut to these, so that no pattern meets a huge one. What is left is still too long to be taken as a value. */
+const LONGEST_CELL = 3 * LIMITS.longTextLength;
+const LONGEST_LINE = 3 * LIMITS.nameLength;
+
 /** A cell as its author meant it. Line breaks stay, for notes. */
 export function tidyCell(cell: string): string {
-  return removeGuard(cell.replace(INVISIBLE, '').trim()).normalize('NFC').trim();
+  return removeGuard(cell.replace(INVISIBLE, '').trim().slice(0, LONGEST_CELL)).normalize('NFC').trim();
 }
 
+/** A heading, or any cell but a note. */
 export function oneLine(cell: string): string {
-  return cell && cell.replace(/\s+/g, ' ');
+  return cell && cell.replace(/\s+/g, ' ').slice(0, LONGEST_LINE);
 }
 
 /** A word or a name, such as a school's, however it was typed. */

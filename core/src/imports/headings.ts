@@ -1,4 +1,5 @@
 import { foldName } from '../people/names';
+import { oneLine } from './cells';
 import { looksLikeDate } from './dates';
 import {
   DATE_COLUMN,
@@ -131,11 +132,9 @@ const BESIDE: { heading: string; beside: Field; means: Field }[] = [
   { heading: 'attendance', beside: 'firstName', means: 'present' },
 ];
 
-const LONGEST_HEADING = 300;
-
 /** How each column of a row of headings is read. No field is given to two columns. */
 export function readHeadings(kind: ImportKind, cells: readonly string[]): (Reading | null)[] {
-  const headings = cells.map((cell) => cell.slice(0, LONGEST_HEADING));
+  const headings = cells.map(oneLine);
   const found = headings.map(headingMatcher(kind));
   const names = new Set(found.map((match) => match?.name));
   const best = new Map<Field, { at: number; rank: number }>();

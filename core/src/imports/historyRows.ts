@@ -7,7 +7,8 @@ import { DateColumn, type DateReading, type When } from './dateColumn';
 import { readTime, splitDateHeading } from './dates';
 import { DATE_COLUMN } from './fields';
 import { type Attendee, FileEvents, type FileEvent, Attendees } from './historyFile';
-import { Findings, quote, RowReader, type Setting } from './rowReader';
+import { Findings } from './findings';
+import { quote, RowReader, type Setting } from './rowReader';
 import type { Table } from './table';
 
 export interface HistoryFile {

@@ -5,4 +5,6 @@ export const IMPORT_LIMITS = {
   people: 20_000,
   events: 20_000,
   marks: 2_000_000,
+  /** Of the problems, and of the rows passed over. */
+  listed: 20_000,
 } as const;

@@ -5,7 +5,7 @@ import { append, type Candidate, pairUp } from './pairing';
 import { fullName, indexByName, nameKey, nameKeys } from './personNames';
 import { blanksFilled, hasSourceId, type ImportPlan, type PlanContext } from './plan';
 import type { StudentRow } from './rosterRows';
-import type { Findings } from './rowReader';
+import type { Findings } from './findings';
 
 /** Each namesake is compared with each other, so a column of one repeated name must stop somewhere. */
 export const MOST_NAMESAKES = 50;

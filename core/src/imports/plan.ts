@@ -3,7 +3,8 @@ import type { MinistryEvent } from '../contract/events';
 import type { ImportReview } from '../contract/imports';
 import type { Parent, Student } from '../contract/roster';
 import { keyword } from './cells';
-import type { Findings, Setting } from './rowReader';
+import type { Findings } from './findings';
+import type { Setting } from './rowReader';
 
 type Fresh<Item> = Omit<Item, 'ministryId' | 'createdAt' | 'updatedAt'>;
 export type NewStudent = Fresh<Student> & { createdAt?: string };
@@ -128,8 +129,6 @@ export function reviewOf(plan: ImportPlan, findings: Findings): ImportReview {
     added: byRow(plan.added),
     nameMatches: byRow(plan.nameMatches),
     outOfAge: byRow(plan.outOfAge),
-    problems: byRow(findings.problems),
-    passedOver: byRow(findings.passedOver),
-    notes: [...findings.notes],
+    ...findings.review(),
   };
 }

@@ -20,7 +20,8 @@ import {
 import { DateColumn } from './dateColumn';
 import { type Member, parentsByHousehold } from './households';
 import { contactDetails, type ParentRow, parentsOnRow } from './parentRows';
-import { Findings, quote, RowReader, type Setting } from './rowReader';
+import { Findings } from './findings';
+import { quote, RowReader, type Setting } from './rowReader';
 import type { Table } from './table';
 
 /** A student as a file has them. Null is blank. */

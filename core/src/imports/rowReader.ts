@@ -1,11 +1,12 @@
 import { type Day, isoDay } from '../calendar/days';
-import type { DateOrder, Problem } from '../contract/imports';
+import type { DateOrder } from '../contract/imports';
 import { LIMITS } from '../contract/limits';
 import { id } from '../contract/values';
 import { foldName, type Named } from '../people/names';
 import { isFormulaError, oneLine, saysNothing } from './cells';
 import type { DateColumn } from './dateColumn';
 import type { Field } from './fields';
+import type { Findings } from './findings';
 import { fullName, splitName } from './personNames';
 import type { Row, Table } from './table';
 
@@ -17,26 +18,6 @@ export interface Setting {
   dateOrder?: DateOrder;
   /** Awaited between rows, so that a server can answer other requests. */
   pause: () => Promise<void> | void;
-}
-
-/** Everything that did not go in as written. */
-export class Findings {
-  constructor(
-    /** Rows and cells that someone should look at. */
-    readonly problems: Problem[] = [],
-    /** Rows that are not imported by design, such as totals. */
-    readonly passedOver: Problem[] = [],
-    /** About the file as a whole. */
-    readonly notes = new Set<string>(),
-  ) {}
-
-  copy(): Findings {
-    return new Findings([...this.problems], [...this.passedOver], new Set(this.notes));
-  }
-
-  leaveOut(row: number, reason: string, column?: string): void {
-    this.problems.push({ row, column, message: `Left out: ${reason}`, leftOut: true });
-  }
 }
 
 const QUOTE_LENGTH = 60;

@@ -37,7 +37,7 @@ export function findHeadings(kind: ImportKind, { rows }: Sheet): { at: number; k
     const under = rows[at + 1]?.cells;
     const dates = countFilled(
       readings.map(
-        (reading, place) => reading === DATE_COLUMN && under && !looksLikeDate(under[place] ?? ''),
+        (reading, place) => reading === DATE_COLUMN && under && !looksLikeDate(oneLine(under[place] ?? '')),
       ),
     );
     const known = fields + (fields > 0 || dates > 1 ? dates : 0);

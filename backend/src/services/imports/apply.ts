@@ -1,15 +1,16 @@
 import type { NewMarks } from '@ymd/core/imports/newMarks';
 import type { ImportPlan } from '@ymd/core/imports/plan';
 import { byId } from '@ymd/core/memo';
+import type { StoredMark } from '../../db/attendance';
 import { chunks } from '../../db/database';
 import type { StudentRecord } from '../../db/kinds';
 import type { Store } from '../../db/store';
 import { takeTurns } from '../../turns';
-import { correctRecentMarks } from '../attendance';
+import { correctedMarks } from '../attendance';
 import type { Actor } from '../context';
 import { ADDED_KINDS, type FilledKind, type Trace } from './trace';
 
-const RECORDS_AT_ONCE = 50;
+const RECORDS_AT_ONCE = 25;
 
 async function inTurns<Item>(
   items: readonly Item[],
@@ -20,6 +21,19 @@ async function inTurns<Item>(
     await write(chunk);
     await pause();
   }
+}
+
+/** Rewrites many students' marks, some students at a time: one at a time would rewrite each roll once for each. */
+export function rewriteMarks<Student>(
+  store: Store,
+  students: readonly Student[],
+  marksOf: (student: Student) => Promise<StoredMark[]>,
+): Promise<void> {
+  return inTurns(students, async (some) => {
+    const marks: StoredMark[] = [];
+    for (const student of some) marks.push(...(await marksOf(student)));
+    await store.attendance.rewrite(marks);
+  });
 }
 
 async function fill(store: Store, plan: ImportPlan, kind: FilledKind): Promise<Trace['filled'][FilledKind]> {
@@ -64,11 +78,10 @@ export async function applyPlan(
     parents: await fill(store, plan, 'parents'),
     events: await fill(store, plan, 'events'),
   };
-  for (const [id, values] of plan.fills.students) {
+  await rewriteMarks(store, [...plan.fills.students], ([id, values]) => {
     const student = before.get(id) as StudentRecord;
-    await correctRecentMarks(store, student, { ...student, ...values });
-    await pause();
-  }
+    return correctedMarks(store, student, { ...student, ...values });
+  });
 
   const seats: Trace['marks'] = {};
   for (const [eventId, roll] of marks.rolls) {

@@ -4,12 +4,13 @@ import type { ImportResult, ImportReview, OrderRead } from '@ymd/core/contract/i
 import type { ImportKind } from '@ymd/core/imports/fields';
 import type { HistoryContext } from '@ymd/core/imports/historyPlan';
 import { type NewMarks, newMarks } from '@ymd/core/imports/newMarks';
-import { type ImportPlan, type NewEvent, reviewOf } from '@ymd/core/imports/plan';
-import type { Findings } from '@ymd/core/imports/rowReader';
+import { type ImportPlan, reviewOf } from '@ymd/core/imports/plan';
+import type { Findings } from '@ymd/core/imports/findings';
 import type { Store } from '../../db/store';
 import { takeTurns } from '../../turns';
 import type { Actor, Server } from '../context';
 import { applyPlan } from './apply';
+import { discardHeldBack, writeAhead } from './shortWrites';
 import { type Summary, traceOf } from './trace';
 
 /** A file that has been read, and can be planned against the ministry as often as need be. */
@@ -37,9 +38,6 @@ interface Draft {
   review: ImportReview;
 }
 
-/** About as long as another write should have to wait. One event is never split. */
-const MARKS_A_WRITE = 1000;
-
 /** `ids` are given out in order and added to, so that a second draft of an unchanged ministry equals the first. */
 async function draftOf(store: Store, file: ReadFile, ids: string[]): Promise<Draft> {
   let used = 0;
@@ -61,39 +59,6 @@ async function draftOf(store: Store, file: ReadFile, ids: string[]): Promise<Dra
   return { plan, marks: await newMarks(plan, context), review: reviewOf(plan, findings) };
 }
 
-function* batches(events: readonly NewEvent[], { rolls }: NewMarks): Generator<NewEvent[]> {
-  let batch: NewEvent[] = [];
-  let size = 0;
-  for (const event of events) {
-    const roll = rolls.get(event.id);
-    if (roll) batch.push(event);
-    size += roll?.seats.length ?? 0;
-    if (size < MARKS_A_WRITE) continue;
-    yield batch;
-    [batch, size] = [[], 0];
-  }
-  if (batch.length > 0) yield batch;
-}
-
-/**
- * Writes the new events and their marks unseen, in transactions short enough to let other writes through.
- * First it clears what a failed import left. Gives how many writes it made.
- */
-async function writeAhead({ server, actor, store }: Asking, { plan, marks }: Draft): Promise<number> {
-  const pause = takeTurns();
-  const steps = [
-    ...(await store.bulk.heldBack.ids()).map((id) => (writing: Store) => writing.bulk.heldBack.discard(id)),
-    ...[...batches(plan.events, marks)].map((events) => async (writing: Store) => {
-      for (const event of events) await writing.bulk.holdBack(event, marks, actor.id);
-    }),
-  ];
-  for (const step of steps) {
-    await server.stores.write(actor.ministryId, step);
-    await pause();
-  }
-  return steps.length;
-}
-
 /** The events written ahead that are just what the final draft wants. The others are discarded. */
 async function keepWhatHolds({ bulk }: Store, early: Draft, { plan, marks }: Draft): Promise<Set<string>> {
   const sameSeats = early.marks.studentIds.every((id, seat) => id === (marks.studentIds[seat] ?? id));
@@ -107,13 +72,17 @@ async function keepWhatHolds({ bulk }: Store, early: Draft, { plan, marks }: Dra
 }
 
 /** Does all that can be done before the import's own transaction. A dry run plans alike, and writes nothing. */
-export async function prepareImport(asking: Asking, file: ReadFile): Promise<Finish> {
-  const { actor, store: reading, query } = asking;
+export async function prepareImport(
+  { server, actor, store: reading, query }: Asking,
+  file: ReadFile,
+): Promise<Finish> {
   const { kind, columns, dateOrder } = file;
   const ids: string[] = [];
   const early = await draftOf(reading, file, ids);
   if (query.dryRun) return async () => ({ id: null, ...early.review, columns, dateOrder });
-  const undisturbed = reading.bulk.revision + (await writeAhead(asking, early)) + 1;
+  // What a failed import left goes first.
+  const writes = (await discardHeldBack(server, reading)) + (await writeAhead(server, actor, early));
+  const undisturbed = reading.bulk.revision + writes + 1;
 
   return async ({ store }) => {
     const draft = store.bulk.revision === undisturbed ? early : await draftOf(store, file, ids);

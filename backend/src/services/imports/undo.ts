@@ -3,40 +3,44 @@ import { dayOf, instantAt } from '@ymd/core/calendar/zones';
 import { conflict } from '@ymd/core/contract/refusal';
 import { BLANKS } from '@ymd/core/imports/plan';
 import { byId } from '@ymd/core/memo';
+import type { StoredMark } from '../../db/attendance';
 import { chunks } from '../../db/database';
 import type { Store } from '../../db/store';
 import { takeTurns } from '../../turns';
-import type { Actor } from '../context';
+import type { Actor, Server } from '../context';
+import { rewriteMarks } from './apply';
 import { laterWork } from './laterWork';
+import { discardHeldBack } from './shortWrites';
 import { FILLED_KINDS, summaryOf, type Trace, traceOf } from './trace';
 
 const REASONS_SHOWN = 3;
-/** Deleting a record also deletes its marks or links, so a few at a time keep each statement short. */
+/** Deleting a record also deletes its links, so a few at a time keep each statement short. */
 const DELETE_AT_ONCE = 20;
 
 /** Filling a grade or school filled it on that school year's marks too. */
-async function blankOnMarks(
+async function blankedMarks(
   store: Store,
   studentId: string,
   fields: string[],
   importedAt: string,
-): Promise<void> {
+): Promise<StoredMark[]> {
   const blanks = {
     ...(fields.includes('grade') && { grade: null }),
     ...(fields.includes('schoolId') && { schoolSeat: null }),
   };
-  if (Object.keys(blanks).length === 0) return;
+  if (Object.keys(blanks).length === 0) return [];
   const { timeZone } = store.ministry;
   const marks = await store.attendance.ofPerson(
     studentId,
     instantAt(schoolYearStart(dayOf(importedAt, timeZone)), '00:00', timeZone),
   );
-  await store.attendance.rewrite(marks.map(({ mark }) => ({ ...mark, ...blanks })));
+  return marks.map(({ mark }) => ({ ...mark, ...blanks }));
 }
 
 /** A field that someone has edited since keeps their value. */
 async function emptyFills(store: Store, trace: Trace, importedAt: string): Promise<void> {
   const pause = takeTurns();
+  const emptied: [id: string, fields: string[]][] = [];
   for (const kind of FILLED_KINDS) {
     const filled = trace.filled[kind];
     for (const [id, edits] of await store.bulk.editsOf(kind, Object.keys(filled))) {
@@ -46,10 +50,11 @@ async function emptyFills(store: Store, trace: Trace, importedAt: string): Promi
         id,
         Object.fromEntries(fields.map((field) => [field, BLANKS[field] ?? null])),
       );
-      await blankOnMarks(store, id, fields, importedAt);
+      emptied.push([id, fields]);
       await pause();
     }
   }
+  await rewriteMarks(store, emptied, ([id, fields]) => blankedMarks(store, id, fields, importedAt));
 }
 
 /** From events that were there before. A mark that someone has made again since is theirs, and stays. */
@@ -81,7 +86,7 @@ async function unlink(store: Store, { links, added }: Trace): Promise<void> {
 }
 
 /** Takes away what an import added and empties what it filled, or refuses and says what depends on it. */
-export async function undoImport(actor: Actor, store: Store, id: string): Promise<void> {
+async function undoImport(actor: Actor, store: Store, id: string): Promise<void> {
   const record = await store.imports.get(id);
   const trace = traceOf(record);
   const reasons = await laterWork(store, id, trace);
@@ -95,8 +100,9 @@ export async function undoImport(actor: Actor, store: Store, id: string): Promis
   await unlink(store, trace);
   await eraseMarks(store, trace, record.createdAt);
   await emptyFills(store, trace, record.createdAt);
+  await store.bulk.heldBack.withdraw([...(await store.bulk.editsOf('events', trace.added.events)).keys()]);
   const pause = takeTurns();
-  for (const kind of ['events', 'parents', 'students', 'series', 'schools'] as const) {
+  for (const kind of ['parents', 'students', 'series', 'schools'] as const) {
     // One that was merged away since has a tombstone that points to its survivor, which must stay.
     const ids = [...(await store.bulk.editsOf(kind, trace.added[kind])).keys()];
     for (const chunk of chunks(ids, DELETE_AT_ONCE)) {
@@ -106,4 +112,22 @@ export async function undoImport(actor: Actor, store: Store, id: string): Promis
   }
   await store.imports.remove(id);
   await store.audit(actor.id, 'importUndone', id, summaryOf(record).created);
+}
+
+interface Undoing {
+  actor: Actor;
+  store: Store;
+  afterCommit: (work: () => Promise<void>) => void;
+}
+
+/** The marks are deleted once the undo has committed. Should that fail, nobody sees them, and the next import does it. */
+export function prepareUndo(server: Server, reading: Store, id: string): (call: Undoing) => Promise<void> {
+  return async ({ actor, store, afterCommit }) => {
+    await undoImport(actor, store, id);
+    afterCommit(async () => {
+      await discardHeldBack(server, reading).catch((error) =>
+        server.logFailure(error, 'deleting an undone import’s marks'),
+      );
+    });
+  };
 }
