@@ -4,17 +4,15 @@ import { memo } from '@ymd/core/memo';
 import type { ImageSource } from 'expo-image';
 import { useMemo, useState } from 'react';
 import { t } from '@/lib/i18n';
-import { forgetShownPhotos, type KeptPhoto, keptPhotoUri } from '@/services/device/photoFiles';
+import { type KeptPhoto, keptPhotoUri } from '@/services/device/photoFiles';
 import type { Command } from '@/services/sync/command';
 import { useQueue } from '@/stores/queue';
-import { accessToken, account, onWipe, useSession } from '@/stores/session';
+import { accessToken, account, useSession } from '@/stores/session';
 import { save, write } from '@/stores/writes';
 import { nameOf } from './nameOf';
 
 /** Undefined leaves the photo as it is, and null removes it. */
 export type PhotoChange = KeptPhoto | null | undefined;
-
-onWipe(forgetShownPhotos);
 
 const lastPhotoWrites = memo(
   (unsent: readonly Command[]) =>

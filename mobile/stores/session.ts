@@ -5,6 +5,7 @@ import { type Api, createApi, type Ending } from '@/services/api/client';
 import { deleteExports } from '@/services/device/files';
 import { homeServer } from '@/services/device/homeServer';
 import { newId } from '@/services/device/ids';
+import { forgetShownPhotos } from '@/services/device/photoFiles';
 import { readSecret, removeSecret, writeSecret } from '@/services/device/secrets';
 import type { Shelves } from '@/services/sync/shelf';
 import { type Account, openAccount } from './account';
@@ -39,7 +40,8 @@ const read = <Value>(key: string): Value | null => JSON.parse(readSecret(key) ??
 
 let tokens: Tokens | null;
 let opened: Account | undefined;
-const wipes = new Set<(why: Leaving) => unknown>([deleteExports]);
+// Named here, since a module that only some screens load may never get to call `onWipe`.
+const wipes = new Set<(why: Leaving) => unknown>([deleteExports, forgetShownPhotos]);
 
 export const useSession = create<SessionState>(() => {
   opened = undefined;
