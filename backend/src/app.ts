@@ -36,6 +36,8 @@ export async function buildApp(options: AppOptions): Promise<{ app: FastifyInsta
   const { database, settings, clock = () => Date.now() } = options;
   const app = Fastify({
     bodyLimit: LIMITS.jsonBytes,
+    // Fastify would wait for ever for a body. This lets 20 MB arrive over a weak signal.
+    requestTimeout: 10 * 60_000,
     trustProxy: settings.trustProxy,
     // `Drain` has seen to the requests in flight by then.
     forceCloseConnections: true,
