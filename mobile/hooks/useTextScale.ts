@@ -9,7 +9,7 @@ export function useTextScale(): number {
 }
 
 /** The window's width in points of usual text, below which a row cannot hold words beside anything else. */
-const CRAMPED_BELOW = 250;
+const CRAMPED_BELOW = 270;
 
 /** Whether text is so large for this window that rows should stack, and drop their pictures. */
 export function useCramped(): boolean {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { DeleteMinistry, HandOver } from '@/components/profile/LastAdminChoices';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
+import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { useMe, useMinistry } from '@/hooks/useMe';
 import { useStaff } from '@/hooks/useStaff';
@@ -13,7 +14,8 @@ export default function DeleteAccountScreen(): ReactElement {
   const { t } = useTranslation();
   const me = useMe();
   const ministry = useMinistry().name;
-  const others = useStaff().items.filter(({ id, active }) => active && id !== me.id);
+  const staff = useStaff();
+  const others = staff.items.filter(({ id, active }) => active && id !== me.id);
   const title = t('accounts.profile.delete');
 
   const deleteAccount = async (): Promise<void> => {
@@ -25,16 +27,29 @@ export default function DeleteAccountScreen(): ReactElement {
     toast(t('accounts.staff.deleted'));
   };
 
-  return me.role === 'admin' && !others.some(({ role }) => role === 'admin') ? (
+  const isLastAdmin = me.role === 'admin' && !others.some(({ role }) => role === 'admin');
+  return (
     <Screen title={title}>
-      <Notice message={t('accounts.profile.lastAdmin', { ministry })} />
-      <HandOver others={others} />
-      <DeleteMinistry />
-    </Screen>
-  ) : (
-    <Screen title={title}>
-      <Notice tone="warning" message={t('accounts.profile.deleteMessage')} />
-      <Button variant="destructive" label={title} onPress={() => deleteAccount().catch(toastFailure)} />
+      <QueryState query={staff}>
+        {() =>
+          isLastAdmin ? (
+            <>
+              <Notice message={t('accounts.profile.lastAdmin', { ministry })} />
+              <HandOver others={others} />
+              <DeleteMinistry />
+            </>
+          ) : (
+            <>
+              <Notice tone="warning" message={t('accounts.profile.deleteMessage')} />
+              <Button
+                variant="destructive"
+                label={title}
+                onPress={() => deleteAccount().catch(toastFailure)}
+              />
+            </>
+          )
+        }
+      </QueryState>
     </Screen>
   );
 }

@@ -49,11 +49,12 @@ export function CreateMinistryForm({ serverUrl }: { serverUrl: string }): ReactE
           kind="name"
           label={t('accounts.fields.ministryName')}
         />
-        <TimeZoneField control={control} name="timeZone" />
-        <RegionField control={control} name="region" />
+        <TimeZoneField stacked control={control} name="timeZone" />
+        <RegionField stacked control={control} name="region" />
       </MenuGroup>
       <MenuGroup title={t('accounts.create.you')}>
         <TextField
+          stacked
           control={control}
           name="firstName"
           kind="name"
@@ -61,6 +62,7 @@ export function CreateMinistryForm({ serverUrl }: { serverUrl: string }): ReactE
           autoComplete="given-name"
         />
         <TextField
+          stacked
           control={control}
           name="lastName"
           kind="name"
@@ -68,6 +70,7 @@ export function CreateMinistryForm({ serverUrl }: { serverUrl: string }): ReactE
           autoComplete="family-name"
         />
         <TextField
+          stacked
           control={control}
           name="email"
           kind="email"
@@ -75,6 +78,7 @@ export function CreateMinistryForm({ serverUrl }: { serverUrl: string }): ReactE
           autoComplete="email"
         />
         <TextField
+          stacked
           control={control}
           name="password"
           kind="password"

@@ -7,13 +7,14 @@ import { REGIONS, timeZonesFrom } from '@/lib/places';
 interface Props<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
+  stacked?: boolean;
 }
 
 export function TimeZoneField<Values extends FieldValues, Output>(
   props: Props<Values, Output>,
 ): ReactElement {
   const { t } = useTranslation();
-  const current = useWatch(props);
+  const current = useWatch({ control: props.control, name: props.name });
   const [options] = useState(() => timeZonesFrom(current));
   return <SelectField {...props} label={t('accounts.fields.timeZone')} options={options} />;
 }

@@ -59,6 +59,7 @@ export function SignInForm({ serverUrl }: { serverUrl: string }): ReactElement {
           name="email"
           kind="email"
           label={t('accounts.fields.email')}
+          placeholder={t('common.emailExample')}
           autoComplete="email"
           enterKeyHint="next"
           onSubmitEditing={() => form.setFocus('password')}

@@ -27,12 +27,12 @@ export function ExportScreen(): ReactElement {
         </StepBar>
       }
     >
+      <Notice tone="warning" message={t('imports.export.warning')} />
       <EmptyState
         icon={FolderArchive}
         title={t('imports.export.heading')}
         message={t('imports.export.message')}
       />
-      <Notice tone="warning" message={t('imports.export.warning')} />
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,6 +19,9 @@ export function NoMoments({ compact }: { compact?: boolean }): ReactElement {
             icon={NotebookPen}
             title={t('moments.empty')}
             message={t('moments.emptyHint')}
+            action={
+              compact ? undefined : { label: t('moments.add'), onPress: () => router.push('/moments/new') }
+            }
           />
         )}
       </QueryState>

@@ -14,6 +14,7 @@ export const common = {
   deleteTitle: 'Delete “{{name}}”?',
   done: 'Done',
   edit: 'Edit',
+  emailExample: 'you@example.org',
   loading: 'Loading',
   name: 'Name',
   optional: 'Optional',

@@ -11,7 +11,7 @@ export function DateField<Values extends FieldValues, Output>(props: Props<Value
   const { control, name, label, hint, mode = 'date', ...input } = props;
   const { field, fieldState } = useController({ control, name });
   return (
-    <FieldRow label={label} hint={hint} error={fieldState.error?.message}>
+    <FieldRow label={label} hint={hint} error={fieldState.error?.message} valueWidth={144}>
       <DateTimeInput
         mode={mode}
         label={label}

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
-import { useCramped } from '@/hooks/useTextScale';
+import { useCramped, useTextScale } from '@/hooks/useTextScale';
 import { Text } from '../Text';
 
 export interface FieldProps<Values extends FieldValues, Output> {
@@ -26,19 +26,27 @@ interface Props {
   error?: string;
   /** Puts the value below the label, not beside it. */
   stacked?: boolean;
+  /** The least room for the value at usual text size. A long label wraps to leave it. */
+  valueWidth?: number;
   children: ReactNode;
 }
 
 /** A row of a `MenuGroup`: label on the left, value on the right, and the error underneath. */
-export function FieldRow({ label, hint, error, stacked, children }: Props): ReactElement {
+export function FieldRow({ label, hint, error, stacked, valueWidth = 112, children }: Props): ReactElement {
+  const textScale = useTextScale();
   const below = useCramped() || stacked;
   return (
     <View className="px-4 web:focus-within:bg-chosen">
-      <View className={below ? 'pt-3' : 'min-h-[52px] flex-row flex-wrap items-center gap-x-3 py-1'}>
-        <Text aria-hidden variant={below ? 'meta' : 'row'} tone={error ? 'danger' : 'body'}>
+      <View className={below ? 'pt-3' : 'min-h-[52px] flex-row items-center gap-x-3 py-1'}>
+        <Text
+          aria-hidden
+          variant={below ? 'meta' : 'row'}
+          tone={error ? 'danger' : 'body'}
+          className="shrink"
+        >
           {label}
         </Text>
-        <View className={below ? '' : 'grow basis-32'}>{children}</View>
+        <View style={!below && { flexGrow: 1, flexBasis: valueWidth * textScale }}>{children}</View>
       </View>
       {error || hint ? (
         <View className="-mt-1 pb-2.5">

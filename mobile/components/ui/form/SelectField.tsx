@@ -9,24 +9,24 @@ interface Props<Values extends FieldValues, Output, Value> extends FieldProps<Va
   /** Include an option whose value is null to let the field be cleared. */
   options: readonly Option<Value>[];
   placeholder?: string;
-  disabled?: boolean;
+  stacked?: boolean;
   onAdd?: (name: string) => Value;
 }
 
 export function SelectField<Values extends FieldValues, Output, Value>(
   props: Props<Values, Output, Value>,
 ): ReactElement {
-  const { control, name, label, hint, options, placeholder, disabled, onAdd } = props;
+  const { control, name, label, hint, options, placeholder, stacked, onAdd } = props;
   const { field, fieldState } = useController({ control, name });
   const [open, setOpen] = useState(false);
   const chosen = options.find((option) => option.value === field.value)?.label;
   return (
-    <FieldRow label={label} hint={hint} error={fieldState.error?.message}>
+    <FieldRow label={label} hint={hint} error={fieldState.error?.message} stacked={stacked}>
       <ValueButton
         label={label}
         value={field.value === null ? undefined : chosen}
         placeholder={placeholder ?? chosen}
-        disabled={disabled}
+        stacked={stacked}
         onPress={() => setOpen(true)}
       />
       <OptionSheet<Value>

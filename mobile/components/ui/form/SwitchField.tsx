@@ -4,17 +4,9 @@ import { SwitchRow } from '../SwitchRow';
 import type { FieldProps } from './FieldRow';
 
 export function SwitchField<Values extends FieldValues, Output>(
-  props: FieldProps<Values, Output> & { disabled?: boolean },
+  props: FieldProps<Values, Output>,
 ): ReactElement {
-  const { control, name, label, hint, disabled } = props;
+  const { control, name, label, hint } = props;
   const { field } = useController({ control, name });
-  return (
-    <SwitchRow
-      label={label}
-      detail={hint}
-      disabled={disabled}
-      value={!!field.value}
-      onChange={field.onChange}
-    />
-  );
+  return <SwitchRow label={label} detail={hint} value={!!field.value} onChange={field.onChange} />;
 }

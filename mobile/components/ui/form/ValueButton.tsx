@@ -10,25 +10,26 @@ interface Props {
   label: string;
   value?: string;
   placeholder?: string;
-  disabled?: boolean;
+  /** It sits below its label, so it starts at the left. */
+  stacked?: boolean;
   onPress: () => unknown;
 }
 
 /** A field's value, which opens its picker. */
-export function ValueButton({ label, value, placeholder, ...touch }: Props): ReactElement {
+export function ValueButton({ label, value, placeholder, stacked, onPress }: Props): ReactElement {
   const { t } = useTranslation();
-  const cramped = useCramped();
+  const below = useCramped() || stacked;
   const shown = value || (placeholder ?? t('common.choose'));
   return (
     <Touchable
       aria-label={`${label}: ${shown}`}
       className="min-h-11 grow shrink flex-row items-center justify-end gap-1.5 py-1.5"
-      {...touch}
+      onPress={onPress}
     >
       <Text
         variant="row"
         tone={value ? 'strong' : 'muted'}
-        className={cramped ? 'flex-1' : 'shrink text-right'}
+        className={below ? 'flex-1' : 'shrink text-right'}
       >
         {shown}
       </Text>
