@@ -23,6 +23,7 @@ test('an invited volunteer lands on Home, sets a password, and finds the link sp
   await expectAccessible(page);
   await press(page, 'Invite');
   const link = await page.getByText('/link#').innerText();
+  await expect(page.getByText(/opens only on the server’s own computer/)).toBeVisible();
 
   await secondPage.goto(link);
   await expect(secondPage.getByRole('link', { name: 'Open the phone app' })).toHaveAttribute(
@@ -31,10 +32,12 @@ test('an invited volunteer lands on Home, sets a password, and finds the link sp
   );
   await secondPage.getByRole('link', { name: 'Continue in this browser' }).click();
   await expect(secondPage.getByRole('tab', { name: 'Home' })).toBeVisible();
+  await secondPage.reload();
   await press(secondPage, 'Set a password');
   await fill(secondPage, 'New password', PASSWORD);
   await press(secondPage, 'Save');
   await expect(secondPage.getByText('Password saved')).toBeVisible();
+  await expect(secondPage.getByText(/You have no password yet/)).toBeHidden();
   const { staff } = await server.anonymous.call('auth.login', {
     body: { email: 'val@example.org', password: PASSWORD },
   });
@@ -110,6 +113,9 @@ test('a new school year is previewed, started, logged and undone', async ({ page
     (await admin.call('students.list')).items.map(({ grade, active }) => String(active && grade)).sort();
   await openAs(page, admin, '/settings/school-year');
   await expect(page.getByText('1 student', { exact: true })).toHaveCount(3);
+  await press(page, /^In grade 12/);
+  await expect(page.getByText('Sam In 12')).toBeVisible();
+  await press(page, 'Back');
   await press(page, 'Start school year');
   await page.getByRole('button', { name: 'Cancel' }).waitFor();
   await press(page, 'Start school year');

@@ -19,7 +19,7 @@ test('a weekly event in a new series keeps its local time across the clock chang
   await page.getByLabel('Start date').fill('2026-10-21');
   await expect(page.getByLabel('End date')).toHaveValue('2026-10-21');
   await page.getByLabel('Repeat weekly until').fill('2026-11-04');
-  await expect(page.getByText('Makes 3 events.')).toBeVisible();
+  await expect(page.getByText('Makes 3 events, as a series.')).toBeVisible();
 
   await page.getByLabel('End time').fill('18:00');
   await button(page, 'Save').click();
@@ -39,6 +39,33 @@ test('a weekly event in a new series keeps its local time across the clock chang
       ['2026-11-05T01:00:00.000Z', series.id],
     ],
   );
+});
+
+test('from Home, a new weekly event opens its roll, makes its series, and can be ended early', async ({
+  page,
+  admin,
+}) => {
+  const events = async () => (await admin.call('events.list')).items;
+  await openAs(page, admin);
+  await button(page, /^Take attendance/).click();
+  await page.getByLabel('Name', { exact: true }).fill('Youth night');
+  await page.getByLabel('Repeat weekly until').fill('2026-11-04');
+  await button(page, 'Save').click();
+  await expect(page.getByText('0 students here')).toBeVisible();
+  await expect.poll(events).toHaveLength(4);
+  const [series] = (await admin.call('series.list')).items;
+  expect(series.name).toBe('Youth night');
+  expect((await events()).map(({ seriesId }) => seriesId)).toEqual(Array(4).fill(series.id));
+
+  const counted = (await events()).find(({ startAt }) => startAt.startsWith('2026-10-29'))!;
+  await admin.call('events.update', { params: { id: counted.id }, body: { guests: 3 } });
+  await page.reload();
+  await button(page, 'Edit event').click();
+  await button(page, 'Delete the 2 later events').click();
+  await answer(page, 'Delete');
+  await expect
+    .poll(async () => (await events()).map(({ startAt }) => startAt.slice(0, 10)).sort())
+    .toEqual(['2026-10-15', '2026-10-29']);
 });
 
 test('editing an event keeps what another phone changed meanwhile, and deleting it asks first', async ({

@@ -1,4 +1,5 @@
 import { resolve } from 'node:path';
+import { isLoopback } from '@ymd/core/contract/loopback';
 import { z } from 'zod';
 
 export interface Settings {
@@ -37,8 +38,6 @@ const environment = z.object({
     .pipe(z.enum(['open', 'closed'], 'must be open or closed'))
     .optional(),
 });
-
-const isLoopback = (host: string): boolean => /^(localhost|127(\.\d+){3}|\[?::1\]?)$/i.test(host);
 
 /** Reads the settings from environment variables. An empty one counts as unset. */
 export function readSettings(variables: Record<string, string | undefined>): Settings {

@@ -33,8 +33,9 @@ export interface RecordWrites<T extends Things> {
   /** Pass only the fields that the person changed, so that others' changes to the rest are kept. */
   update(id: string, changes: Body<`${T}.update`>, shown?: Partial<Item<T>>): void;
   remove(id: string): void;
-  /** A create that is not queued yet, to `save` together with other writes. */
+  /** These two are not queued yet, to `save` together with other writes. */
   creating(body: Body<`${T}.create`>, shown?: Partial<Item<T>>): Write & { body: { id: string } };
+  removing(id: string): Write;
 }
 
 /** A record as screens show it now, for use outside a render. */
@@ -69,8 +70,15 @@ export function recordWrites<T extends Things>(things: T, { describe, defaults }
     };
   };
 
+  const removing = (id: string): Write => ({
+    route: `${things}.remove` as RouteName,
+    params: { id },
+    label: label('delete', current(id)),
+  });
+
   return {
     creating,
+    removing,
     create(body, shown) {
       const write = creating(body, shown);
       save(write);
@@ -88,9 +96,7 @@ export function recordWrites<T extends Things>(things: T, { describe, defaults }
         label: label('change', current(id)),
       });
     },
-    remove(id) {
-      save({ route: `${things}.remove` as RouteName, params: { id }, label: label('delete', current(id)) });
-    },
+    remove: (id) => save(removing(id)),
   };
 }
 

@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { MinistryEvent } from '@ymd/core/contract/events';
-import { router } from 'expo-router';
+import { foldName } from '@ymd/core/people/names';
+import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -17,6 +18,7 @@ import { useToday } from '@/hooks/useToday';
 import { goBack } from '@/lib/navigation';
 import { toast } from '@/stores/overlays';
 import { save } from '@/stores/writes';
+import { DeleteLater } from './DeleteLater';
 import { EventTimeFields } from './EventTimeFields';
 import { type EventDraft, eventSchema, newValues, valuesOf } from './eventValues';
 
@@ -25,6 +27,7 @@ export function EventForm({ event }: { event?: MinistryEvent }): ReactElement {
   const { timeZone } = useMinistry();
   const today = useToday();
   const series = useSeries().items;
+  const { then } = useLocalSearchParams<{ then?: 'roll' }>();
   // Changes are measured from the event as it was opened, so that another phone's edits meanwhile are kept.
   const [opened] = useState(event);
   const form = useForm({
@@ -33,17 +36,25 @@ export function EventForm({ event }: { event?: MinistryEvent }): ReactElement {
   });
   const { control } = form;
 
-  function onSave({ repeats, ...fields }: EventDraft): void {
-    if (opened) {
-      const changes = changedFields(opened, fields);
-      const moved = (changes.startAt ?? changes.endAt) && { startAt: fields.startAt, endAt: fields.endAt };
-      eventWrites.update(opened.id, { ...changes, ...moved });
-    } else {
-      const later = repeats.map((span) => ({ ...fields, ...span, guests: 0 }));
-      save(...[fields, ...later].map((each) => eventWrites.creating(each)));
-    }
-    toast(opened ? t('common.saved') : t('events.form.added', { count: repeats.length + 1 }));
+  function update(before: MinistryEvent, { repeats, ...fields }: EventDraft): void {
+    const changes = changedFields(before, fields);
+    const moved = (changes.startAt ?? changes.endAt) && { startAt: fields.startAt, endAt: fields.endAt };
+    eventWrites.update(before.id, { ...changes, ...moved });
+    toast(t('common.saved'));
     goBack();
+  }
+
+  function create({ repeats, ...fields }: EventDraft): void {
+    // Left without a series, Wednesday's and Sunday's gatherings would be averaged together.
+    const needsSeries = repeats.length > 0 && !fields.seriesId;
+    const known = series.find(({ name }) => foldName(name) === foldName(fields.name));
+    const made = needsSeries && !known ? [seriesWrites.creating({ name: fields.name })] : [];
+    const each = needsSeries ? { ...fields, seriesId: known?.id ?? made[0]?.body.id } : fields;
+    const first = eventWrites.creating(each);
+    save(...made, first, ...repeats.map((span) => eventWrites.creating({ ...each, ...span, guests: 0 })));
+    toast(t('events.form.added', { count: repeats.length + 1 }));
+    if (then === 'roll') router.replace(`/events/${first.body.id}/roll`);
+    else goBack();
   }
 
   const onDelete = event && {
@@ -62,7 +73,7 @@ export function EventForm({ event }: { event?: MinistryEvent }): ReactElement {
     <FormScreen
       form={form}
       title={t(opened ? 'events.edit' : 'events.new')}
-      onSave={onSave}
+      onSave={(draft) => (opened ? update(opened, draft) : create(draft))}
       onDelete={onDelete}
     >
       <MenuGroup footer={t('events.form.seriesHint')}>
@@ -80,7 +91,7 @@ export function EventForm({ event }: { event?: MinistryEvent }): ReactElement {
       </MenuGroup>
       <EventTimeFields form={form} canRepeat={!opened} />
       <MenuGroup>
-        <TextField control={control} name="location" label={t('events.form.location')} />
+        <TextField optional control={control} name="location" label={t('events.form.location')} />
         <TextField
           control={control}
           name="guests"
@@ -90,6 +101,7 @@ export function EventForm({ event }: { event?: MinistryEvent }): ReactElement {
         />
         <TextField control={control} name="note" kind="long" label={t('events.form.note')} />
       </MenuGroup>
+      {event && <DeleteLater event={event} />}
     </FormScreen>
   );
 }

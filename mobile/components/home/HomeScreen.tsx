@@ -25,6 +25,7 @@ import { formatDay } from '@/lib/dates';
 import { openNames } from '@/lib/nameLinks';
 import { openEventStats } from '@/lib/statsLinks';
 import { HomeEvents } from './HomeEvents';
+import { PasswordReminder } from './PasswordReminder';
 import { TakeAttendance } from './TakeAttendance';
 
 export function HomeScreen(): ReactElement {
@@ -68,6 +69,7 @@ export function HomeScreen(): ReactElement {
     >
       <UnfinishedTexts />
       <TakeAttendance today={today} />
+      <PasswordReminder />
       {students.data?.length === 0 && (
         <Card>
           <NoStudents compact />

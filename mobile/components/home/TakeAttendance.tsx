@@ -33,7 +33,7 @@ export function TakeAttendance({ today }: { today: MinistryEvent[] }): ReactElem
     if (options.length > 1)
       return [t('home.eventsToday', { count: options.length }), () => setChoosing(true)];
     if (only) return [`${only.label} · ${only.detail}`, () => openRoll(only.value)];
-    if (mayAdd) return [t('home.addTodaysEvent'), () => router.push('/events/new')];
+    if (mayAdd) return [t('home.addTodaysEvent'), () => router.push('/events/new?then=roll')];
     return [t('home.pickAnEvent'), () => router.navigate('/events')];
   };
   const [hint, onPress] = next();

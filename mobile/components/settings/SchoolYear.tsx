@@ -1,6 +1,7 @@
 import { isoDay } from '@ymd/core/calendar/days';
 import { dayOf } from '@ymd/core/calendar/zones';
 import { Refusal } from '@ymd/core/contract/refusal';
+import { LAST_GRADE } from '@ymd/core/people/grades';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
@@ -14,13 +15,32 @@ import { useApiQuery } from '@/hooks/useApiQuery';
 import { useMinistry } from '@/hooks/useMe';
 import { useActiveStudents } from '@/hooks/useStudents';
 import { formatDay } from '@/lib/dates';
+import { openNames } from '@/lib/nameLinks';
 import { confirm, toast, toastFailure } from '@/stores/overlays';
+
+const FATES = ['promoted', 'archived', 'blank'] as const;
+type Fate = (typeof FATES)[number];
+
+const fateOf = (grade: number | null): Fate =>
+  grade === null ? 'blank' : grade === LAST_GRADE ? 'archived' : 'promoted';
 
 export function NextSchoolYear(): ReactElement {
   const { t } = useTranslation();
   const preview = useApiQuery('promotions.create', { query: { dryRun: 'true' } });
   const promote = useApiMutation('promotions.create');
-  const blank = useActiveStudents().items.filter(({ grade }) => grade === null).length;
+  const students = useActiveStudents().items;
+  const row = (fate: Fate): ReactElement => {
+    const title = t(`accounts.schoolYear.${fate}`);
+    const studentIds = students.filter(({ grade }) => fateOf(grade) === fate).map(({ id }) => id);
+    return (
+      <MenuRow
+        key={fate}
+        label={title}
+        value={t('common.students', { count: studentIds.length })}
+        onPress={studentIds.length > 0 ? () => openNames({ title, studentIds }) : undefined}
+      />
+    );
+  };
   const start = async (): Promise<void> => {
     if (
       !(await confirm({
@@ -33,21 +53,13 @@ export function NextSchoolYear(): ReactElement {
     toast(t('accounts.schoolYear.started'));
   };
   if (preview.error instanceof Refusal && preview.error.status === 409)
-    return <Notice message={preview.error.message} />;
+    return <Notice message={t('accounts.schoolYear.tooSoon')} />;
   return (
     <QueryState query={preview}>
       {({ promoted, archived }) => (
         <>
           <MenuGroup title={t('accounts.schoolYear.preview')} footer={t('accounts.schoolYear.past')}>
-            <MenuRow
-              label={t('accounts.schoolYear.promoted')}
-              value={t('common.students', { count: promoted })}
-            />
-            <MenuRow
-              label={t('accounts.schoolYear.archived')}
-              value={t('common.students', { count: archived })}
-            />
-            <MenuRow label={t('accounts.schoolYear.blank')} value={t('common.students', { count: blank })} />
+            {FATES.map(row)}
           </MenuGroup>
           <Button
             label={t('accounts.schoolYear.start')}

@@ -1,4 +1,5 @@
 import type { SignInLink } from '@ymd/core/contract/accounts';
+import { isLoopback } from '@ymd/core/contract/loopback';
 import { setStringAsync } from 'expo-clipboard';
 import Copy from 'lucide-react-native/icons/copy';
 import Send from 'lucide-react-native/icons/send';
@@ -34,6 +35,9 @@ export function ShareLink({ made: { staff, link, mailed } }: { made: SignInLink 
             : t('accounts.invite.notMailed', { name })
         }
       />
+      {isLoopback(new URL(link).hostname) && (
+        <Notice tone="warning" message={t('accounts.invite.onlyHere')} />
+      )}
       <Card>
         <Text selectable tone="strong" className="web:break-all">
           {link}

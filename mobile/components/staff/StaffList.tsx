@@ -4,6 +4,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
 import { NothingMatches } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
@@ -25,22 +26,14 @@ export function StaffList(): ReactElement {
     [staff.items],
   );
   const found = useSearch(activeFirst, query, displayName);
+  const invite = { label: t('accounts.staff.invite'), onPress: () => router.push('/staff/new') };
   return (
     <ListScreen
       title={t('accounts.staff.title')}
       subtitle={
         staff.data && t('accounts.staff.count', { count: staff.items.filter(({ active }) => active).length })
       }
-      actions={
-        isAdmin && (
-          <IconButton
-            icon={UserPlus}
-            variant="gold"
-            label={t('accounts.staff.invite')}
-            onPress={() => router.push('/staff/new')}
-          />
-        )
-      }
+      actions={isAdmin && <IconButton icon={UserPlus} variant="gold" {...invite} />}
       pinned={<SearchField label={t('accounts.staff.search')} value={query} onChange={setQuery} />}
       data={found}
       keyExtractor={({ id }) => id}
@@ -55,7 +48,13 @@ export function StaffList(): ReactElement {
         />
       )}
       empty={<QueryState query={staff}>{() => <NothingMatches onClear={() => setQuery('')} />}</QueryState>}
-      footer={staff.items.length === 1 && <Notice message={t('accounts.staff.alone')} />}
+      footer={
+        staff.items.length === 1 && (
+          <Notice message={t('accounts.staff.alone')}>
+            <Button small {...invite} />
+          </Notice>
+        )
+      }
     />
   );
 }

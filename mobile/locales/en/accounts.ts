@@ -50,6 +50,7 @@ export const accounts = {
     toHome: 'Go to Home',
     toSignIn: 'Go to sign in',
     welcome: 'Welcome, {{name}}',
+    noPassword: 'You have no password yet. Without one, you need a new link to sign in again.',
   },
   lock: {
     title: 'Locked',
@@ -119,6 +120,8 @@ export const accounts = {
     title: 'Link for {{name}}',
     mailed: 'Emailed to {{email}}. You can also send it yourself.',
     notMailed: 'No email was sent, so send this link to {{name}} yourself.',
+    onlyHere:
+      'This link opens only on the server’s own computer. Set PUBLIC_URL on the server to reach phones.',
     terms: 'It works once, for 7 days. Whoever opens it is signed in as {{name}}.',
     message: 'Here is your sign-in link for {{ministry}}: {{link}}',
     share: 'Share link',
@@ -170,6 +173,7 @@ export const accounts = {
     confirmTitle: 'Move everyone up a grade?',
     start: 'Start school year',
     started: 'The new school year has started',
+    tooSoon: 'The next school year can start 6 months after this one.',
     last: 'Started on {{date}}',
     outcome: '{{promoted, number}} moved up and {{archived, number}} archived.',
     undoTitle: 'Undo the new school year?',
