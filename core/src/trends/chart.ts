@@ -84,12 +84,10 @@ export class Plot {
       .flat();
   }
 
-  /** At most so many weeks to label, spread from the first to the last. */
+  /** At most so many weeks to label, evenly spaced and ending with the last. */
   labelledWeeks(most: number): number[] {
-    const count = Math.min(most, this.weeks);
-    return Array.from({ length: count }, (_, label) =>
-      Math.round((label * (this.weeks - 1)) / Math.max(1, count - 1)),
-    );
+    const step = Math.max(1, Math.ceil(this.weeks / most));
+    return Array.from({ length: Math.ceil(this.weeks / step) }, (_, label) => this.weeks - 1 - label * step);
   }
 
   private through(run: readonly number[], values: Values): string {
