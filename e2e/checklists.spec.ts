@@ -1,5 +1,6 @@
 import type { Member } from '@ymd/backend/testing/client';
 import { openAs } from './support/app';
+import { answer } from './support/roster';
 import { expect, expectAccessible, test } from './support/test';
 
 async function camp(admin: Member) {
@@ -35,6 +36,14 @@ test('Acceptance check 7: ticking 3 of 5 members shows 3/5 done after reopening'
   await page.getByRole('button', { name: 'Permission slip: 2 missing' }).click();
   await expect(page.getByRole('heading', { name: 'Permission slip: missing' })).toBeVisible();
   await expect(page.getByRole('button', { name: /^\w+ Reyes/ })).toHaveText([/Ben Reyes/, /Dee Reyes/]);
+  await page.getByRole('radio', { name: 'Done (3)' }).click();
+  await expect(page.getByRole('button', { name: /^\w+ Reyes/ })).toHaveCount(3);
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Report on this checklist' }).click();
+  await page.getByRole('button', { name: 'Permission slip: 3/5. Show names' }).click();
+  await page.getByRole('radio', { name: 'No (2)' }).click();
+  await expect(page.getByRole('button', { name: /Reyes/ })).toHaveText([/Ben Reyes/, /Dee Reyes/]);
 });
 
 test('ticks stay with their item when items are renamed, reordered and removed', async ({ page, admin }) => {
@@ -57,6 +66,8 @@ test('ticks stay with their item when items are renamed, reordered and removed',
   await button('Add item').click();
   await page.keyboard.type('Bus');
   await expectAccessible(page);
+  await button('Back').click();
+  await answer(page, 'Keep editing');
   await button('Save').click();
   await expect(page.getByRole('columnheader')).toHaveText(['Name', 'Paid', 'Waiver', 'Bus']);
   await expect.poll(() => progress(admin)).toEqual(['Paid 0/5', 'Waiver 2/5', 'Bus 0/5']);

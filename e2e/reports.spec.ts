@@ -1,9 +1,11 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
+import { holdEvent } from '@ymd/backend/testing/autumn';
 import type { Member } from '@ymd/backend/testing/client';
 import { DAY_MS } from '@ymd/core/calendar/days';
 import { STUDENT_DEFAULTS } from '@ymd/core/contract/roster';
 import { openAs } from './support/app';
+import { answer, button } from './support/roster';
 import { expect, expectAccessible, test } from './support/test';
 
 const AWKWARD = '=1+1, "<b>hi</b>"\n🎉';
@@ -46,8 +48,9 @@ async function seniors(admin: Member) {
   return { group, path: `/report?groupId=${group.id}` };
 }
 
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const row = (page: Page, name: string) => page.getByRole('row').filter({ hasText: name });
+
+const eventsOnScreen = (page: Page) => page.getByRole('columnheader').filter({ hasText: /^\w{3} \d/ });
 
 /** From the top down. Rows are recycled, so their order in the page says nothing. */
 const namesOnScreen = (page: Page) =>
@@ -88,7 +91,7 @@ test('the CSV holds the rows, columns and order on screen, and the layout is the
   await button(page, 'Save layout').click();
   await page.getByRole('textbox', { name: 'Name' }).fill('Bus list');
   await button(page, 'Save').click();
-  await expect(page.getByRole('columnheader')).toHaveText(['Name', 'Contact', 'Grade', 'Phone', 'Notes']);
+  await expect(page.getByRole('columnheader')).toHaveText(['Name', 'Grade', 'Phone', 'Notes', 'Contact']);
 
   await button(page, 'Sort by Grade').click();
   await expect.poll(() => namesOnScreen(page)).toEqual(['Ben Ott', 'Ava Diaz', 'Zoë Diaz']);
@@ -127,6 +130,72 @@ test('the grid follows the range, and a total opens its names, which have a repo
   await page.getByRole('button', { name: 'Youth night, Oct 7, 2026: 2' }).click();
   await button(page, 'Report').click();
   await expect.poll(() => namesOnScreen(page)).toEqual(['Ava Diaz', 'Zoë Diaz']);
+});
+
+test('a series narrows the grid, and is offered only while a column depends on it', async ({
+  page,
+  admin,
+}) => {
+  const { group, path } = await seniors(admin);
+  const { id: seriesId } = await admin.call('series.create', { body: { name: 'Sunday Class' } });
+  await holdEvent(admin, '2026-10-11', { seriesId, students: group.memberIds.map((id) => ({ id })) });
+  await openAs(page, admin, path);
+  await expect(row(page, 'Ava Diaz')).toBeVisible();
+  await expect(button(page, 'All events')).toHaveCount(0);
+
+  await chooseLayout(page, 'Attendance grid');
+  await expect(eventsOnScreen(page)).toHaveText([/^Oct 11/, /^Oct 7/, /^Sep 2/]);
+  await button(page, 'All events').click();
+  await answer(page, 'Sunday Class', 'radio');
+  await expect(eventsOnScreen(page)).toHaveText([/^Oct 11/]);
+  await expect(row(page, 'Ben Ott')).toContainText('100%');
+  await expect(button(page, 'Sunday Class')).toHaveAttribute('aria-pressed', 'true');
+});
+
+test('chosen dates limit the grid and its CSV, and reversed ones are refused', async ({ page, admin }) => {
+  await openAs(page, admin, (await seniors(admin)).path);
+  await chooseLayout(page, 'Attendance grid');
+  await button(page, 'Last 12 weeks').click();
+  await page.getByRole('radio', { name: 'Choose dates' }).click();
+  await page.getByLabel('From', { exact: true }).fill('2026-09-02');
+  await page.getByLabel('To', { exact: true }).fill('2026-09-01');
+  await button(page, 'Show these dates').click();
+  await expect(page.getByRole('alert')).toHaveText('The end date cannot be before the start date');
+
+  await page.getByLabel('To', { exact: true }).fill('2026-10-06');
+  await answer(page, 'Show these dates');
+  await expect(button(page, 'Sep 2 – Oct 6, 2026')).toBeVisible();
+  await expect(eventsOnScreen(page)).toHaveText([/^Sep 2/]);
+  await button(page, 'Export').click();
+  expect((await exportedCsv(page)).split('\r\n')[0]).toBe(
+    '\uFEFFName,Attendance rate,2026-09-02 Youth night,Times attended',
+  );
+});
+
+test('deleting a saved layout asks first, and the report goes back to the contact sheet', async ({
+  page,
+  admin,
+}) => {
+  const { path } = await seniors(admin);
+  await admin.call('layouts.create', { body: { name: 'Bus list', fields: ['name', 'grade'] } });
+  const saved = async () => (await admin.call('layouts.list')).items;
+  const askToDelete = async () => {
+    await button(page, 'Columns').click();
+    await button(page, 'Delete “Bus list”').click();
+    await expect(page.getByRole('dialog')).toHaveText([/^Delete “Bus list”\?/]);
+  };
+  await openAs(page, admin, path);
+  await chooseLayout(page, 'Bus list');
+  await askToDelete();
+  await answer(page, 'Cancel');
+  await expect(button(page, 'Layout: Bus list')).toBeVisible();
+  expect(await saved()).toHaveLength(1);
+
+  await askToDelete();
+  await answer(page, 'Delete');
+  await expect(button(page, 'Layout: Contact sheet')).toBeVisible();
+  await expect(row(page, 'Ava Diaz')).toContainText('(202) 555-0188');
+  await expect.poll(saved).toEqual([]);
 });
 
 test('a follow-up shows who came back, and selected rows can be exported or texted', async ({
@@ -228,6 +297,7 @@ test('5,000 students by 60 columns mount only the rows in view, beside names tha
   await chooseLayout(page, 'Attendance grid');
   await expect(button(page, 'Sort by Attendance rate')).toBeVisible();
   await expect(page.getByText('5,000 students')).toBeVisible();
+  await expect(button(page, 'Sort by Club, Oct 13, 2026')).toBeInViewport();
   expect(await page.getByRole('row').count()).toBeLessThan(40);
 
   await row(page, 'Student 10001').hover();
@@ -236,6 +306,6 @@ test('5,000 students by 60 columns mount only the rows in view, beside names tha
     await page.mouse.wheel(0, 1_000_000);
     await expect(button(page, 'Student 15000')).toBeInViewport({ timeout: 1000 });
   }).toPass();
-  await expect(button(page, 'Sort by Club, Oct 13, 2026')).toBeInViewport();
+  await expect(button(page, 'Sort by Club, Aug 18, 2026')).toBeInViewport();
   expect(await page.getByRole('row').count()).toBeLessThan(40);
 });

@@ -1,11 +1,12 @@
 import { devices, type Page } from '@playwright/test';
 import type { Member } from '@ymd/backend/testing/client';
 import { openAs } from './support/app';
-import { button, field } from './support/roster';
+import { answer, button, field } from './support/roster';
 import { expect, expectAccessible, test } from './support/test';
 import { ANDROID_BROWSER, watchTexts } from './support/texts';
 
 const PHONES = ['+12025550101', '+12025550102', '+12025550103'];
+const shown = (page: Page, text: string) => page.getByText(text).filter({ visible: true });
 const message = (page: Page) => field(page, 'Message');
 
 /** Ava, Ben and Cal have phones. Dee has none. */
@@ -34,7 +35,7 @@ for (const device of ['Pixel 7', 'iPhone 15']) {
       await button(page, 'Text group').click();
       await expect(page.getByText('3 numbers, 1 skipped')).toBeVisible();
       await expect(page.getByText('No phone number', { exact: true })).toBeVisible();
-      await expect(button(page, 'Add phone: Dee Reyes')).toBeVisible();
+      await expect(button(page, /^Dee Reyes, No phone number/)).toBeVisible();
 
       await page.getByRole('radio', { name: 'Group text' }).click();
       await expect(page.getByText(/sees each other’s numbers/)).toBeVisible();
@@ -88,10 +89,10 @@ test.describe('on a phone', () => {
     }
     const texts = await watchTexts(page);
     await openAs(page, admin);
+    await expect(button(page, 'Text 2')).toBeVisible();
     await button(page, /^Needs a follow-up/).click();
     await button(page, 'Text').click();
-    await button(page, 'Templates').click();
-    await button(page, /^We missed you/).click();
+    await button(page, 'Use the template We missed you').click();
     await button(page, 'Start 2 texts').click();
     await button(page, 'Text Ava Reyes').click();
     await expect(page.getByRole('heading', { name: '2 of 2' })).toBeVisible();
@@ -112,8 +113,9 @@ test.describe('on a phone', () => {
     await page.getByRole('textbox', { name: 'What happened' }).fill('Both have football until November');
     await button(page, 'Save').click();
     await button(page, 'Done').click();
+    await expect(shown(page, 'Nobody is slipping away unnoticed')).toBeVisible();
     await button(page, 'Back').click();
-    await expect(page.getByText('Nobody is slipping away unnoticed')).toBeVisible();
+    await expect(button(page, /^Nobody is slipping away unnoticed/)).toBeVisible();
     await expect(page.getByText('Both have football until November')).toBeVisible();
   });
 
@@ -161,12 +163,42 @@ test.describe('on a phone', () => {
     await message(page).fill('About {first_name}');
     await page.getByRole('radio', { name: 'Parents' }).click();
     await expect(page.getByTestId('text-preview')).toContainText('About Cal and Dee');
-    await expect(button(page, 'Add parent: Ben Reyes')).toBeVisible();
+    await expect(button(page, /^Ben Reyes, No parent linked/)).toBeVisible();
     await page.getByRole('radio', { name: 'Students' }).click();
     await button(page, 'Text the parents of Dee instead').click();
     await expect(page.getByTestId('text-preview').filter({ visible: true })).toContainText(
       /To Mia Reyes\s*About Dee/,
     );
+  });
+
+  test('someone who is unticked is left out of a group text', async ({ page, admin }) => {
+    const texts = await watchTexts(page);
+    await openAs(page, admin, (await band(admin)).composer);
+    await button(page, /^3 numbers/).click();
+    await page.getByRole('checkbox', { name: /^Ben Reyes/ }).click();
+    await answer(page, 'Done');
+    await page.getByRole('radio', { name: 'Group text' }).click();
+    await button(page, 'Open group text').click();
+    await expect.poll(() => texts).toMatchObject([{ to: [PHONES[0], PHONES[2]] }]);
+  });
+
+  test('leaving a written message asks first, and a discarded one does not come back', async ({
+    page,
+    admin,
+  }) => {
+    await openAs(page, admin, (await band(admin)).group);
+    await button(page, 'Text group').click();
+    await message(page).fill('Bring a coat');
+    await button(page, 'Back').click();
+    await answer(page, 'Keep editing');
+    await button(page, 'Use the template Birthday').click();
+    await button(page, 'Undo').click();
+    await expect(message(page)).toHaveValue('Bring a coat');
+
+    await button(page, 'Back').click();
+    await answer(page, 'Discard');
+    await button(page, 'Text group').click();
+    await expect(message(page)).toHaveValue('');
   });
 
   test('a missing number can be added from the composer, which keeps the message', async ({
@@ -175,7 +207,7 @@ test.describe('on a phone', () => {
   }) => {
     await openAs(page, admin, (await band(admin)).composer);
     await message(page).fill('Bring a coat');
-    await button(page, 'Add phone: Dee Reyes').click();
+    await button(page, /^Dee Reyes, No phone number/).click();
     await page.getByRole('textbox', { name: 'Phone' }).fill('202 555 0104');
     await button(page, 'Save').click();
     await expect(button(page, 'Start 4 texts')).toBeVisible();
@@ -209,6 +241,8 @@ test.describe('on a phone', () => {
     await button(page, /^Hello/).click();
     await message(page).fill('Hey {first_name}');
     await expectAccessible(page);
+    await button(page, 'Back').click();
+    await answer(page, 'Keep editing');
     await button(page, 'Save').click();
     await expect.poll(saved).toMatchObject([{ body: 'Hey {first_name}' }]);
     await button(page, /^Hello/).click();

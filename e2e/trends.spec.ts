@@ -28,6 +28,10 @@ test('Acceptance check 4: 6 girls, 4 boys and 2 staff show as 60%, 40% and 1:5',
   await expect(page.getByText('1:5', { exact: true })).toBeVisible();
   await expectAccessible(page);
 
+  await button(page, '2 Staff').click();
+  await expect(page.getByRole('dialog').getByRole('button', { name: 'Pat Pastor' })).toBeVisible();
+  await button(page, 'Close').click();
+
   await button(page, /^Male/).click();
   await expect(text(page, /^Boy No/)).toHaveCount(4);
   await expect(text(page, /^Girl No/)).toHaveCount(0);
@@ -35,7 +39,7 @@ test('Acceptance check 4: 6 girls, 4 boys and 2 staff show as 60%, 40% and 1:5',
 
 test('an empty ministry is told how to get its first trend', async ({ page, admin }) => {
   await openAs(page, admin, '/stats');
-  await expect(text(page, 'There is too little attendance here to call a trend.')).toBeVisible();
+  await expect(button(page, 'Import past attendance')).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Go to Events').click();
   await expect(page).toHaveURL(/\/events$/);
@@ -81,9 +85,9 @@ test('three taps from Home say which grade is slipping, and one more says who', 
   await openAs(page, admin);
   await page.getByRole('tab', { name: 'Stats' }).click();
   await button(page, '4 weeks').click();
-  await page.getByRole('radio', { name: 'Break down' }).click();
+  await page.getByRole('radio', { name: 'Breakdown' }).click();
   const steepest = button(page, /^Grade \d+/).first();
-  await expect(steepest).toHaveText(/Grade 9.*0, from 2.*Down 2/);
+  await expect(steepest).toHaveText(/Grade 9.*0, was 2.*Down 2/);
   await expectAccessible(page);
 
   await steepest.click();
@@ -99,7 +103,8 @@ test('the choice outlasts a reload, and the last figures outlast the signal', as
   await seedAutumn(admin);
   await openAs(page, admin, '/stats');
   await button(page, '4 weeks').click();
-  await button(page, /^Wednesday Night$/).click();
+  await button(page, 'All events').click();
+  await page.getByRole('radio', { name: 'Wednesday Night' }).click();
   const sentence = text(page, 'Wednesday Night averages 3, up 50% on the same weeks last year.');
   await expect(sentence).toBeVisible();
   await page.reload();
@@ -163,8 +168,8 @@ test('the summary prints on one page with no student names, and its weeks downlo
       guests: 1,
     });
   await openAs(page, admin, '/stats');
-  await button(page, 'Leadership summary').click();
   await button(page, '4 weeks').click();
+  await button(page, 'Leadership summary').click();
   await expect(text(page, /^Attendance averages 2.8/)).toBeVisible();
   await expectAccessible(page);
 
@@ -196,6 +201,32 @@ test('the summary prints on one page with no student names, and its weeks downlo
   await expect(paper.getByRole('row', { name: 'Events with no roll, left out 1' })).toBeVisible();
   await expect(paper.locator('body')).not.toContainText('Example');
   expect((await paper.pdf()).toString('latin1').match(/\/Type \/Page\b/g)).toHaveLength(1);
+});
+
+test('a quarter’s summary is one tap away, and each of its figures opens what is behind it', async ({
+  page,
+  admin,
+}) => {
+  await seedAutumn(admin);
+  await openAs(page, admin, '/stats/summary');
+  await button(page, /^Events with no roll/).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Week of Oct 5/ })
+    .click();
+  await expect(button(page, /Car wash.*Take roll/)).toBeVisible();
+  await button(page, /^Back$/).click();
+
+  await button(page, 'Last quarter').click();
+  await expect(text(page, 'Jul 1 – Sep 30, 2026')).toBeVisible();
+  await button(page, /^Wednesday Night/).click();
+  await expect(page.getByRole('heading', { name: 'Wednesday Night: Who came' })).toBeVisible();
+  await expect(button(page, /^Dev Example/)).toBeVisible();
+  await button(page, /^Back$/).click();
+
+  await button(page, /^Staff ratio/).click();
+  await page.getByRole('dialog').getByRole('button', { name: /staff/ }).first().click();
+  await expect(page).toHaveURL(/events\/.+\/stats/);
 });
 
 test('Home, a student and a group each show their own trend', async ({ page, admin }) => {

@@ -38,6 +38,7 @@ export const SCREENS: Record<string, string> = {
   'stats/weeks/[weekStart]': '/stats/weeks/2026-10-05',
   'stats/names': '/stats/names?figure=came&weeks=12',
   'stats/summary': '/stats/summary',
+  'follow-up': '/follow-up',
   'groups/new': '/groups/new',
   'groups/[id]/index': '/groups/:group',
   'groups/[id]/edit': '/groups/:group/edit',

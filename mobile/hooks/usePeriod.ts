@@ -1,4 +1,3 @@
-import { isoDay, schoolYearStart } from '@ymd/core/calendar/days';
 import { DEFAULT_WEEKS, type ReportOptions } from '@ymd/core/contract/reports';
 import { byId } from '@ymd/core/memo';
 import { narrowedBy } from '@ymd/core/reports/columns';
@@ -6,12 +5,9 @@ import { reportRange } from '@ymd/core/reports/report';
 import { isoRange } from '@ymd/core/trends/ranges';
 import { useState } from 'react';
 import { formatRange } from '@/lib/figures';
+import { type Dates, type RangeChoice, rangeQuery } from '@/lib/ranges';
 import { useSeries } from './useSeries';
 import { useToday } from './useToday';
-
-type Dates = { from: string; to: string };
-/** A number of weeks, the school year so far, or two dates. */
-export type RangeChoice = number | 'schoolYear' | Dates;
 
 export interface Period {
   range: RangeChoice;
@@ -35,11 +31,7 @@ export function usePeriod(fields: readonly string[]): Period {
   const matters = narrowedBy(fields);
   const series = matters.series ? byId(allSeries).get(chosenId ?? '') : undefined;
 
-  const optionsOf = (choice: RangeChoice): Period['options'] => {
-    if (choice === 'schoolYear') return { from: isoDay(schoolYearStart(today)) };
-    return typeof choice === 'number' ? { weeks: choice } : choice;
-  };
-  const datesOf = (choice: RangeChoice): Dates => isoRange(reportRange(optionsOf(choice), today));
+  const datesOf = (choice: RangeChoice): Dates => isoRange(reportRange(rangeQuery(choice, today), today));
 
   return {
     range,
@@ -48,7 +40,7 @@ export function usePeriod(fields: readonly string[]): Period {
     setSeriesId,
     datesOf,
     matters,
-    options: { ...(matters.range && optionsOf(range)), seriesId: series?.id },
+    options: { ...(matters.range && rangeQuery(range, today)), seriesId: series?.id },
     words: [...(matters.range ? [formatRange(datesOf(range))] : []), ...(series ? [series.name] : [])],
   };
 }

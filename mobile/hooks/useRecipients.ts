@@ -6,10 +6,12 @@ import { contactedInPastWeek } from '@ymd/core/texting/contactLog';
 import {
   type Addressing,
   type Directory,
+  findEmails,
   findLines,
   type Line,
   studentsNamed,
 } from '@ymd/core/texting/recipients';
+import { bundleLines } from '@ymd/core/texting/texts';
 import { useMemo, useState } from 'react';
 import { useContacts } from './useContacts';
 import { useMinistry } from './useMe';
@@ -28,8 +30,11 @@ export interface Recipients {
   lines: Line[];
   skipped: Skipped[];
   phones: string[];
+  emails: string[];
   contacted: LeaveOut;
   archived: LeaveOut;
+  /** The lines before any was unticked, a bundle for each text, with a box to leave it out. */
+  choices: { bundle: Line[]; on: boolean; toggle: () => void }[];
 }
 
 /** Who a text to a list would reach. It is worked out on the phone, so it needs no signal. */
@@ -37,6 +42,7 @@ export function useRecipients(directory: Directory, start: Addressing): Recipien
   const [{ audience, parentId }, setChoice] = useState<Omit<Addressing, 'studentIds'>>(start);
   const [withoutContacted, setWithoutContacted] = useState(false);
   const [withoutArchived, setWithoutArchived] = useState(true);
+  const [unticked, setUnticked] = useState<ReadonlySet<string>>(new Set());
   const contacts = useContacts().items;
   const { timeZone } = useMinistry();
   const today = useToday();
@@ -52,12 +58,28 @@ export function useRecipients(directory: Directory, start: Addressing): Recipien
     const chosen = withoutContacted ? without(current, contacted) : current;
 
     const to = { studentIds: chosen.map(({ id }) => id), audience, parentId };
-    const { lines, skipped } = findLines(directory, to);
+    const { lines: offered, skipped } = findLines(directory, to);
+    const isTicked = ({ person }: Line): boolean => !unticked.has(person.id);
+    const lines = offered.filter(isTicked);
+    const choices = bundleLines(offered, 'individual').map((bundle) => {
+      const on = bundle.some(isTicked);
+      const after = (): Set<string> => {
+        const ids = new Set(unticked);
+        for (const { person } of bundle) ids[on ? 'add' : 'delete'](person.id);
+        return ids;
+      };
+      return { bundle, on, toggle: () => setUnticked(after()) };
+    });
+    const untickedEmails = new Set(
+      offered.filter((line) => !isTicked(line)).map(({ person }) => person.email),
+    );
     return {
       to,
       setAudience: (next) => setChoice({ audience: next }),
       lines,
       skipped,
+      choices,
+      emails: findEmails(directory, to).filter((email) => !untickedEmails.has(email)),
       phones: [...new Set(lines.map(({ phone }) => phone))],
       contacted: { students: contacted, on: withoutContacted, set: setWithoutContacted },
       archived: { students: archived, on: withoutArchived, set: setWithoutArchived },
@@ -72,5 +94,6 @@ export function useRecipients(directory: Directory, start: Addressing): Recipien
     timeZone,
     withoutArchived,
     withoutContacted,
+    unticked,
   ]);
 }

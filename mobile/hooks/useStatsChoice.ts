@@ -1,6 +1,6 @@
 import type { Dimension, TrendQuery } from '@ymd/core/contract/trends';
 import { t } from '@/lib/i18n';
-import { type RangeChoice, rangeQuery } from '@/lib/statsLinks';
+import { type RangeChoice, rangeQuery } from '@/lib/ranges';
 import { useGroups } from './useGroups';
 import { findIn } from './useList';
 import { usePreference } from './usePreference';

@@ -11,7 +11,7 @@ import { t } from './i18n';
 export const COLUMN_SHAPES: Record<Kind, { width: number; centred?: true }> = {
   text: { width: 144 },
   longText: { width: 260 },
-  email: { width: 220 },
+  email: { width: 240 },
   gender: { width: 112 },
   phone: { width: 136 },
   date: { width: 120 },

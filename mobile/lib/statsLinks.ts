@@ -1,18 +1,5 @@
 import { router } from 'expo-router';
-import { type Day, schoolYearStart, weekOf } from '@ymd/core/calendar/days';
-import type { NamesQuery, RangeQuery, TREND_WEEKS, TrendQuery } from '@ymd/core/contract/trends';
-import { isoRange, lastQuarter } from '@ymd/core/trends/ranges';
-
-export type RangeChoice =
-  (typeof TREND_WEEKS)[number] | 'schoolYear' | 'lastQuarter' | { from: string; to: string };
-
-export function rangeQuery(range: RangeChoice, today: Day): RangeQuery {
-  if (typeof range === 'number') return { weeks: range };
-  if (range === 'lastQuarter') return isoRange(lastQuarter(today));
-  // To the end of the week, so that what the phone saved on Friday is still the answer on Sunday.
-  if (range === 'schoolYear') return isoRange({ from: schoolYearStart(today), to: weekOf(today) + 6 });
-  return range;
-}
+import type { NamesQuery, TrendQuery } from '@ymd/core/contract/trends';
 
 /** The router would write a missing value as the word "undefined". */
 function given(params: Record<string, string | number | undefined>): Record<string, string | number> {

@@ -10,6 +10,12 @@ export interface NameList {
   groupId?: string;
   /** A line under a student's name, by their id: why they are on the list, say. */
   notes?: ReadonlyMap<string, string>;
+  /** For one side of a yes-or-no figure: both sides, this one included, to switch between. */
+  sides?: readonly Side[];
+}
+
+export interface Side extends Pick<NameList, 'title' | 'studentIds'> {
+  label: string;
 }
 
 /** More than anyone could go back through. */

@@ -50,7 +50,7 @@ test('Acceptance check 9: a group of 4 with one student lacking a phone opens Me
   await press('Text group');
   await screen.findByText('3 numbers, 1 skipped');
   expect(screen.getByText('No phone number')).toBeTruthy();
-  expect(screen.getByRole('button', { name: 'Add phone: Dee Reyes' })).toBeTruthy();
+  expect(screen.getByRole('button', { name: /^Dee Reyes, No phone number/ })).toBeTruthy();
 
   await press('Group text', 'radio');
   await type('Message', 'Hi {first_name}!');

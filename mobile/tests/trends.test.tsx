@@ -37,7 +37,7 @@ it('reads the week under a finger, with one tick for each week that it reaches',
   expect(tick).toHaveBeenCalledTimes(1);
 });
 
-it('starts without a signal on its last figures, and catches up once the roll is sent', async () => {
+it('counts an event on the phone until its roll is sent, and by the server afterwards', async () => {
   const admin = await server.signUp();
   await seedAutumn(admin);
   const id = await holdEvent(admin, '2026-10-14', { guests: 1 });
@@ -49,11 +49,13 @@ it('starts without a signal on its last figures, and catches up once the roll is
   await act(async () => setSignal(false));
   await press(/Ava Example/, 'checkbox');
   await launch(`/events/${id}/stats`);
-  expect(await screen.findByText(/Last updated/)).toBeTruthy();
-  expect(screen.getByRole('button', { name: '1 Students' })).toBeTruthy();
+  expect(await screen.findByText(/^Counted on this phone/)).toBeTruthy();
+  expect(screen.getByRole('button', { name: '2 Students' })).toBeTruthy();
+  expect(screen.getByRole('button', { name: /^Grade \d+: 1, 100%/ })).toBeTruthy();
 
   await act(async () => setSignal(true));
-  await waitFor(() => expect(screen.getByRole('button', { name: '2 Students' })).toBeTruthy());
+  await waitFor(() => expect(screen.queryByText(/^Counted on this phone/)).toBeNull());
+  expect(await screen.findByRole('button', { name: '2 Students' })).toBeTruthy();
 });
 
 it('opens who came back, and offers a volunteer only what they may do with them', async () => {
@@ -71,7 +73,8 @@ it('goes back to all events when the remembered series is deleted', async () => 
   const admin = await server.signUp();
   await seedAutumn(admin);
   await openAs(admin, '/stats');
-  await press('Wednesday Night');
+  await press('All events');
+  await press('Wednesday Night', 'radio');
   await screen.findByText(/^Wednesday Night averages/);
   const [series] = (await admin.call('series.list')).items;
   await admin.call('series.remove', { params: { id: series!.id } });

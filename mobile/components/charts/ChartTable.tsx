@@ -1,26 +1,43 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { List } from '@/components/ui/List';
+import { MenuRow } from '@/components/ui/Menu';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useCramped, useTextScale } from '@/hooks/useTextScale';
 import { useWidth } from '@/hooks/useWidth';
 import { formatDay } from '@/lib/dates';
 import type { ChartData } from './chartLine';
-import { spokenWeek, weekRemark } from './ChartReadout';
+import { spokenWeek, weekInWords, weekRemark } from './weekWords';
 
 const WEEK_COLUMN = 112;
 const FIGURE_COLUMN = 70;
 const MARGINS = 64;
 
-/** A chart's figures, newest week first. A screen reader hears each row as one sentence. */
+/** A chart's figures, newest week first. A screen reader hears each row as one sentence, and very large text reads as one. */
 export function ChartTable({ chart }: { chart: ChartData }): ReactElement {
   const { t } = useTranslation();
   const { weeks, lines, format, onOpenWeek } = chart;
-  const { fontScale } = useWindowDimensions();
+  const textScale = useTextScale();
   const [room, onLayout] = useWidth();
-  const weekColumn = { width: WEEK_COLUMN * fontScale };
-  const width = Math.max(room, MARGINS + (WEEK_COLUMN + FIGURE_COLUMN * lines.length) * fontScale);
+  const weekColumn = { width: WEEK_COLUMN * textScale };
+  const width = Math.max(room, MARGINS + (WEEK_COLUMN + FIGURE_COLUMN * lines.length) * textScale);
+  const rows = weeks.map((week, index) => ({ week, index })).reverse();
+  if (useCramped())
+    return (
+      <List
+        data={rows}
+        keyExtractor={({ week }) => week.weekStart}
+        renderItem={({ item: { week, index } }) => (
+          <MenuRow
+            label={formatDay(week.weekStart)}
+            detail={weekInWords(chart, index).join('\n')}
+            onPress={() => onOpenWeek(week.weekStart)}
+          />
+        )}
+      />
+    );
   return (
     <ScrollView horizontal onLayout={onLayout} className="flex-1">
       <View style={{ width }}>
@@ -35,7 +52,7 @@ export function ChartTable({ chart }: { chart: ChartData }): ReactElement {
           ))}
         </View>
         <List
-          data={weeks.map((week, index) => ({ week, index })).reverse()}
+          data={rows}
           keyExtractor={({ week }) => week.weekStart}
           renderItem={({ item: { week, index }, last }) => (
             <Touchable

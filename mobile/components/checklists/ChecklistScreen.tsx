@@ -1,6 +1,7 @@
 import type { StoredChecklist } from '@ymd/core/attendance/snapshot';
 import { itemProgress } from '@ymd/core/checklists/progress';
 import { router } from 'expo-router';
+import FileText from 'lucide-react-native/icons/file-text';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Users from 'lucide-react-native/icons/users';
@@ -15,12 +16,15 @@ import { IconButton } from '@/components/ui/IconButton';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
+import { BAR_TEXT_SCALE } from '@/components/ui/TopBar';
 import { type ChecklistGrid, useChecklistGrid } from '@/hooks/useChecklists';
 import { useGroup } from '@/hooks/useGroups';
+import { useLayouts } from '@/hooks/useLayouts';
 import { useCan } from '@/hooks/useMe';
 import { useSearch } from '@/hooks/useSearch';
 import { searchedName } from '@/hooks/useStudentFinder';
-import { openComposer } from '@/lib/nameLinks';
+import { openComposer, openReport } from '@/lib/nameLinks';
+import { attempt } from '@/stores/attempt';
 import { TickGrid } from './TickGrid';
 
 /** Several leaders may be collecting slips at one door. */
@@ -32,6 +36,7 @@ export function ChecklistScreen({ checklist }: { checklist: StoredChecklist }): 
   const { id, title, groupId, items } = checklist;
   const group = useGroup(groupId).data;
   const query = useChecklistGrid(checklist, REFRESH_MS);
+  const layouts = useLayouts(groupId);
   const mayEdit = useCan('manageGroups');
   const mayText = useCan('sendTexts');
   const [search, setSearch] = useState('');
@@ -43,6 +48,10 @@ export function ChecklistScreen({ checklist }: { checklist: StoredChecklist }): 
   const found = useSearch(members, search, searchedName);
   const rows = onlyIds ? found.filter((student) => onlyIds.has(student.id)) : found;
 
+  const report = (): void => {
+    attempt(() => layouts.choose('tripList'));
+    openReport({ title, groupId, studentIds: memberIds });
+  };
   const clear = (): void => {
     setSearch('');
     setOnlyIds(undefined);
@@ -68,6 +77,7 @@ export function ChecklistScreen({ checklist }: { checklist: StoredChecklist }): 
             : t('checklists.nobodyMissing')
         }
         disabled={missing.size === 0}
+        maxTextScale={BAR_TEXT_SCALE}
         onPress={() =>
           openComposer({
             title: t('checklists.missingList', { item: title }),
@@ -87,11 +97,16 @@ export function ChecklistScreen({ checklist }: { checklist: StoredChecklist }): 
       subtitle={group?.name}
       actions={
         mayEdit && (
-          <IconButton
-            icon={Pencil}
-            label={t('checklists.edit')}
-            onPress={() => router.push(`/checklists/${id}/edit`)}
-          />
+          <>
+            {members.length > 0 && (
+              <IconButton icon={FileText} label={t('checklists.report')} onPress={report} />
+            )}
+            <IconButton
+              icon={Pencil}
+              label={t('checklists.edit')}
+              onPress={() => router.push(`/checklists/${id}/edit`)}
+            />
+          </>
         )
       }
       bottomBar={mayText && members.length > 0 && chase}

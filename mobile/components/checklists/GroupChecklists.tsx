@@ -50,10 +50,7 @@ function ChecklistCard({ checklist }: { checklist: StoredChecklist }): ReactElem
                   total={memberIds.length}
                   tone={progress.missing.length === 0 ? 'success' : 'link'}
                 />
-                <View className="flex-row flex-wrap justify-between gap-x-4">
-                  <ProgressLink item={text} progress={progress} side="done" />
-                  <ProgressLink item={text} progress={progress} side="missing" />
-                </View>
+                <ProgressLink item={text} progress={progress} />
               </View>
             );
           })

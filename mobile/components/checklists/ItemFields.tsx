@@ -14,6 +14,7 @@ import { Input } from '@/components/ui/Input';
 import { MenuGroup } from '@/components/ui/Menu';
 import { Text } from '@/components/ui/Text';
 import { type ChecklistItem, useTicks } from '@/hooks/useChecklists';
+import { useCramped } from '@/hooks/useTextScale';
 import { newId } from '@/services/device/ids';
 import { confirm } from '@/stores/overlays';
 
@@ -26,6 +27,7 @@ interface Props {
 
 export function ItemFields({ control, checklistId }: Props): ReactElement {
   const { t } = useTranslation();
+  const cramped = useCramped();
   const ticks = useTicks(checklistId).items;
   // The library's own key would otherwise overwrite each item's id.
   const { fields, append, move, remove } = useFieldArray({ control, name: 'items', keyName: 'key' });
@@ -56,7 +58,7 @@ export function ItemFields({ control, checklistId }: Props): ReactElement {
               name={`items.${at}.text`}
               render={({ field: { ref, value, onChange }, fieldState: { error } }) => (
                 <View className="py-1 pl-4 pr-1 web:focus-within:bg-chosen">
-                  <View className="flex-row items-center">
+                  <View className="flex-row flex-wrap items-center justify-end">
                     <Input
                       bare
                       ref={ref}
@@ -67,7 +69,7 @@ export function ItemFields({ control, checklistId }: Props): ReactElement {
                       maxLength={LIMITS.nameLength}
                       returnKeyType="next"
                       onSubmitEditing={value && at === fields.length - 1 ? add : undefined}
-                      className="min-w-0 flex-1"
+                      className={cramped ? 'w-full' : 'min-w-0 flex-1'}
                     />
                     <OrderButtons
                       name={value || label}

@@ -1,44 +1,46 @@
 import type { Progress } from '@ymd/core/checklists/progress';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { openNames } from '@/lib/nameLinks';
+import type { Side } from '@/stores/selections';
 
 interface Props {
   item: string;
   progress: Progress;
-  side: keyof Progress;
-  className?: string;
+  /** One figure above the other, for the foot of a narrow column. */
+  stacked?: boolean;
 }
 
-/** "3/5 done" or "2 missing". It opens those names, unless there are none. */
-export function ProgressLink({ item, progress, side, className = '' }: Props): ReactElement {
+/** "3/5 done" and "2 missing". It opens those who are missing, with the others one tap away. */
+export function ProgressLink({ item, progress, stacked }: Props): ReactElement {
   const { t } = useTranslation();
   const { done, missing } = progress;
-  const studentIds = progress[side];
-  const figure =
-    side === 'done'
-      ? t('checklists.progress', { done: done.length, total: done.length + missing.length })
-      : t('checklists.missing', { count: missing.length });
-  const box = `min-h-11 justify-center ${className}`;
-  const tone = side === 'done' && missing.length === 0 ? 'success' : 'link';
-  if (studentIds.length === 0) {
-    return (
-      <View className={box}>
-        <Text tone="muted">{figure}</Text>
-      </View>
-    );
-  }
+  const figures = {
+    done: t('checklists.progress', { done: done.length, total: done.length + missing.length }),
+    missing: t('checklists.missing', { count: missing.length }),
+  };
+  const side = (name: keyof Progress): Side => ({
+    label: t(`checklists.sides.${name}`),
+    title: t(`checklists.${name}List`, { item }),
+    studentIds: progress[name],
+  });
+  const complete = missing.length === 0;
+  const text = { variant: stacked ? 'meta' : 'body', weight: 'semibold' } as const;
   return (
     <Touchable
-      aria-label={t('checklists.show', { item, figure })}
-      onPress={() => openNames({ title: t(`checklists.${side}List`, { item }), studentIds })}
-      className={box}
+      aria-label={t('checklists.show', { item, ...figures })}
+      onPress={() =>
+        openNames({ ...side(complete ? 'done' : 'missing'), sides: [side('missing'), side('done')] })
+      }
+      className={`min-h-11 items-center ${stacked ? 'justify-center py-1' : 'flex-row flex-wrap content-center justify-between gap-x-4'}`}
     >
-      <Text weight="semibold" tone={tone}>
-        {figure}
+      <Text {...text} tone={complete ? 'success' : 'body'}>
+        {figures.done}
+      </Text>
+      <Text {...text} tone={complete ? 'muted' : 'link'}>
+        {figures.missing}
       </Text>
     </Touchable>
   );

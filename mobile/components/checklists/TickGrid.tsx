@@ -32,7 +32,7 @@ export function TickGrid({ checklist, grid: { memberIds, ticks }, rows }: Props)
 
   const names: TableColumn<Student> = {
     key: 'name',
-    width: 140,
+    width: 128,
     header: heading(t('checklists.name'), 'pl-3'),
     cell: (student) => <NameCell studentId={student.id} name={displayName(student)} className="pl-3" />,
     footer: heading(t('reports.totals.title'), 'pl-3'),
@@ -43,8 +43,8 @@ export function TickGrid({ checklist, grid: { memberIds, ticks }, rows }: Props)
     const progress = itemProgress(ticks, item.id, memberIds);
     return {
       key: item.id,
-      width: 104,
-      header: heading(item.text, 'px-1 text-center'),
+      width: 80,
+      header: heading(item.text, 'text-center'),
       cell: (student) => (
         <Touchable
           role="checkbox"
@@ -56,9 +56,7 @@ export function TickGrid({ checklist, grid: { memberIds, ticks }, rows }: Props)
           <CheckMark checked={ticked.has(student.id)} />
         </Touchable>
       ),
-      footer: (['done', 'missing'] as const).map((side) => (
-        <ProgressLink key={side} item={item.text} progress={progress} side={side} className="items-center" />
-      )),
+      footer: <ProgressLink stacked item={item.text} progress={progress} />,
     };
   });
 

@@ -41,7 +41,7 @@ export function EventComparison({ students, previous: { events, average } }: Pro
                 <Text
                   variant="tiny"
                   tone={own ? 'strong' : 'muted'}
-                  maxFontSizeMultiplier={1.2}
+                  maxFontSizeMultiplier={1}
                   className="text-center"
                 >
                   {headcount}

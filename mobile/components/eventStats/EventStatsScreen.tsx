@@ -4,32 +4,27 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import Users from 'lucide-react-native/icons/users';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { EventStats } from '@ymd/core/contract/trends';
 import { Figures } from '@/components/trends/Figures';
-import { ShareRow } from '@/components/trends/ShareRow';
 import { BottomBar } from '@/components/ui/BottomBar';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
 import { DetailScreen } from '@/components/ui/DetailScreen';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
+import { BAR_TEXT_SCALE } from '@/components/ui/TopBar';
 import { useEvent } from '@/hooks/useEvents';
 import { useCan, useMinistry } from '@/hooks/useMe';
+import { useOnline } from '@/hooks/useOnline';
+import { useOwnCount } from '@/hooks/useOwnCount';
 import { useEventStats } from '@/hooks/useStats';
 import { formatDayAndTime } from '@/lib/dates';
 import { openNames } from '@/lib/nameLinks';
-import { EventComparison } from './EventComparison';
-
-const SPLITS = [
-  ['gender', 'violet'],
-  ['grade', 'link'],
-  ['school', 'teal'],
-] as const;
+import { useQueue } from '@/stores/queue';
+import { EventSplits } from './EventSplits';
+import { StaffSheet } from './StaffSheet';
 
 export function EventStatsScreen({ eventId }: { eventId: string }): ReactElement {
   const { t } = useTranslation();
@@ -37,7 +32,14 @@ export function EventStatsScreen({ eventId }: { eventId: string }): ReactElement
   const mayEdit = useCan('manageEvents');
   const event = useEvent(eventId).data;
   const query = useEventStats(eventId);
-  const stats = query.data;
+  const online = useOnline();
+  const unsent = useQueue(({ pending }) => pending.some(({ params }) => params?.id === eventId));
+  // The server's figures are behind, or out of reach. Those of a past event know its grades, so they come first.
+  const behind = (unsent || !query.data) && (!online || query.error !== null);
+  const ownCount = useOwnCount(eventId, behind ? event : undefined);
+  const stats = ownCount ?? query.data;
+  const [staffOpen, setStaffOpen] = useState(false);
+  const openStaff = (): void => setStaffOpen(true);
   const name = event?.name ?? t('trends.event.title');
   const openRoll = (): void => router.navigate(`/events/${eventId}/roll`);
   const open = (detail: string, count: number, students: EventStats['present']): void =>
@@ -72,8 +74,8 @@ export function EventStatsScreen({ eventId }: { eventId: string }): ReactElement
             value: stats.students,
             onPress: () => open(t('trends.event.everyone'), stats.students, stats.present),
           },
-          { icon: UserCheck, label: t('trends.event.staff'), value: stats.staff, onPress: openRoll },
-          { icon: ShieldCheck, label: t('trends.event.ratio'), value: stats.ratio },
+          { icon: UserCheck, label: t('trends.event.staff'), value: stats.staff, onPress: openStaff },
+          { icon: ShieldCheck, label: t('trends.event.ratio'), value: stats.ratio, onPress: openStaff },
         ]
       }
       onRefresh={query.refetch}
@@ -81,6 +83,7 @@ export function EventStatsScreen({ eventId }: { eventId: string }): ReactElement
         event && (
           <BottomBar>
             <Button
+              maxTextScale={BAR_TEXT_SCALE}
               className="grow"
               icon={ClipboardCheck}
               label={t('trends.event.takeAttendance')}
@@ -91,42 +94,15 @@ export function EventStatsScreen({ eventId }: { eventId: string }): ReactElement
       }
     >
       {event?.note ? <Text className="px-1">{event.note}</Text> : null}
-      <Figures query={query}>
-        {(data) =>
-          data.students === 0 ? (
-            <EmptyState
-              icon={Users}
-              title={t('trends.event.nobody')}
-              message={t('trends.event.nobodyHint')}
-            />
-          ) : (
-            <>
-              {data.guests > 0 && <Notice message={t('trends.event.guests', { count: data.guests })} />}
-              {data.previous && <EventComparison students={data.students} previous={data.previous} />}
-              {SPLITS.filter(([by]) => data[by].length > 0).map(([by, tone]) => (
-                <Card key={by} title={t(`trends.breakdown.by.${by}`)}>
-                  <View className="-my-1.5">
-                    {data[by].map(({ key, ...row }) => (
-                      <ShareRow
-                        key={key}
-                        {...row}
-                        tone={tone}
-                        onPress={() =>
-                          open(
-                            row.label,
-                            row.count,
-                            data.present.filter((student) => student[by] === key),
-                          )
-                        }
-                      />
-                    ))}
-                  </View>
-                </Card>
-              ))}
-            </>
-          )
-        }
-      </Figures>
+      {ownCount ? (
+        <>
+          <Notice message={t('trends.event.ownCount')} />
+          <EventSplits stats={ownCount} onOpen={open} />
+        </>
+      ) : (
+        <Figures query={query}>{(data) => <EventSplits stats={data} onOpen={open} />}</Figures>
+      )}
+      <StaffSheet open={staffOpen} onClose={() => setStaffOpen(false)} eventId={eventId} />
     </DetailScreen>
   );
 }

@@ -21,7 +21,7 @@ import { formatDay } from '@/lib/dates';
 import { t as words } from '@/lib/i18n';
 import { goBack } from '@/lib/navigation';
 import { attempt } from '@/stores/attempt';
-import { confirm, prompt, toast } from '@/stores/overlays';
+import { confirmDelete, prompt, toast } from '@/stores/overlays';
 import { GROUP_LOOKS } from './looks';
 import { PinButton } from './PinButton';
 import { refusalOf } from './refusalOf';
@@ -41,12 +41,10 @@ async function copyMembers(group: Group, members: readonly Student[]): Promise<v
 }
 
 async function deleteGroup({ id, name }: Group): Promise<void> {
-  const sure = await confirm({
-    title: words('groups.actions.deleteTitle', { name }),
-    message: words('groups.actions.deleteMessage'),
-    confirmLabel: words('common.delete'),
-    destructive: true,
-  });
+  const sure = await confirmDelete(
+    words('groups.actions.deleteTitle', { name }),
+    words('groups.actions.deleteMessage'),
+  );
   if (!sure || !attempt(() => groupWrites.remove(id))) return;
   goBack();
   toast(words('groups.actions.deleted'));

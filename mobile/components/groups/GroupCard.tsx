@@ -11,11 +11,13 @@ import { IconTile } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useUnsentRules } from '@/hooks/useGroups';
+import { useCramped } from '@/hooks/useTextScale';
 import { lookOf } from './looks';
 import { PinButton } from './PinButton';
 
 export function GroupCard({ group, catalog }: { group: Group; catalog: Catalog }): ReactElement {
   const { t } = useTranslation();
+  const cramped = useCramped();
   const { id, name, type, memberCount } = group;
   const count = useUnsentRules(id) ? t('groups.unsent') : t('groups.members', { count: memberCount });
   return (
@@ -25,7 +27,7 @@ export function GroupCard({ group, catalog }: { group: Group; catalog: Catalog }
         onPress={() => router.push(`/groups/${id}`)}
         className="flex-1 flex-row items-center gap-3 py-3.5 pl-4 pr-1"
       >
-        <IconTile {...lookOf(group)} size={44} />
+        {!cramped && <IconTile {...lookOf(group)} size={44} />}
         <View className="flex-1 gap-0.5">
           <Text variant="row" weight="bold">
             {name}

@@ -4,8 +4,6 @@ import { sentenceOf, summaryOf } from '@ymd/core/groups/sentence';
 import { router } from 'expo-router';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import Pencil from 'lucide-react-native/icons/pencil';
-import UserRoundSearch from 'lucide-react-native/icons/user-round-search';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -62,7 +60,6 @@ export function GroupHero({ group }: { group: Group }): ReactElement | null {
         {smart && (
           <Button
             {...glass}
-            icon={UserRoundSearch}
             label={t('groups.check.title')}
             onPress={() => router.push(`/groups/${group.id}/check`)}
           />
@@ -70,7 +67,6 @@ export function GroupHero({ group }: { group: Group }): ReactElement | null {
         {mayManage && (
           <Button
             {...glass}
-            icon={Pencil}
             label={t(`groups.detail.edit.${group.type}`)}
             onPress={() => router.push(`/groups/${group.id}/edit`)}
           />

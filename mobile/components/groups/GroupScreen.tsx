@@ -1,11 +1,13 @@
 import type { Group } from '@ymd/core/contract/groups';
 import type { Student } from '@ymd/core/contract/roster';
 import { displayName } from '@ymd/core/people/names';
+import { router } from 'expo-router';
 import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GroupChecklists } from '@/components/checklists/GroupChecklists';
+import { NameActionsBar } from '@/components/names/NameActionsBar';
 import { LastUpdated } from '@/components/sync/LastUpdated';
 import { GroupTrendCard } from '@/components/trends/GroupTrendCard';
 import { DetailListScreen } from '@/components/ui/DetailScreen';
@@ -17,9 +19,9 @@ import { QueryState } from '@/components/ui/QueryState';
 import { SearchField } from '@/components/ui/SearchField';
 import { Segmented } from '@/components/ui/Segmented';
 import { useGroupMembers, useUnsentRules } from '@/hooks/useGroups';
+import { useCan } from '@/hooks/useMe';
 import { useSearch } from '@/hooks/useSearch';
 import { GroupActions } from './GroupActions';
-import { GroupBar } from './GroupBar';
 import { GroupHero } from './GroupHero';
 import { GROUP_LOOKS } from './looks';
 import { memberOrders, sortMembers } from './memberOrders';
@@ -31,6 +33,7 @@ const VIEWS = ['members', 'checklists', 'trend'] as const;
 export function GroupScreen({ group, show }: { group: Group; show?: string }): ReactElement {
   const { t } = useTranslation();
   const members = useGroupMembers(group.id);
+  const mayManage = useCan('manageGroups');
   const unsent = useUnsentRules(group.id);
   const [view, setView] = useState(VIEWS.find((each) => each === show) ?? 'members');
   const [query, setQuery] = useState('');
@@ -80,6 +83,14 @@ export function GroupScreen({ group, show }: { group: Group; show?: string }): R
         icon={GROUP_LOOKS[group.type].icon}
         title={t(`groups.detail.empty.${group.type}`)}
         message={t(`groups.detail.emptyHint.${group.type}`)}
+        action={
+          mayManage && !smart
+            ? {
+                label: t('groups.editor.chooseMembers'),
+                onPress: () => router.push(`/groups/${group.id}/edit`),
+              }
+            : undefined
+        }
       />
     );
   const inPlaceOfRows = {
@@ -108,7 +119,11 @@ export function GroupScreen({ group, show }: { group: Group; show?: string }): R
         )}
         empty={inPlaceOfRows[view]}
         onRefresh={members.refetch}
-        bottomBar={<GroupBar group={group} members={items} />}
+        bottomBar={
+          <NameActionsBar
+            list={{ title: group.name, groupId: group.id, studentIds: items.map(({ id }) => id) }}
+          />
+        }
       />
       <OptionSheet
         open={sorting}

@@ -4,10 +4,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BottomBar } from '@/components/ui/BottomBar';
 import { Button } from '@/components/ui/Button';
+import { BAR_TEXT_SCALE } from '@/components/ui/TopBar';
 import { useCan } from '@/hooks/useMe';
 import { openComposer, openReport } from '@/lib/nameLinks';
 import type { NameList } from '@/stores/selections';
-import { saveAsGroup } from './saveAsGroup';
+import { SaveAsGroupButton } from './SaveAsGroupButton';
 
 /** Text, Report and Save as group, each for those who may. It draws nothing for an empty list. */
 export function NameActionsBar({ list }: { list: NameList }): ReactElement | null {
@@ -16,24 +17,27 @@ export function NameActionsBar({ list }: { list: NameList }): ReactElement | nul
   const mayGroup = useCan('manageGroups');
   if (list.studentIds.length === 0 || !(mayText || mayGroup)) return null;
 
-  const other = { small: true, variant: 'secondary', className: 'grow' } as const;
+  const each = { small: true, className: 'grow', maxTextScale: BAR_TEXT_SCALE };
   return (
     <BottomBar>
       {mayText && (
         <Button
-          small
-          className="grow"
+          {...each}
           icon={MessageCircle}
-          label={t('names.text')}
+          label={t(list.groupId ? 'names.textGroup' : 'names.text')}
           onPress={() => openComposer(list)}
         />
       )}
       {mayGroup && (
-        <Button {...other} icon={FileText} label={t('names.report')} onPress={() => openReport(list)} />
+        <Button
+          {...each}
+          variant="secondary"
+          icon={FileText}
+          label={t('names.report')}
+          onPress={() => openReport(list)}
+        />
       )}
-      {mayGroup && !list.groupId && (
-        <Button {...other} label={t('names.saveAsGroup')} onPress={() => saveAsGroup(list)} />
-      )}
+      {mayGroup && !list.groupId && <SaveAsGroupButton list={list} />}
     </BottomBar>
   );
 }

@@ -1,3 +1,4 @@
+import type { Student } from '@ymd/core/contract/roster';
 import Users from 'lucide-react-native/icons/users';
 import { type ReactElement, type ReactNode, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +10,7 @@ import { QueryState } from '@/components/ui/QueryState';
 import { ListScreen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { Text } from '@/components/ui/Text';
+import { useLastContact } from '@/hooks/useLastContact';
 import { useSearch } from '@/hooks/useSearch';
 import { searchedName } from '@/hooks/useStudentFinder';
 import { useStudents } from '@/hooks/useStudents';
@@ -21,10 +23,20 @@ interface Props {
   list: NameList;
   /** Scrolls above the names. */
   header?: ReactNode;
+  /** Says more than "Nobody here". */
+  empty?: ReactNode;
+}
+
+/** With no note of the list's own, a row says when the student was last contacted, so nobody is texted twice. */
+function NameRow({ student, note, last }: { student: Student; note?: string; last: boolean }): ReactElement {
+  const lastContact = useLastContact(student.id);
+  return (
+    <StudentRow student={student} detail={note ? '' : undefined} note={note || lastContact} last={last} />
+  );
 }
 
 /** The one list of names. Its rows and its "and N unnamed" always add up to the number that opened it. */
-export function NamesScreen({ list, header }: Props): ReactElement {
+export function NamesScreen({ list, header, empty }: Props): ReactElement {
   const { t } = useTranslation();
   const roster = useStudents();
   const [query, setQuery] = useState('');
@@ -43,7 +55,9 @@ export function NamesScreen({ list, header }: Props): ReactElement {
 
   const unnamed = (list.unnamed ?? 0) + unknown;
   const total = students.length + unnamed;
-  const nobody = <EmptyState icon={Users} title={t('names.nobody')} message={t('names.nobodyHint')} />;
+  const nobody = empty ?? (
+    <EmptyState icon={Users} title={t('names.nobody')} message={t('names.nobodyHint')} />
+  );
   return (
     <ListScreen
       title={list.title}
@@ -52,9 +66,7 @@ export function NamesScreen({ list, header }: Props): ReactElement {
       pinned={students.length > SEARCH_ABOVE && <SearchField value={query} onChange={setQuery} />}
       data={found}
       keyExtractor={({ id }) => id}
-      renderItem={({ item, last }) => (
-        <StudentRow student={item} note={list.notes?.get(item.id)} last={last} />
-      )}
+      renderItem={({ item, last }) => <NameRow student={item} note={list.notes?.get(item.id)} last={last} />}
       empty={
         <QueryState query={roster}>
           {() => (query ? <NothingMatches onClear={() => setQuery('')} /> : total === 0 && nobody)}

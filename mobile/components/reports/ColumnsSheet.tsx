@@ -11,8 +11,10 @@ import { MenuGroup } from '@/components/ui/Menu';
 import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { BAR_TEXT_SCALE } from '@/components/ui/TopBar';
 import { useChecklists, useGroupChecklists } from '@/hooks/useChecklists';
 import type { Layouts } from '@/hooks/useLayouts';
+import { useCramped } from '@/hooks/useTextScale';
 import { attempt } from '@/stores/attempt';
 import { deleteLayout, saveLayout } from './layoutActions';
 
@@ -28,6 +30,7 @@ interface Props {
 /** Chooses and orders a report's columns. However the sheet is closed, the choice is kept. */
 export function ColumnsSheet({ open, onClose, layouts, groupId }: Props): ReactElement {
   const { t } = useTranslation();
+  const cramped = useCramped();
   const allItems = itemFields(useChecklists().items);
   const ownItems = itemFields(useGroupChecklists(groupId));
   // The report is asked for again when the sheet closes, not on every tap.
@@ -65,17 +68,18 @@ export function ColumnsSheet({ open, onClose, layouts, groupId }: Props): ReactE
             variant="secondary"
             label={t('reports.layouts.save')}
             onPress={closeThen(() => saveLayout(layouts, ['name', ...fields]))}
+            maxTextScale={BAR_TEXT_SCALE}
             className="grow"
           />
-          <Button label={t('common.done')} onPress={close} className="grow" />
+          <Button label={t('common.done')} onPress={close} maxTextScale={BAR_TEXT_SCALE} className="grow" />
         </View>
       }
     >
       <ScrollView contentContainerClassName="gap-2 px-4 pb-4">
         <MenuGroup title={t('reports.columns.shown')}>
           {fields.map((field, at) => (
-            <View key={field} className="min-h-12 flex-row items-center pl-4 pr-1">
-              <Text variant="row" className="flex-1 py-1">
+            <View key={field} className="min-h-12 flex-row flex-wrap items-center justify-end pl-4 pr-1">
+              <Text variant="row" className={`py-1 ${cramped ? 'w-full' : 'flex-1'}`}>
                 {labels.get(field)}
               </Text>
               <OrderButtons

@@ -2,9 +2,10 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Share from 'lucide-react-native/icons/share';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { saveAsGroup } from '@/components/names/saveAsGroup';
+import { SaveAsGroupButton } from '@/components/names/SaveAsGroupButton';
 import { BottomBar } from '@/components/ui/BottomBar';
 import { Button } from '@/components/ui/Button';
+import { BAR_TEXT_SCALE } from '@/components/ui/TopBar';
 import type { ExportHeading } from '@/hooks/exportReport';
 import { useCan } from '@/hooks/useMe';
 import type { ReportView } from '@/hooks/useReportView';
@@ -25,7 +26,7 @@ export function ReportBar({ view, heading, stale }: Props): ReactElement {
   const [exporting, setExporting] = useState(false);
   const rows = view.selected.length > 0 ? view.selected : view.shown.rows;
   const list = { title: heading.title, studentIds: rows.map(({ studentId }) => studentId) };
-  const each = { small: true, className: 'grow', disabled: rows.length === 0 };
+  const each = { small: true, className: 'grow', maxTextScale: BAR_TEXT_SCALE, disabled: rows.length === 0 };
   return (
     <BottomBar>
       {mayText && (
@@ -44,12 +45,7 @@ export function ReportBar({ view, heading, stale }: Props): ReactElement {
         disabled={stale || view.shown.rows.length === 0}
         onPress={() => setExporting(true)}
       />
-      <Button
-        {...each}
-        variant="secondary"
-        label={t('names.saveAsGroup')}
-        onPress={() => saveAsGroup(list)}
-      />
+      <SaveAsGroupButton list={list} />
       <ExportSheet open={exporting} onClose={() => setExporting(false)} view={view} heading={heading} />
     </BottomBar>
   );

@@ -12,6 +12,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { openNames } from '@/lib/nameLinks';
 import { cellText, COLUMN_SHAPES, headingOf, totalText } from '@/lib/reportText';
+import type { Side } from '@/stores/selections';
 
 const aligned = (kind: Kind): string => (COLUMN_SHAPES[kind].centred ? 'px-1 text-center' : 'px-2.5');
 
@@ -100,11 +101,25 @@ export function TotalCell({
   const { kind } = formatOf(column.key);
   const { full } = headingOf(column);
   const text = totalText(total, kind);
-  const title = t(`reports.totals.names.${total.measure}`, { column: full });
+  const { measure, studentIds } = total;
+  const side = (value: boolean): Side => {
+    const label = cellText(value, kind, '');
+    return {
+      label,
+      title: t('reports.totals.side', { column: full, side: label.toLowerCase() }),
+      studentIds: rows.filter((row) => row[column.key] === value).map(({ studentId }) => studentId),
+    };
+  };
+  const open = (): void =>
+    openNames(
+      measure === 'yes'
+        ? { ...side(true), sides: [side(true), side(false)] }
+        : { title: t(`reports.totals.names.${measure}`, { column: full }), studentIds },
+    );
   return (
     <Touchable
       aria-label={t('reports.totals.open', { column: full, total: text })}
-      onPress={() => openNames({ title, studentIds: total.studentIds })}
+      onPress={open}
       className="min-h-12 justify-center"
     >
       <Text weight="semibold" tone="link" className={aligned(kind)}>

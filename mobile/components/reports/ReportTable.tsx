@@ -15,6 +15,14 @@ import { SortHeading, TotalCell, ValueCell } from './ReportCells';
 
 const rowKey = ({ studentId }: ReportRow): string => studentId;
 
+const isEvent = ({ key }: ReportColumn): boolean => formatOf(key).kind === 'mark';
+
+/** A phone shows only a grid's first few columns, and the recent events are the ones that matter. */
+function latestEventFirst(columns: readonly ReportColumn[]): ReportColumn[] {
+  const events = columns.filter(isEvent);
+  return columns.map((column) => (isEvent(column) && events.pop()) || column);
+}
+
 function BesideBox({ box, children }: { box: ReactNode; children: ReactNode }): ReactElement {
   return (
     <View className="flex-row items-center">
@@ -84,7 +92,7 @@ export function ReportTable({ title, view }: { title: string; view: ReportView }
     ),
   };
 
-  const values = others.map((column): TableColumn<ReportRow> => {
+  const values = latestEventFirst(others).map((column): TableColumn<ReportRow> => {
     const { kind } = formatOf(column.key);
     return {
       key: column.key,
@@ -94,14 +102,14 @@ export function ReportTable({ title, view }: { title: string; view: ReportView }
       footer: <TotalCell column={column} rows={rows} />,
     };
   });
-  // Call and Text sit beside the name, except where they would push an attendance grid off a phone's screen.
-  const hasGrid = others.some(({ key }) => formatOf(key).kind === 'mark');
+  // Call and Text would push the figures off a phone's screen, so they lead only where numbers do.
+  const startsWithPhone = others[0] !== undefined && formatOf(others[0].key).kind === 'phone';
 
   return (
     <Table
       label={t('reports.table', { title })}
       frozen={names}
-      columns={hasGrid ? [...values, contact] : [contact, ...values]}
+      columns={startsWithPhone ? [contact, ...values] : [...values, contact]}
       rows={rows}
       rowKey={rowKey}
       isHighlighted={isSelected}

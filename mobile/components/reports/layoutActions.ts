@@ -3,7 +3,7 @@ import { foldName } from '@ymd/core/people/names';
 import { type LayoutChoice, type Layouts, layoutWrites } from '@/hooks/useLayouts';
 import { t } from '@/lib/i18n';
 import { attempt } from '@/stores/attempt';
-import { confirm, prompt, toast } from '@/stores/overlays';
+import { confirmDelete, prompt, toast } from '@/stores/overlays';
 
 /** Asks for a name. Keeping a saved layout's own name changes that layout; any new name makes another. */
 export async function saveLayout({ choices, chosen, choose }: Layouts, fields: string[]): Promise<void> {
@@ -29,11 +29,9 @@ export async function saveLayout({ choices, chosen, choose }: Layouts, fields: s
 }
 
 export async function deleteLayout({ id, name }: LayoutChoice): Promise<void> {
-  const sure = await confirm({
-    title: t('reports.layouts.delete', { name }),
-    message: t('reports.layouts.deleteHint'),
-    confirmLabel: t('common.delete'),
-    destructive: true,
-  });
+  const sure = await confirmDelete(
+    t('reports.layouts.deleteTitle', { name }),
+    t('reports.layouts.deleteHint'),
+  );
   if (sure) attempt(() => layoutWrites.remove(id));
 }

@@ -1,4 +1,4 @@
-import type { Comparison, Figure, LeadershipSummary } from '@ymd/core/contract/trends';
+import { type Comparison, type Figure, type LeadershipSummary, NO_KEY } from '@ymd/core/contract/trends';
 import { writeCsv } from '@ymd/core/reports/csv';
 import { tenths } from '@ymd/core/trends/chart';
 import { fairChange } from '@ymd/core/trends/comparison';
@@ -7,25 +7,29 @@ import { directionOf, formatFigure, formatRatio } from '@/lib/figures';
 import { t } from '@/lib/i18n';
 
 interface AverageRow {
+  /** The series, as a query spells it. Undefined for all events together. */
+  key?: string;
   label: string;
   events: number;
   average: string;
-  previous: string;
-  yearAgo: string;
+  previous: string | null;
+  yearAgo: string | null;
 }
 
-function earlier(comparison: Comparison, period: 'previous' | 'yearAgo'): string {
-  const before = formatFigure(comparison?.[period].average ?? null);
-  const percent = comparison && fairChange(comparison.current, comparison[period]);
+function earlier(comparison: Comparison, period: 'previous' | 'yearAgo'): string | null {
+  if (!comparison || comparison[period].average === null) return null;
+  const before = formatFigure(comparison[period].average);
+  const percent = fairChange(comparison.current, comparison[period]);
   if (percent === null) return before;
   return t(`trends.summary.${directionOf(percent)}`, { before, percent: Math.abs(percent) });
 }
 
 /** Each series, then all events together when there are several. The screen and the page show the same rows. */
 export function averageRows({ series, summary, comparison }: LeadershipSummary): AverageRow[] {
-  const all = { label: t('trends.allEvents'), ...summary, comparison };
+  const all = { key: undefined, label: t('trends.allEvents'), ...summary, comparison };
   return (series.length > 1 ? [...series, all] : series.map((row) => (row.key === null ? all : row))).map(
     (row) => ({
+      key: row.key === undefined ? undefined : String(row.key ?? NO_KEY),
       label: row.label,
       events: row.events,
       // The figure that the percentages beside it are worked from.
@@ -39,12 +43,12 @@ export function averageRows({ series, summary, comparison }: LeadershipSummary):
 export interface Fact {
   label: string;
   value: string;
-  figure?: Figure;
+  behind: Figure | 'ratio' | 'withoutRoll';
 }
 
 export function factsOf({ summary, eventsWithoutRoll }: LeadershipSummary): Fact[] {
-  const students = (figure: Figure, label: string, count: number): Fact => ({
-    figure,
+  const students = (behind: Figure, label: string, count: number): Fact => ({
+    behind,
     label,
     value: formatFigure(count),
   });
@@ -53,8 +57,8 @@ export function factsOf({ summary, eventsWithoutRoll }: LeadershipSummary): Fact
     students('new', t('trends.newStudents'), summary.newStudents),
     students('returned', t('trends.summary.returned', { days: RETURN_DAYS }), summary.returned),
     students('tooRecent', t('trends.summary.tooRecent'), summary.tooRecent),
-    { label: t('trends.staffRatio'), value: formatRatio(summary.ratio) },
-    { label: t('trends.summary.withoutRoll'), value: formatFigure(eventsWithoutRoll) },
+    { behind: 'ratio', label: t('trends.staffRatio'), value: formatRatio(summary.ratio) },
+    { behind: 'withoutRoll', label: t('trends.summary.withoutRoll'), value: formatFigure(eventsWithoutRoll) },
   ];
 }
 

@@ -31,10 +31,10 @@ ${dot(soFar, all[soFar], ink.primary, ink.card)}
 </svg>`;
 }
 
-const row = (label: string, ...figures: (string | number)[]): Html =>
+const row = (label: string, ...figures: (string | number | null)[]): Html =>
   html`<tr>
     <th scope="row">${label}</th>
-    ${figures.map((figure) => html`<td class="number">${figure}</td>`)}
+    ${figures.map((figure) => html`<td class="number">${figure ?? t('trends.noFigure')}</td>`)}
   </tr>`;
 
 // prettier-ignore

@@ -1,7 +1,8 @@
 import ChevronsRight from 'lucide-react-native/icons/chevrons-right';
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
+import { useCramped, useTextScale } from '@/hooks/useTextScale';
 import { useWidth } from '@/hooks/useWidth';
 import { columnWindow, WINDOW_STEP } from './columnWindow';
 import { Frozen, TwoWayList } from './TwoWayList';
@@ -40,15 +41,19 @@ export function Table<Row>({
   const [room, onLayout] = useWidth();
   // Null until the table is first scrolled sideways.
   const [offset, setOffset] = useState<number | null>(null);
-  const textScale = Math.min(2, Math.max(1, useWindowDimensions().fontScale));
+  const textScale = useTextScale();
+  // Very large text leaves no room beside a name, so each name gets a line above its cells.
+  const stacked = useCramped();
 
-  const frozenWidth = Math.round(
-    Math.min(room * FROZEN_SHARE.most, Math.max(room * FROZEN_SHARE.least, frozen.width * textScale)),
-  );
-  const scale = Math.max(textScale, (room - frozenWidth) / sum(columns.map(({ width }) => width)));
+  const beside = stacked
+    ? 0
+    : Math.round(
+        Math.min(room * FROZEN_SHARE.most, Math.max(room * FROZEN_SHARE.least, frozen.width * textScale)),
+      );
+  const scale = Math.max(textScale, (room - beside) / sum(columns.map(({ width }) => width)));
   const widths = columns.map(({ width }) => Math.floor(width * scale));
   const { first, end, before } = columnWindow(widths, offset ?? 0, room);
-  const width = Math.max(room, frozenWidth + sum(widths));
+  const width = Math.max(room, beside + sum(widths));
 
   const line = (
     role: 'columnheader' | 'cell',
@@ -56,22 +61,23 @@ export function Table<Row>({
     border: string,
     draw: (column: TableColumn<Row>) => ReactNode,
   ): ReactElement => (
-    <View role="row" className={`min-h-12 flex-row ${ground} ${border}`}>
+    <View role="row" className={`min-h-12 ${stacked ? 'items-start' : 'flex-row'} ${ground} ${border}`}>
       <Frozen>
         <View
           role={role}
-          className={`grow justify-center border-r border-line ${ground}`}
-          style={{ width: frozenWidth }}
+          className={`grow justify-center ${stacked ? '' : 'border-r border-line'} ${ground}`}
+          style={{ width: stacked ? room : beside }}
         >
           {draw(frozen)}
         </View>
       </Frozen>
-      <View style={{ width: before }} />
-      {columns.slice(first, end).map((column, at) => (
-        <View key={column.key} role={role} className="justify-center" style={{ width: widths[first + at] }}>
-          {draw(column)}
-        </View>
-      ))}
+      <View className="flex-row" style={{ paddingLeft: before }}>
+        {columns.slice(first, end).map((column, at) => (
+          <View key={column.key} role={role} className="justify-center" style={{ width: widths[first + at] }}>
+            {draw(column)}
+          </View>
+        ))}
+      </View>
     </View>
   );
 
@@ -88,7 +94,9 @@ export function Table<Row>({
               cell(row),
             )
           }
-          footer={line('cell', 'bg-card', 'border-t border-outline', ({ footer }) => footer)}
+          footer={line('cell', 'bg-card', 'border-t border-outline', (column) =>
+            stacked && column === frozen ? null : column.footer,
+          )}
           onSideways={(x) =>
             (x > 0 || offset !== null) && setOffset(Math.round(x / WINDOW_STEP) * WINDOW_STEP)
           }

@@ -1,5 +1,5 @@
 import { message } from '@ymd/core/texting/mergeFields';
-import { type Addressing, type Directory, findEmails, type Line } from '@ymd/core/texting/recipients';
+import { type Addressing, type Directory, type Line } from '@ymd/core/texting/recipients';
 import { bundleLines, type Text as OneText, type TextMode, writeText } from '@ymd/core/texting/texts';
 import { router } from 'expo-router';
 import Send from 'lucide-react-native/icons/send';
@@ -10,19 +10,20 @@ import { BottomBar } from '@/components/ui/BottomBar';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
-import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
+import { BAR_TEXT_SCALE } from '@/components/ui/TopBar';
 import { useCanSendTexts } from '@/hooks/useCanSendTexts';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useMe } from '@/hooks/useMe';
 import { useRecipients } from '@/hooks/useRecipients';
 import { openCurrentText } from '@/hooks/useTextRuns';
+import { confirmDiscard } from '@/stores/overlays';
 import { addRun, draftFor, forgetRun, keepDraft, savedRun } from '@/stores/textRuns';
 import { CopyButton } from './CopyButton';
-import { MessageField } from './MessageField';
+import { MessageSection } from './MessageSection';
 import { ModeChoice } from './ModeChoice';
 import { RecipientsCard } from './RecipientsCard';
 import { SkippedStudents } from './SkippedStudents';
-import { TemplateSheet } from './TemplateSheet';
 import { TextPreview } from './TextPreview';
 import { UnfinishedTexts } from './UnfinishedTexts';
 
@@ -48,16 +49,14 @@ export function Composer({ title, directory, to }: Props): ReactElement {
   const me = useMe();
   const hasSms = useCanSendTexts();
   const recipients = useRecipients(directory, to);
-  const { lines, phones } = recipients;
+  const { lines, phones, emails } = recipients;
   // One by one is the default: a group text shows minors' numbers to everyone in it.
   const [chosenMode, setMode] = useState<TextMode>('individual');
   const [body, setBody] = useState(() => draftFor(title));
-  const [templates, setTemplates] = useState({ open: false, picks: 0 });
   const starting = useRef(false);
 
   const mode = phones.length > 1 ? chosenMode : 'individual';
   const bundles = useMemo(() => bundleLines(lines, mode), [lines, mode]);
-  const emails = useMemo(() => findEmails(directory, recipients.to), [directory, recipients.to]);
   const problem = message.safeParse(body).error?.issues[0]?.message;
   const write = (bundle: Line[]): OneText => writeText(bundle, body.trim(), me, mode);
 
@@ -65,6 +64,14 @@ export function Composer({ title, directory, to }: Props): ReactElement {
     setBody(words);
     keepDraft(title, words);
   };
+
+  // The draft outlasts a closed app. Leaving on purpose asks, and then drops it.
+  useLeaveGuard(body.trim() !== '', async () => {
+    if (starting.current) return true;
+    const leaving = await confirmDiscard();
+    if (leaving) keepDraft(title, '');
+    return leaving;
+  });
 
   const start = async (): Promise<void> => {
     // A second tap can arrive before the next screen does.
@@ -81,6 +88,7 @@ export function Composer({ title, directory, to }: Props): ReactElement {
           icon={Send}
           label={t(`texting.compose.${bundles.length === 0 ? 'nobody' : action}`, { count: bundles.length })}
           disabled={bundles.length === 0 || problem !== undefined}
+          maxTextScale={BAR_TEXT_SCALE}
           onPress={start}
           className="grow"
         />
@@ -104,16 +112,7 @@ export function Composer({ title, directory, to }: Props): ReactElement {
       <RecipientsCard recipients={recipients} />
       {phones.length === 0 && skipped}
       {phones.length > 1 && <ModeChoice mode={mode} onChange={setMode} numbers={phones.length} />}
-      <Section
-        title={t('texting.message.label')}
-        action={{
-          label: t('texting.templates.open'),
-          onPress: () => setTemplates({ ...templates, open: true }),
-        }}
-      >
-        {/* A template replaces the text, so the field starts again with its cursor at the end. */}
-        <MessageField key={templates.picks} value={body} onChange={changeBody} error={problem} />
-      </Section>
+      <MessageSection body={body} onChange={changeBody} error={problem} />
       <TextPreview bundles={bundles} write={write} />
       {phones.length > 0 && skipped}
       <View className="flex-row flex-wrap gap-2">
@@ -123,15 +122,6 @@ export function Composer({ title, directory, to }: Props): ReactElement {
       <Text variant="meta" className="px-1 text-center">
         {t('texting.compose.ownNumber')}
       </Text>
-      <TemplateSheet
-        open={templates.open}
-        onClose={() => setTemplates((now) => ({ ...now, open: false }))}
-        body={body}
-        onPick={(words) => {
-          changeBody(words);
-          setTemplates(({ picks }) => ({ open: false, picks: picks + 1 }));
-        }}
-      />
     </Screen>
   );
 }

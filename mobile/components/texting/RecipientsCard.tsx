@@ -2,13 +2,13 @@ import { audience } from '@ymd/core/contract/care';
 import { calledName, displayName } from '@ymd/core/people/names';
 import { displayPhone } from '@ymd/core/people/phones';
 import { listNames } from '@ymd/core/texting/mergeFields';
-import { isParent, type Line } from '@ymd/core/texting/recipients';
-import { bundleLines } from '@ymd/core/texting/texts';
+import { isParent } from '@ymd/core/texting/recipients';
 import Archive from 'lucide-react-native/icons/archive';
 import History from 'lucide-react-native/icons/history';
 import Users from 'lucide-react-native/icons/users';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
 import { List } from '@/components/ui/List';
 import { MenuGroup, MenuRow } from '@/components/ui/Menu';
 import { PersonRow } from '@/components/ui/PersonRow';
@@ -20,7 +20,12 @@ import { useMinistry } from '@/hooks/useMe';
 import type { Recipients } from '@/hooks/useRecipients';
 import { fewNames } from '@/lib/fewNames';
 
-function RecipientRow({ bundle, last }: { bundle: Line[]; last: boolean }): ReactElement | null {
+function RecipientRow({
+  bundle,
+  on,
+  toggle,
+  last,
+}: Recipients['choices'][number] & { last: boolean }): ReactElement | null {
   const { t } = useTranslation();
   const { region } = useMinistry();
   const line = bundle.find(({ person }) => isParent(person)) ?? bundle[0];
@@ -36,6 +41,8 @@ function RecipientRow({ bundle, last }: { bundle: Line[]; last: boolean }): Reac
       name={displayName(line.person)}
       detail={details.filter(Boolean).join(' · ')}
       note={lastContact}
+      checked={on}
+      onPress={toggle}
       last={last}
     />
   );
@@ -44,9 +51,8 @@ function RecipientRow({ bundle, last }: { bundle: Line[]; last: boolean }): Reac
 /** Who the text is for, how many numbers that makes, and the switches that leave some out. */
 export function RecipientsCard({ recipients }: { recipients: Recipients }): ReactElement {
   const { t } = useTranslation();
-  const { to, setAudience, lines, skipped, phones } = recipients;
+  const { to, setAudience, lines, skipped, phones, choices } = recipients;
   const [listing, setListing] = useState(false);
-  const bundles = useMemo(() => bundleLines(lines, 'individual'), [lines]);
   const names = useMemo(() => [...new Set(lines.map(({ person }) => person))].map(displayName), [lines]);
   const numbers = t('texting.compose.numbers', { count: phones.length });
   const skips = t('texting.skipped.count', { count: skipped.length });
@@ -68,7 +74,7 @@ export function RecipientsCard({ recipients }: { recipients: Recipients }): Reac
           icon={Users}
           label={skipped.length > 0 ? t('texting.compose.reach', { numbers, skipped: skips }) : numbers}
           detail={fewNames(names)}
-          onPress={phones.length > 0 ? () => setListing(true) : undefined}
+          onPress={choices.length > 0 ? () => setListing(true) : undefined}
         />
         {switches.map(({ kind, ...look }) => {
           const { students, on, set } = recipients[kind];
@@ -86,8 +92,14 @@ export function RecipientsCard({ recipients }: { recipients: Recipients }): Reac
           );
         })}
       </MenuGroup>
-      <Sheet tall open={listing} onClose={() => setListing(false)} title={numbers}>
-        <List data={bundles} renderItem={({ item, last }) => <RecipientRow bundle={item} last={last} />} />
+      <Sheet
+        tall
+        open={listing}
+        onClose={() => setListing(false)}
+        title={numbers}
+        footer={<Button label={t('common.done')} onPress={() => setListing(false)} />}
+      >
+        <List data={choices} renderItem={({ item, last }) => <RecipientRow {...item} last={last} />} />
       </Sheet>
     </>
   );

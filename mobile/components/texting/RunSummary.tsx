@@ -12,6 +12,7 @@ import { IconTile } from '@/components/ui/Icon';
 import { MenuGroup, MenuRow } from '@/components/ui/Menu';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { BAR_TEXT_SCALE } from '@/components/ui/TopBar';
 import { fewNames } from '@/lib/fewNames';
 import { openNames } from '@/lib/nameLinks';
 import { goBack } from '@/lib/navigation';
@@ -44,10 +45,11 @@ export function RunSummary({ run }: { run: Run }): ReactElement {
           variant="secondary"
           label={t('texting.run.resume')}
           onPress={() => changeRun(run.id, (saved) => setStopped(saved, false))}
+          maxTextScale={BAR_TEXT_SCALE}
           className="grow"
         />
       )}
-      <Button label={t('common.done')} onPress={goBack} className="grow" />
+      <Button label={t('common.done')} onPress={goBack} maxTextScale={BAR_TEXT_SCALE} className="grow" />
     </BottomBar>
   );
 

@@ -19,9 +19,11 @@ import { Notice } from '@/components/ui/Notice';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { BAR_TEXT_SCALE } from '@/components/ui/TopBar';
 import { useLastContact } from '@/hooks/useLastContact';
 import { useMinistry } from '@/hooks/useMe';
 import { openCurrentText } from '@/hooks/useTextRuns';
+import { useCramped } from '@/hooks/useTextScale';
 import { fewNames } from '@/lib/fewNames';
 import { changeRun } from '@/stores/textRuns';
 import { CopyButton } from './CopyButton';
@@ -36,6 +38,7 @@ interface Props {
 function Recipient({ text, directory }: Omit<Props, 'run'>): ReactElement {
   const { t } = useTranslation();
   const { region } = useMinistry();
+  const cramped = useCramped();
   const students = studentsNamed(directory, text.studentIds);
   const [student] = students;
   const name = fewNames(text.names);
@@ -43,11 +46,12 @@ function Recipient({ text, directory }: Omit<Props, 'run'>): ReactElement {
   const lastContact = useLastContact(text.phones.length === 1 ? student?.id : undefined);
   return (
     <View className="flex-row items-center gap-3">
-      {student && text.names.length === 1 && !toParent ? (
-        <StudentAvatar student={student} size={56} />
-      ) : (
-        <Avatar name={name} size={56} />
-      )}
+      {!cramped &&
+        (student && text.names.length === 1 && !toParent ? (
+          <StudentAvatar student={student} size={56} />
+        ) : (
+          <Avatar name={name} size={56} />
+        ))}
       <View className="flex-1">
         <Text variant="cardTitle" role="heading">
           {name}
@@ -84,7 +88,13 @@ export function RunTurn({ run, text, directory }: Props): ReactElement {
     return openCurrentText(run.id);
   };
 
-  const side = { variant: 'secondary', small: true, disabled: busy, className: 'grow' } as const;
+  const side = {
+    variant: 'secondary',
+    small: true,
+    disabled: busy,
+    maxTextScale: BAR_TEXT_SCALE,
+    className: 'grow',
+  } as const;
   const bar = (
     <BottomBar>
       <Button
@@ -98,6 +108,7 @@ export function RunTurn({ run, text, directory }: Props): ReactElement {
         label={t(at === 0 ? 'texting.run.first' : 'texting.run.next', { name })}
         disabled={!allowed || unfilled !== undefined}
         loading={busy}
+        maxTextScale={BAR_TEXT_SCALE}
         onPress={send}
         className="w-full"
       />

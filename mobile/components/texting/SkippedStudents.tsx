@@ -81,15 +81,14 @@ export function SkippedStudents({
       setListing(false);
       router.push(isParent(on) ? `/parents/${on.id}` : `/students/${on.id}/edit`);
     };
-    const label = t('texting.skipped.fixFor', { fix, name });
-    const button = mayEdit && <Button small variant="link" label={fix} aria-label={label} onPress={edit} />;
     return (
       <PersonRow
         key={student.id}
         name={name}
         avatar={<StudentAvatar student={student} />}
         detail={why}
-        trailing={button}
+        note={mayEdit ? fix : undefined}
+        onPress={mayEdit ? edit : undefined}
         last={last}
       />
     );

@@ -6,40 +6,26 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MenuGroup, MenuRow } from '@/components/ui/Menu';
 import { Sheet } from '@/components/ui/Sheet';
-import { templateWrites, useTemplates } from '@/hooks/useTemplates';
+import { startersBeside, templateWrites, useTemplates, type Wording } from '@/hooks/useTemplates';
 import { attempt } from '@/stores/attempt';
 import { prompt, toast } from '@/stores/overlays';
-
-const STARTERS = ['missed', 'welcome', 'birthday', 'slip'] as const;
 
 interface Props {
   open: boolean;
   onClose: () => void;
-  /** The message so far. */
-  body: string;
+  /** The message so far, unless it is blank or a template already. */
+  ownWork?: string;
   onPick: (body: string) => void;
 }
 
-export function TemplateSheet({ open, onClose, body, onPick }: Props): ReactElement {
+export function TemplateSheet({ open, onClose, ownWork: body, onPick }: Props): ReactElement {
   const { t } = useTranslation();
   const saved = useTemplates().items;
-  const starters = STARTERS.map((id) => ({
-    id,
-    name: t(`texting.templates.starters.${id}.name`),
-    body: t(`texting.templates.starters.${id}.body`),
-  })).filter((starter) => !saved.some(({ name }) => name === starter.name));
-  const known = [...saved, ...starters].some((template) => template.body === body.trim());
-  const isOwnWork = body.trim() !== '' && !known;
+  const starters = startersBeside(saved);
 
   const closing = (action: () => unknown) => (): void => {
     onClose();
     action();
-  };
-
-  const pick = (picked: string): void => {
-    onPick(picked);
-    const action = { label: t('common.undo'), onPress: () => onPick(body) };
-    if (isOwnWork) toast(t('texting.templates.replaced'), { tone: 'info', action });
   };
 
   const saveAs = async (): Promise<void> => {
@@ -54,15 +40,15 @@ export function TemplateSheet({ open, onClose, body, onPick }: Props): ReactElem
       toast(t('texting.templates.savedToast'));
   };
 
-  const rows = (templates: readonly { id: string; name: string; body: string }[]): ReactElement[] =>
+  const rows = (templates: readonly Wording[]): ReactElement[] =>
     templates.map(({ id, name, body: words }) => (
-      <MenuRow key={id} label={name} detail={words} onPress={closing(() => pick(words))} />
+      <MenuRow key={id} label={name} detail={words} onPress={closing(() => onPick(words))} />
     ));
 
   return (
     <Sheet open={open} onClose={onClose} title={t('texting.templates.open')}>
       <MenuGroup>
-        {isOwnWork && (
+        {body !== undefined && (
           <MenuRow icon={BookmarkPlus} label={t('texting.templates.saveAs')} onPress={closing(saveAs)} />
         )}
       </MenuGroup>

@@ -8,10 +8,12 @@ import {
   type Slice,
   type Trend,
 } from '@ymd/core/contract/trends';
+import { View } from 'react-native';
 import { ChartCard } from '@/components/charts/ChartCard';
 import type { ChartLine } from '@/components/charts/chartLine';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { MenuGroup } from '@/components/ui/Menu';
+import { Text } from '@/components/ui/Text';
 import { chartColors } from '@/constants/theme';
 import type { Chosen } from '@/hooks/useStatsChoice';
 import { formatFigure, formatRange } from '@/lib/figures';
@@ -52,30 +54,25 @@ export function BreakdownView({ trend, outdated, query, choice: { by }, choose }
   const lines = linesOf(trend);
   const open = ({ key, label }: Slice): void =>
     openFigure({ ...query, figure: 'came', by, key: String(key ?? NO_KEY) }, label);
-  const against =
-    comparison &&
-    t('trends.breakdown.against', {
-      current: formatRange(comparison.current),
-      previous: formatRange(comparison.previous),
-    });
+  const against = comparison && t('trends.breakdown.against', { previous: formatRange(comparison.previous) });
   return (
     <>
-      <ChipRow>
-        {DIMENSIONS.map((dimension) => (
-          <Chip
-            key={dimension}
-            label={t(`trends.breakdown.by.${dimension}`)}
-            selected={dimension === by}
-            onPress={() => choose({ by: dimension })}
-          />
-        ))}
-      </ChipRow>
-      <MenuGroup
-        footer={[
-          against ?? t('trends.breakdown.unfinished'),
-          by === 'series' ? t('trends.breakdown.ownEvents') : '',
-        ].join(' ')}
-      >
+      <View className="-my-2 gap-1">
+        <ChipRow>
+          {DIMENSIONS.map((dimension) => (
+            <Chip
+              key={dimension}
+              label={t(`trends.breakdown.by.${dimension}`)}
+              selected={dimension === by}
+              onPress={() => choose({ by: dimension })}
+            />
+          ))}
+        </ChipRow>
+        <Text variant="meta" className="px-1">
+          {against ?? t('trends.breakdown.unfinished')}
+        </Text>
+      </View>
+      <MenuGroup footer={by === 'series' ? t('trends.breakdown.ownEvents') : undefined}>
         {changes.map((row) => (
           <ChangeRow
             key={row.key}

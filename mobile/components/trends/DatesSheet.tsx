@@ -9,8 +9,7 @@ import { FieldRow } from '@/components/ui/form/FieldRow';
 import { MenuGroup } from '@/components/ui/Menu';
 import { Sheet } from '@/components/ui/Sheet';
 import { useToday } from '@/hooks/useToday';
-
-type Dates = { from: string; to: string };
+import type { Dates } from '@/lib/ranges';
 
 interface Props {
   open: boolean;

@@ -27,19 +27,21 @@ export function FigureNames({ query, label }: { query: NamesQuery; label?: strin
   );
 
   const { weeks, from, to } = query;
-  const range = from && to ? formatRange({ from, to }) : weeks && t('trends.glance.title', { count: weeks });
+  const range = from && to ? formatRange({ from, to }) : weeks && t('trends.range.last', { count: weeks });
+  const side = SIDES.find((each) => each === figure);
+  const hint = side && t(`trends.sideHints.${side}`);
   const header = (
     <>
-      {SIDES.some((side) => side === figure) && (
+      {side && (
         <Segmented
-          label={t('trends.breakdown.which')}
+          label={t('names.which')}
           options={SIDES.map((value) => ({ value, label: t(`trends.figures.${value}`) }))}
           value={figure}
           onChange={setFigure}
         />
       )}
       <Text variant="meta" className="px-1">
-        {[range, subject, figure === 'stopped' && t('trends.stoppedHint')].filter(Boolean).join(' · ')}
+        {[range, subject, hint].filter(Boolean).join(' · ')}
       </Text>
       <LastUpdated query={names} />
     </>

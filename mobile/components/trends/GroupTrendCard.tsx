@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { useTrend } from '@/hooks/useStats';
 import { useStatsChoice } from '@/hooks/useStatsChoice';
 import { headlineOf } from '@/lib/figures';
+import { rangeName } from '@/lib/ranges';
 import { Figures } from './Figures';
 import { trendChart } from './TrendCharts';
 import { Verdict } from './Verdict';
@@ -26,8 +27,8 @@ export function GroupTrendCard({ groupId }: { groupId: string }): ReactElement {
   };
   return (
     <Card
-      title={t('trends.glance.title', { count: WEEKS })}
-      action={<Button small variant="link" label={t('trends.glance.open')} onPress={open} />}
+      title={rangeName(WEEKS)}
+      action={<Button small variant="link" label={t('trends.openStats')} onPress={open} />}
     >
       <Figures compact query={trend}>
         {(data) => (

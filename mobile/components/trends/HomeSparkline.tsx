@@ -8,6 +8,7 @@ import { Section } from '@/components/ui/Section';
 import { useTrend } from '@/hooks/useStats';
 import { useStatsChoice, useSubject } from '@/hooks/useStatsChoice';
 import { headlineOf } from '@/lib/figures';
+import { rangeName } from '@/lib/ranges';
 import { Verdict } from './Verdict';
 
 const WEEKS = 12;
@@ -29,8 +30,8 @@ export function HomeSparkline(): ReactElement | null {
     router.navigate('/stats');
   };
   return (
-    <Section title={t('trends.glance.title', { count: WEEKS })}>
-      <Card aria-label={`${sentence} ${t('trends.glance.open')}`} onPress={open}>
+    <Section title={rangeName(WEEKS)}>
+      <Card aria-label={`${sentence} ${t('trends.openStats')}`} onPress={open}>
         <Verdict sentence={sentence} direction={direction} />
         <Sparkline
           weeks={points}

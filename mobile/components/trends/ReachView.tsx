@@ -6,7 +6,6 @@ import type { Figure, TrendQuery, TrendSummary } from '@ymd/core/contract/trends
 import { RETURN_DAYS } from '@ymd/core/trends/newcomers';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
-import { MenuGroup } from '@/components/ui/Menu';
 import { QueryState } from '@/components/ui/QueryState';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
@@ -15,7 +14,7 @@ import type { ColorName } from '@/constants/theme';
 import { useReach } from '@/hooks/useStats';
 import { formatFigure } from '@/lib/figures';
 import { openFigure } from '@/lib/statsLinks';
-import { EventRow } from './EventRow';
+import { FewestAdults } from './RatioSheet';
 import { ShareRow } from './ShareRow';
 
 interface SplitProps {
@@ -39,8 +38,10 @@ function SplitCard({ title, query, whole, parts, note }: SplitProps): ReactEleme
           onPress={() => openFigure({ ...query, figure: whole })}
           className="min-h-11 flex-row items-center gap-2"
         >
-          <Text variant="title">{formatFigure(total)}</Text>
-          <Text className="flex-1">{label}</Text>
+          <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
+            <Text variant="title">{formatFigure(total)}</Text>
+            <Text className="shrink">{label}</Text>
+          </View>
           <Icon as={ChevronRight} size={18} tone="outline" />
         </Touchable>
         {total > 0 &&
@@ -65,18 +66,18 @@ export function ReachView({ summary, query }: { summary: TrendSummary; query: Tr
   const { newStudents, returned, tooRecent } = summary;
   return (
     <QueryState query={useReach(query)} skeleton={<Skeleton shape="cards" />}>
-      {({ once, sometimes, mostWeeks, weeks, fewestAdults, eventsWithoutStaff }) => (
+      {(reach) => (
         <>
           <SplitCard
             title={t('trends.reach.title')}
             query={query}
             whole="came"
             parts={[
-              ['mostWeeks', mostWeeks, 'link'],
-              ['sometimes', sometimes, 'link'],
-              ['once', once, 'link'],
+              ['mostWeeks', reach.mostWeeks, 'link'],
+              ['sometimes', reach.sometimes, 'link'],
+              ['once', reach.once, 'link'],
             ]}
-            note={t('trends.reach.note', { count: weeks })}
+            note={t('trends.reach.note', { count: reach.weeks })}
           />
           <SplitCard
             title={t('trends.reach.returnTitle')}
@@ -89,16 +90,7 @@ export function ReachView({ summary, query }: { summary: TrendSummary; query: Tr
             ]}
             note={t('trends.reach.returnNote', { days: RETURN_DAYS })}
           />
-          <MenuGroup title={t('trends.reach.adultsTitle')}>
-            {fewestAdults.map((event) => (
-              <EventRow key={event.id} event={event} figure="ratio" />
-            ))}
-          </MenuGroup>
-          {eventsWithoutStaff > 0 && (
-            <Text variant="meta" className="px-1">
-              {t('trends.reach.unstaffed', { count: eventsWithoutStaff })}
-            </Text>
-          )}
+          <FewestAdults reach={reach} />
         </>
       )}
     </QueryState>

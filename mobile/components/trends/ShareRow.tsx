@@ -26,16 +26,18 @@ export function ShareRow({ label, count, percent, tone = 'link', onPress }: Prop
       className="min-h-12 flex-row items-center gap-2 py-1.5"
     >
       <View className="flex-1 gap-1.5">
-        <View className="flex-row items-baseline gap-2">
-          <Text tone="strong" className="flex-1">
+        <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
+          <Text tone="strong" className="shrink">
             {label}
           </Text>
-          <Text tone="strong" weight="bold">
-            {count.toLocaleString('en')}
-          </Text>
-          <Text variant="meta" className="min-w-9 text-right">
-            {t('trends.percent', { percent: rounded })}
-          </Text>
+          <View className="ml-auto flex-row items-baseline gap-2">
+            <Text tone="strong" weight="bold">
+              {count.toLocaleString('en')}
+            </Text>
+            <Text variant="meta" className="min-w-9 text-right">
+              {t('trends.percent', { percent: rounded })}
+            </Text>
+          </View>
         </View>
         <View className="h-2 overflow-hidden rounded-full bg-fill">
           <View className={`h-2 rounded-full bg-${tone}`} style={{ width: `${percent}%` }} />

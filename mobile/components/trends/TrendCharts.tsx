@@ -1,5 +1,3 @@
-import { router } from 'expo-router';
-import ChartLineIcon from 'lucide-react-native/icons/chart-line';
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
@@ -9,7 +7,6 @@ import { smoothedAttendance } from '@ymd/core/trends/chart';
 import { ChartCard } from '@/components/charts/ChartCard';
 import type { ChartData, ChartLine } from '@/components/charts/chartLine';
 import { Chip, ChipRow } from '@/components/ui/Chip';
-import { EmptyState } from '@/components/ui/EmptyState';
 import type { ColorName } from '@/constants/theme';
 import type { Chosen } from '@/hooks/useStatsChoice';
 import { formatFigure, formatRatio, lastYearOf } from '@/lib/figures';
@@ -19,7 +16,7 @@ import { openWeek } from '@/lib/statsLinks';
 const FIGURES = {
   attendance: { title: 'trends.attendance', color: 'link', format: formatFigure },
   newStudents: { title: 'trends.newStudents', color: 'teal', format: formatFigure },
-  ratio: { title: 'trends.staffRatio', color: 'violet', format: formatRatio, lastYearOf },
+  ratio: { title: 'trends.staffRatio', color: 'violet', format: formatRatio },
 } as const satisfies Record<string, { color: ColorName; [other: string]: unknown }>;
 
 /** One figure of a trend, with last year beside it if there was a last year. */
@@ -41,22 +38,8 @@ export function trendChart(
 
 export function TrendCharts({ trend, query, choice, choose }: Chosen & { trend: Trend }): ReactElement {
   const { t } = useTranslation();
-  const { points, yearAgo, summary } = trend;
-  if (
-    summary.newStudents === 0 &&
-    [...points, ...yearAgo].every((point) => point.events + point.eventsWithoutRoll === 0)
-  )
-    return (
-      <EmptyState
-        icon={ChartLineIcon}
-        title={t('trends.noRolls')}
-        message={t('trends.noRollsHint')}
-        action={{ label: t('trends.goToEvents'), onPress: () => router.navigate('/events') }}
-      />
-    );
-
   const attendance = trendChart(trend, 'attendance', query);
-  const smoothed = smoothedAttendance(points);
+  const smoothed = smoothedAttendance(trend.points);
   const canSmooth = smoothed.some((value) => value !== null);
   const average: ChartLine = {
     label: t('trends.smoothed'),

@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { IconTile } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { useCramped } from '@/hooks/useTextScale';
 import type { Headline } from '@/lib/figures';
 
 export const DIRECTIONS = {
@@ -20,9 +21,10 @@ export function Verdict({
   basis,
   direction,
 }: Omit<Headline, 'basis'> & { basis?: string }): ReactElement {
+  const cramped = useCramped();
   return (
     <View className="flex-row items-center gap-3">
-      <IconTile {...(direction ? DIRECTIONS[direction] : { icon: Hourglass, tint: 'grey' })} />
+      {!cramped && <IconTile {...(direction ? DIRECTIONS[direction] : { icon: Hourglass, tint: 'grey' })} />}
       <View className="flex-1 gap-0.5">
         <Text variant="row" weight="semibold">
           {sentence}

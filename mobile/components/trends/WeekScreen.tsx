@@ -6,7 +6,8 @@ import UserX from 'lucide-react-native/icons/user-x';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { NamedStudent, TrendQuery, Week } from '@ymd/core/contract/trends';
+import { View } from 'react-native';
+import type { CountedEvent, NamedStudent, TrendQuery, Week } from '@ymd/core/contract/trends';
 import { Card } from '@/components/ui/Card';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -15,11 +16,27 @@ import { Text } from '@/components/ui/Text';
 import { useWeek } from '@/hooks/useStats';
 import { useSubject } from '@/hooks/useStatsChoice';
 import { formatDay } from '@/lib/dates';
-import { formatFigure } from '@/lib/figures';
+import { formatFigure, formatRatio } from '@/lib/figures';
 import { openNames } from '@/lib/nameLinks';
 import { EventRow } from './EventRow';
 import { Figures } from './Figures';
 
+function Sum({ label, sum, hint }: { label: string; sum: string; hint: string }): ReactElement {
+  return (
+    <View className="gap-0.5">
+      <Text variant="label">{label}</Text>
+      <Text variant="heading">{sum}</Text>
+      <Text variant="meta">{hint}</Text>
+    </View>
+  );
+}
+
+function addedUp(events: readonly CountedEvent[], figure: 'students' | 'staff'): string {
+  const sum = events.map((event) => formatFigure(event[figure])).join(' + ');
+  return events.length > 1 ? `(${sum})` : sum;
+}
+
+/** How the week's points on the attendance and ratio charts were worked out. */
 function Arithmetic({ week: { events, point } }: { week: Week }): ReactElement {
   const { t } = useTranslation();
   if (events.length === 0)
@@ -31,19 +48,28 @@ function Arithmetic({ week: { events, point } }: { week: Week }): ReactElement {
         message={t('trends.week.noEventsHint')}
       />
     );
-  const sum = events.map(({ students }) => formatFigure(students)).join(' + ');
+  const staffed = events.filter(({ staff }) => staff > 0);
   return (
     <>
-      <Text variant="heading" className="text-center">
-        {t('trends.week.arithmetic', {
-          sum: events.length > 1 ? `(${sum})` : sum,
+      <Sum
+        label={t('trends.attendance')}
+        sum={t('trends.week.arithmetic', {
+          sum: addedUp(events, 'students'),
           events: events.length,
           attendance: formatFigure(point.attendance),
         })}
-      </Text>
-      <Text variant="meta" className="-mt-2 text-center">
-        {t('trends.week.explained')}
-      </Text>
+        hint={t('trends.week.explained')}
+      />
+      {point.ratio !== null && (
+        <Sum
+          label={t('trends.staffRatio')}
+          sum={formatRatio(point.ratio)}
+          hint={t('trends.week.ratio', {
+            staff: addedUp(staffed, 'staff'),
+            students: addedUp(staffed, 'students'),
+          })}
+        />
+      )}
     </>
   );
 }
@@ -65,7 +91,7 @@ function WeekNames({ week }: { week: Week }): ReactElement {
   return (
     <MenuGroup title={t('trends.week.students')} footer={t('trends.week.regularsHint')}>
       <MenuRow icon={Users} tint="blue" {...row(t('trends.week.came'), week.present, week.unnamed)} />
-      <MenuRow icon={Sparkles} tint="teal" {...row(t('trends.week.firstTimers'), week.firstTimers)} />
+      <MenuRow icon={Sparkles} tint="teal" {...row(t('trends.newStudents'), week.firstTimers)} />
       <MenuRow icon={UserX} tint="gold" {...row(absent, week.absentRegulars)} />
     </MenuGroup>
   );
@@ -91,11 +117,7 @@ export function WeekScreen({ weekStart, query }: { weekStart: string; query: Tre
           <>
             <Card>
               <Arithmetic week={data} />
-              {query.groupId ? (
-                <Text variant="meta" className="text-center">
-                  {t('trends.groupNote')}
-                </Text>
-              ) : null}
+              {query.groupId ? <Text variant="meta">{t('trends.groupNote')}</Text> : null}
             </Card>
             <WeekNames week={data} />
             <MenuGroup title={t('trends.week.events')}>

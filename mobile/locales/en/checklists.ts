@@ -1,6 +1,4 @@
 export const checklists = {
-  title: 'Checklists',
-  one: 'Checklist',
   described: 'checklist {{title}}',
   add: 'Add checklist',
   none: 'No checklists yet',
@@ -16,7 +14,9 @@ export const checklists = {
   noMembersHint: 'Its members appear here, each with a box to tick.',
   progress: '{{done, number}}/{{total, number}} done',
   missing: '{{count, number}} missing',
-  show: '{{item}}: {{figure}}. Show names',
+  show: '{{item}}: {{missing}}, {{done}}. Show names',
+  sides: { missing: 'Missing', done: 'Done' },
+  report: 'Report on this checklist',
   doneList: '{{item}}: done',
   missingList: '{{item}}: missing',
   textMissing_one: 'Text the one missing',

@@ -1,6 +1,6 @@
 export const groups = {
   title: 'Groups',
-  subtitle: 'Smart groups keep themselves up to date',
+  subtitle: 'Kept by rules, or by hand',
   described: 'the group “{{name}}”',
   addMember: 'Add {{name}} to “{{group}}”',
   removeMember: 'Take {{name}} out of “{{group}}”',
@@ -14,6 +14,7 @@ export const groups = {
   pin: 'Pin {{name}} to Home',
   unpin: 'Unpin {{name}} from Home',
   pinned: 'Pinned groups',
+  seeAll: 'See all {{count, number}}',
   andMore: 'and {{count, number}} more',
   list: {
     search: 'Search groups',
@@ -27,6 +28,7 @@ export const groups = {
     title: 'Needs a follow-up',
     summary_one: '{{count}} regular has drifted, with no contact in 14 days',
     summary_other: '{{count, number}} regulars have drifted, with no contact in 14 days',
+    text: 'Text {{count, number}}',
     nobody: 'Nobody is slipping away unnoticed',
     nobodyHint: 'Regulars who miss 3 weeks show here until someone texts or calls them.',
   },
@@ -40,7 +42,7 @@ export const groups = {
   editor: {
     title: 'Edit group',
     name: 'Name',
-    namePlaceholder: 'Such as High school girls',
+    namePlaceholder: 'High school girls',
     copyName: '{{name}} copy',
     type: 'Type',
     match: 'Which rules a student must pass',
@@ -71,8 +73,8 @@ export const groups = {
     noMembers: 'Nobody is picked yet.',
   },
   preview: {
-    count: '{{count, number}} of {{total, number}} students',
-    match: 'match today',
+    count: '{{count, number}} of {{total, number}}',
+    match: 'students match today',
     counting: 'Counting…',
     offline: 'The count needs a connection. You can still save.',
     title: 'Who matches',
@@ -89,8 +91,6 @@ export const groups = {
     checklists: 'Checklists',
     trend: 'Trend',
     search: 'Search members',
-    text: 'Text group',
-    report: 'Report',
     more: 'More actions',
     edit: { smart: 'Edit rules', managed: 'Edit members' },
     empty: { smart: 'Nobody matches today', managed: 'No members yet' },

@@ -1,6 +1,9 @@
 export const names = {
   title: 'Names',
+  which: 'Which students',
+  side: '{{label}} ({{count, number}})',
   text: 'Text',
+  textGroup: 'Text group',
   report: 'Report',
   saveAsGroup: 'Save as group',
   groupName: 'Group name',

@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
 import { ChecklistForm } from '@/components/checklists/ChecklistForm';
-import { WithChecklist } from '@/components/checklists/WithChecklist';
+import { WithRecord } from '@/components/ui/WithRecord';
+import { useChecklist } from '@/hooks/useChecklists';
+import { useCan } from '@/hooks/useMe';
+import { useRouteId } from '@/hooks/useRouteId';
 
 export default function EditChecklist(): ReactElement {
   return (
-    <WithChecklist needs="manageGroups">
+    <WithRecord query={useChecklist(useRouteId())} allowed={useCan('manageGroups')}>
       {(checklist) => <ChecklistForm groupId={checklist.groupId} checklist={checklist} />}
-    </WithChecklist>
+    </WithRecord>
   );
 }

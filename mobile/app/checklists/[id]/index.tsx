@@ -1,9 +1,13 @@
 import type { ReactElement } from 'react';
 import { ChecklistScreen } from '@/components/checklists/ChecklistScreen';
-import { WithChecklist } from '@/components/checklists/WithChecklist';
+import { WithRecord } from '@/components/ui/WithRecord';
+import { useChecklist } from '@/hooks/useChecklists';
+import { useRouteId } from '@/hooks/useRouteId';
 
 export default function Checklist(): ReactElement {
   return (
-    <WithChecklist needs="staff">{(checklist) => <ChecklistScreen checklist={checklist} />}</WithChecklist>
+    <WithRecord query={useChecklist(useRouteId())}>
+      {(checklist) => <ChecklistScreen checklist={checklist} />}
+    </WithRecord>
   );
 }

@@ -12,8 +12,10 @@ import { StudentAvatar } from '@/components/photos/StudentAvatar';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { BAR_TEXT_SCALE } from '@/components/ui/TopBar';
 import { Touchable } from '@/components/ui/Touchable';
 import { useStudents } from '@/hooks/useStudents';
+import { useCramped } from '@/hooks/useTextScale';
 import { openNames } from '@/lib/nameLinks';
 import { namesWithReasons } from '../nameLists';
 
@@ -21,6 +23,7 @@ const FACES = 3;
 
 function Result({ preview, outdated }: { preview: Preview; outdated: boolean }): ReactElement {
   const { t } = useTranslation();
+  const cramped = useCramped();
   const roster = byId(useStudents().items);
   const { count, total, items, joining, leaving, leftOut } = preview;
   const words = t('groups.preview.count', { count, total });
@@ -51,13 +54,19 @@ function Result({ preview, outdated }: { preview: Preview; outdated: boolean }):
         className="min-h-12 flex-row items-center gap-2"
       >
         <View aria-live="polite" className="flex-1">
-          <Text variant="cardTitle" tone={outdated ? 'muted' : 'strong'}>
+          <Text
+            variant="cardTitle"
+            tone={outdated ? 'muted' : 'strong'}
+            maxFontSizeMultiplier={BAR_TEXT_SCALE}
+          >
             {words}
           </Text>
-          <Text variant="meta">{t(outdated ? 'groups.preview.counting' : 'groups.preview.match')}</Text>
+          <Text variant="meta" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
+            {t(outdated ? 'groups.preview.counting' : 'groups.preview.match')}
+          </Text>
         </View>
         <View className="flex-row pl-1">
-          {items.slice(0, FACES).map((member) => (
+          {items.slice(0, cramped ? 0 : FACES).map((member) => (
             <View key={member.id} className="-ml-1 rounded-full border-2 border-card">
               <StudentAvatar student={roster.get(member.id) ?? member} size={32} />
             </View>

@@ -6,7 +6,7 @@ import { FIELDS } from '@ymd/core/groups/fields/table';
 import { phrasesOf, type RulePart } from '@ymd/core/groups/sentence';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Trash from 'lucide-react-native/icons/trash-2';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
@@ -16,6 +16,7 @@ import { Icon, IconTile } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useCramped } from '@/hooks/useTextScale';
 import { useToday } from '@/hooks/useToday';
 import { formatDay } from '@/lib/dates';
 import { TOPIC_LOOKS } from '../looks';
@@ -29,7 +30,7 @@ interface Props {
   problem?: string;
   onEdit: (part: RulePart) => void;
   onRemove: () => void;
-  onShowNames: () => unknown;
+  onShowNames: () => Promise<void>;
 }
 
 function Sentence({ rule, number, catalog, onEdit }: Props): ReactElement[] {
@@ -65,6 +66,12 @@ export function RuleCard(props: Props): ReactElement {
   const { rule, number, count, problem, onRemove, onShowNames } = props;
   const { t } = useTranslation();
   const today = useToday();
+  const cramped = useCramped();
+  const [fetching, setFetching] = useState(false);
+  const showNames = (): void => {
+    setFetching(true);
+    void onShowNames().finally(() => setFetching(false));
+  };
   const { label, topic } = FIELDS[rule.field];
   const weeks = rule.field === 'attendedLastNWeeks' ? Number(rule.value) : rule.weeks;
   const since = weeks
@@ -73,7 +80,7 @@ export function RuleCard(props: Props): ReactElement {
   return (
     <Card flush className="pb-1 pl-4 pr-1 pt-1" testID={`rule-${number}`}>
       <View className="flex-row items-center gap-2">
-        <IconTile {...TOPIC_LOOKS[topic]} size={26} />
+        {!cramped && <IconTile {...TOPIC_LOOKS[topic]} size={26} />}
         <Text variant="label" role="heading" className="flex-1">
           {t('groups.editor.rule', { number, label })}
         </Text>
@@ -84,23 +91,23 @@ export function RuleCard(props: Props): ReactElement {
           onPress={onRemove}
         />
       </View>
-      <View className="flex-row flex-wrap items-center gap-x-1.5 pr-3">
+      <View className={`flex-row flex-wrap items-center pr-3 ${cramped ? 'gap-x-2.5' : 'gap-x-1.5'}`}>
         <Sentence {...props} />
       </View>
       <FieldError message={problem} />
-      <View className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-2 pr-3">
+      <View className="-ml-3 min-h-11 flex-row flex-wrap items-center justify-between gap-x-2 pr-3">
         {count !== undefined && (
           <Button
             small
             variant="link"
             label={t('groups.editor.passes', { count })}
             disabled={count === 0}
-            onPress={onShowNames}
-            className="-ml-3"
+            loading={fetching}
+            onPress={showNames}
           />
         )}
         {since && (
-          <Text variant="meta" className="py-2">
+          <Text variant="meta" className="shrink py-2 pl-3">
             {t('groups.editor.since', { date: since })}
           </Text>
         )}

@@ -12,7 +12,7 @@ import { FieldError } from '@/components/ui/form/FieldRow';
 import { Segmented } from '@/components/ui/Segmented';
 import { Text } from '@/components/ui/Text';
 import { openNames } from '@/lib/nameLinks';
-import { toast } from '@/stores/overlays';
+import { toastFailure } from '@/stores/overlays';
 import { account } from '@/stores/session';
 import { namesWithReasons } from '../nameLists';
 import type { Choices } from './choices';
@@ -47,7 +47,7 @@ export function RuleList({ match, rules, choices, countOf, problem, onMatch, onR
     account()
       .api.call('groups.preview', { body: { rules: [rule] } })
       .then(({ items }) => openNames(namesWithReasons(sentenceOf(rule, choices.catalog), items)))
-      .catch(({ message }: Error) => toast(message, { tone: 'error' }));
+      .catch(toastFailure);
 
   return (
     <View className="gap-3">

@@ -1,0 +1,1 @@
+export { FollowUpScreen as default } from '@/components/groups/FollowUpScreen';
