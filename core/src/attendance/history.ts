@@ -26,9 +26,6 @@ export interface Habit {
   outOfWeeks: number;
 }
 
-const same = (a: Int32Array, b: Int32Array): boolean =>
-  a.length === b.length && a.every((value, at) => value === b[at]);
-
 /**
  * Each student's visits, over the held events at which someone was marked by name: a bare headcount
  * makes nobody absent. With a series, only that series' events count at all.
@@ -59,11 +56,27 @@ export class History {
       const weeks = this.weeksMet[(this.series[position] = numberOf(seriesId))] as Day[];
       if (weeks.at(-1) !== weekOf(day)) weeks.push(weekOf(day));
     });
-    const sameCalendar =
-      older?.today === today && same(older.days, this.days) && same(older.series, this.series);
-    this.habits = this.visits.bySeat.map((visits, seat) =>
-      sameCalendar && visits === older.visits.bySeat[seat] ? older.habits[seat] : undefined,
-    );
+    const changed = older && this.changedSince(older);
+    this.habits = changed ? [...older.habits] : new Array<undefined>(this.visits.bySeat.length);
+    for (const seat of changed ?? []) this.habits[seat] = undefined;
+  }
+
+  /** The seats whose answers may differ from an older history's. Null if anyone's may: the day or the events differ. */
+  changedSince(older: History): number[] | null {
+    const sameEvents =
+      older.events.length === this.events.length &&
+      older.events.every((was, at) => {
+        const event = this.events[at] as Gathering;
+        return (
+          was === event || (was.id === event.id && was.day === event.day && was.seriesId === event.seriesId)
+        );
+      });
+    if (older.today !== this.today || !sameEvents) return null;
+    const [before, after] = [older.visits.bySeat, this.visits.bySeat];
+    const seats = [];
+    for (let seat = 0; seat < Math.max(before.length, after.length); seat++)
+      if (before[seat] !== after[seat]) seats.push(seat);
+    return seats;
   }
 
   firstVisit(seat: number): Gathering | null {

@@ -3,6 +3,7 @@ import { expect, it } from 'vitest';
 import { TODAY } from '../../testing/example';
 import { GroupedMinistry } from '../../testing/groups';
 import { SlowRules } from '../../testing/slowRules';
+import { changeRoll, isOnRoll } from '../attendance/roll';
 import { isoDay } from '../calendar/days';
 import { type Rule, RULE_FIELDS, type RuleOp, type Scalar } from '../contract/groups';
 import { GENDERS } from '../contract/values';
@@ -76,22 +77,28 @@ function randomRule(draw: Draw, catalog: Catalog): Rule {
   };
 }
 
+function randomGroups(draw: Draw) {
+  const ministry = randomMinistry(draw);
+  for (let count = 0; count < 6; count++) {
+    const rules = Array.from({ length: 1 + draw(3) }, () => randomRule(draw, ministry.snapshot()));
+    ministry.smart(
+      `Group ${count}`,
+      checkRules(rules, ministry.snapshot()),
+      pick(draw, ['all', 'any'] as const),
+    );
+  }
+  return ministry.snapshot();
+}
+
+const ids = (records: readonly { id: string }[]) => records.map(({ id }) => id);
+const numbers = fc.infiniteStream(fc.noBias(fc.nat()));
+
 it('random groups equal the slow evaluator, and members, counts, previews and explanations agree', () => {
   const outcomes = new Set<string>();
-  const ids = (records: readonly { id: string }[]) => records.map(({ id }) => id);
 
   const agrees = (stream: Iterator<number>) => {
     const draw: Draw = (limit) => stream.next().value % limit;
-    const ministry = randomMinistry(draw);
-    for (let count = 0; count < 6; count++) {
-      const rules = Array.from({ length: 1 + draw(3) }, () => randomRule(draw, ministry.snapshot()));
-      ministry.smart(
-        `Group ${count}`,
-        checkRules(rules, ministry.snapshot()),
-        pick(draw, ['all', 'any'] as const),
-      );
-    }
-    const snapshot = ministry.snapshot();
+    const snapshot = randomGroups(draw);
     const slow = new SlowRules(snapshot, TODAY);
     const band = snapshot.groups[0]!;
     const inBand = ids(groupMembers(snapshot, band.id, TODAY));
@@ -131,8 +138,44 @@ it('random groups equal the slow evaluator, and members, counts, previews and ex
     }
   };
 
-  const numbers = fc.infiniteStream(fc.noBias(fc.nat()));
   fc.assert(fc.property(numbers, agrees), { seed: 1014, numRuns: 150 });
   // Every field was seen both passing and failing, so the agreement is not empty.
   expect(outcomes.size).toBe(RULE_FIELDS.length * 2);
+});
+
+it('groups judged again after marks, moved events and new days equal the slow evaluator', () => {
+  let moves = 0;
+  const agrees = (stream: Iterator<number>) => {
+    const draw: Draw = (limit) => stream.next().value % limit;
+    let snapshot = randomGroups(draw);
+    let today = TODAY;
+    let last = '';
+    for (let step = 0; step < 10; step++) {
+      const slow = new SlowRules(snapshot, today);
+      const members = snapshot.groups.map((group) => membersWithReasons(snapshot, group.id, today));
+      const isIn = (groupId: string) => (student) =>
+        student.active && slow.passes({ field: 'inGroup', op: 'eq', value: groupId }, student);
+      expect(members.map(ids)).toEqual(
+        snapshot.groups.map(({ id }) => ids(snapshot.students.filter(isIn(id)))),
+      );
+      // A copy shares nothing with the snapshots before it, so its reasons are worked out from the start.
+      const copy = structuredClone(snapshot);
+      expect(members).toEqual(copy.groups.map((group) => membersWithReasons(copy, group.id, today)));
+      if (step > 0 && String(members.map(ids)) !== last) moves++;
+      last = String(members.map(ids));
+
+      const at = Math.max(0, snapshot.gatherings.length - 1 - draw(12));
+      const event = snapshot.gatherings[at]!;
+      const { seat } = pick(draw, snapshot.students);
+      const entry = isOnRoll(event.roll, seat) ? null : { seat, grade: 0, school: 0 };
+      const changes = draw(6)
+        ? { roll: changeRoll(event.roll, new Map([[seat, entry]]), 0) }
+        : { seriesId: pick(draw, snapshot.series).id };
+      snapshot = { ...snapshot, gatherings: snapshot.gatherings.with(at, { ...event, ...changes }) };
+      if (!draw(10)) snapshot = { ...snapshot, contacts: snapshot.contacts.slice(1) };
+      if (!draw(10)) today += 3;
+    }
+  };
+  fc.assert(fc.property(numbers, agrees), { seed: 1015, numRuns: 60 });
+  expect(moves).toBeGreaterThan(30);
 });

@@ -1,4 +1,5 @@
-import type { SeatedStudent, Snapshot, StoredGroup } from '../attendance/snapshot';
+import { historyOf } from '../attendance/history';
+import { bySeat, type SeatedStudent, type Snapshot, type StoredGroup } from '../attendance/snapshot';
 import type { Day } from '../calendar/days';
 import type { Rule, RuleSet } from '../contract/groups';
 import { notFound } from '../contract/refusal';
@@ -15,6 +16,23 @@ interface Column {
   distinct: readonly Actual[];
   /** By seat, a position in `distinct`. */
   positions: Uint32Array;
+}
+
+/** What an older evaluation knew, and the only students for whom it may be out of date. */
+interface Loan {
+  columns: ReadonlyMap<string, Column>;
+  changed: readonly SeatedStudent[];
+}
+
+/** The seats that marks have changed between two scenes, or null if anything else differs. */
+function markedBetween(older: Scene, { snapshot, today }: Scene): number[] | null {
+  // The ministry is a new object each time. Rules read only its zone, and a change of that replaces every list.
+  const { gatherings, ministry, ...rest } = snapshot;
+  const sameRest = Object.entries(rest).every(
+    ([name, list]) => list === older.snapshot[name as keyof Snapshot],
+  );
+  if (!sameRest || older.today !== today) return null;
+  return historyOf(snapshot, today).changedSince(historyOf(older.snapshot, today));
 }
 
 /** Whether a student's own value passes a rule. Unknown fails every comparison, `neq` too. */
@@ -37,12 +55,22 @@ export class Evaluation implements Scene {
   readonly students: readonly SeatedStudent[];
   private readonly columns = new Map<string, Column>();
   private readonly groups = new Map<string, Uint8Array>();
+  private readonly loan?: Loan;
 
+  /** An `older` evaluation changes no answer. If only marks were made since, just the students marked are read again. */
   constructor(
     readonly snapshot: Snapshot,
     readonly today: Day,
+    older?: Evaluation,
   ) {
     this.students = activeOf(snapshot.students);
+    const marked = older && markedBetween(older, this);
+    if (!marked) return;
+    this.loan = {
+      columns: older.columns,
+      changed: marked.flatMap((seat) => bySeat(this.students).get(seat) ?? []),
+    };
+    for (const [id, seats] of older.groups) if (this.group(id).type === 'managed') this.groups.set(id, seats);
   }
 
   group(groupId: string): StoredGroup {
@@ -94,9 +122,10 @@ export class Evaluation implements Scene {
     let column = this.columns.get(key);
     if (!column) {
       const actualOf = read(this, rule);
-      const seen = new Map<Actual, number>([[null, 0]]);
-      const positions = new Uint32Array(this.snapshot.seatCount);
-      for (const student of this.students) {
+      const lent = this.loan?.columns.get(key);
+      const seen = new Map<Actual, number>((lent?.distinct ?? [null]).map((actual, at) => [actual, at]));
+      const positions = lent?.positions.slice() ?? new Uint32Array(this.snapshot.seatCount);
+      for (const student of (lent && this.loan?.changed) ?? this.students) {
         const actual = actualOf(student);
         let position = seen.get(actual);
         if (position === undefined) seen.set(actual, (position = seen.size));
@@ -128,5 +157,12 @@ export function countSeats(seats: Uint8Array): number {
   return count;
 }
 
+/** The evaluation last made for each state of the roster, for the next to start from. */
+const latest = new WeakMap<Snapshot['students'], Evaluation>();
+
 /** The evaluation of saved groups that requests share, until a write or midnight replaces it. */
-export const evaluationOf = memoForDay((snapshot: Snapshot, today) => new Evaluation(snapshot, today));
+export const evaluationOf = memoForDay((snapshot: Snapshot, today) => {
+  const evaluation = new Evaluation(snapshot, today, latest.get(snapshot.students));
+  latest.set(snapshot.students, evaluation);
+  return evaluation;
+});

@@ -1,7 +1,7 @@
 import type { DayRange } from '../attendance/history';
 import { invalid, notFound } from '../contract/refusal';
 import { type Names, type NamesQuery, NO_KEY } from '../contract/trends';
-import { newcomersIn } from './newcomers';
+import { newcomersIn, outcomeOf } from './newcomers';
 import { comparedRanges } from './ranges';
 import { byFrequency } from './reach';
 import type { Scope } from './scope';
@@ -42,9 +42,7 @@ function seatsBehind(scope: Scope, range: DayRange, asked: Asked): number[] {
   if (asked.by !== undefined) throw invalid('Only “came” and “stopped” can be broken down', 'by');
   if (figure === 'once' || figure === 'sometimes' || figure === 'mostWeeks')
     return byFrequency(scope, range)[figure];
-  return newcomersIn(scope, range)
-    .filter(({ outcome }) => figure === 'new' || outcome === figure)
-    .map(({ seat }) => seat);
+  return newcomersIn(scope, range).filter((seat) => figure === 'new' || outcomeOf(scope, seat) === figure);
 }
 
 /** The students behind one figure of a range, in name order. */

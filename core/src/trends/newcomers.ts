@@ -1,16 +1,10 @@
-import { type DayRange, firstSeenOn, historyOf } from '../attendance/history';
+import { type DayRange, firstSeenOn, type History, historyOf } from '../attendance/history';
 import { lowerBound } from '../attendance/roll';
-import type { Snapshot } from '../attendance/snapshot';
+import { bySeat, type SeatedStudent, type Snapshot } from '../attendance/snapshot';
 import type { Day } from '../calendar/days';
-import { memoForDay } from '../memo';
 import type { Scope } from './scope';
 
 export const RETURN_DAYS = 28;
-
-export interface Newcomer {
-  seat: number;
-  outcome: 'returned' | 'tooRecent' | 'notReturned';
-}
 
 /** Students in the order of `firstSeenOn`. */
 interface Arrivals {
@@ -34,23 +28,48 @@ function arrivalsOf(snapshot: Snapshot, today: Day): Arrivals {
   return arrivals;
 }
 
-const knownArrivals = memoForDay(arrivalsOf);
+const latest = new WeakMap<Snapshot['students'], { history: History; arrivals: Arrivals }>();
 
-/** The students first seen in a range. With a series, those whose first event was in it. */
-export function newcomersIn(scope: Scope, { from, to }: DayRange): Newcomer[] {
+/** Few marks are anyone's first, so the order mostly stands until the roster changes. */
+function currentArrivals(snapshot: Snapshot, today: Day): Arrivals {
+  const history = historyOf(snapshot, today);
+  const known = latest.get(snapshot.students);
+  if (known?.history === history) return known.arrivals;
+  const stands =
+    known &&
+    history
+      .changedSince(known.history)
+      ?.every((seat) => history.firstVisit(seat)?.day === known.history.firstVisit(seat)?.day);
+  const arrivals = stands ? known.arrivals : arrivalsOf(snapshot, today);
+  latest.set(snapshot.students, { history, arrivals });
+  return arrivals;
+}
+
+/** The seats of the students first seen in a range. With a series, of those whose first event was in it. */
+export function newcomersIn(scope: Scope, { from, to }: DayRange): number[] {
   const { snapshot, today, counts, filters } = scope;
   const history = historyOf(snapshot, today);
-  const { seats, days } = knownArrivals(snapshot, today);
-  const found: Newcomer[] = [];
+  const { seats, days } = currentArrivals(snapshot, today);
+  const found = [];
   for (let at = lowerBound(days, from), end = lowerBound(days, to + 1); at < end; at++) {
     const seat = seats[at] as number;
-    const firstVisit = history.firstVisit(seat);
-    if (!counts[seat] || !(firstVisit ? scope.covers(firstVisit) : filters.seriesId === undefined)) continue;
-    // Someone who was added and never came is waited for just as long.
-    const start = firstVisit?.day ?? (days[at] as Day);
-    const returned = history.nextDayAfter(seat, start) <= start + RETURN_DAYS;
-    const stillCould = today <= start + RETURN_DAYS;
-    found.push({ seat, outcome: returned ? 'returned' : stillCould ? 'tooRecent' : 'notReturned' });
+    if (
+      counts[seat] &&
+      (filters.seriesId === undefined || history.firstVisit(seat)?.seriesId === filters.seriesId)
+    )
+      found.push(seat);
   }
   return found;
+}
+
+/** Whether a newcomer came again within 28 days. Someone who was added and never came is waited for just as long. */
+export function outcomeOf(
+  { snapshot, today }: Scope,
+  seat: number,
+): 'returned' | 'tooRecent' | 'notReturned' {
+  const history = historyOf(snapshot, today);
+  const start =
+    history.firstVisit(seat)?.day ?? (bySeat(snapshot.students).get(seat) as SeatedStudent).addedOn;
+  if (history.nextDayAfter(seat, start) <= start + RETURN_DAYS) return 'returned';
+  return today <= start + RETURN_DAYS ? 'tooRecent' : 'notReturned';
 }

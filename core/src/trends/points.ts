@@ -1,7 +1,7 @@
 import type { DayRange } from '../attendance/history';
 import { type Day, isoDay, weekOf } from '../calendar/days';
 import type { TrendPoint, TrendSummary } from '../contract/trends';
-import { newcomersIn } from './newcomers';
+import { newcomersIn, outcomeOf } from './newcomers';
 import { mondaysOf, weekWithin } from './ranges';
 import type { Scope } from './scope';
 
@@ -29,15 +29,15 @@ export function pointsOf(scope: Scope, range: DayRange): TrendPoint[] {
 
 export function summaryOf(scope: Scope, range: DayRange): TrendSummary {
   const held = scope.held(range);
-  const newcomers = newcomersIn(scope, range);
+  const outcomes = newcomersIn(scope, range).map((seat) => outcomeOf(scope, seat));
   return {
     average: scope.averageAt(held),
     visits: scope.visitsAt(held),
     events: held.length,
     uniqueStudents: scope.differentStudentsAt(held),
-    newStudents: newcomers.length,
-    returned: newcomers.filter(({ outcome }) => outcome === 'returned').length,
-    tooRecent: newcomers.filter(({ outcome }) => outcome === 'tooRecent').length,
+    newStudents: outcomes.length,
+    returned: outcomes.filter((outcome) => outcome === 'returned').length,
+    tooRecent: outcomes.filter((outcome) => outcome === 'tooRecent').length,
     ratio: scope.ratioAt(held),
   };
 }

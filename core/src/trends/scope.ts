@@ -44,7 +44,7 @@ export class Scope {
     this.scratch = noSeats(seatCount);
   }
 
-  covers(event: Gathering): boolean {
+  private covers(event: Gathering): boolean {
     return this.filters.seriesId === undefined || event.seriesId === this.filters.seriesId;
   }
 
@@ -114,10 +114,12 @@ export class Scope {
     return seats;
   }
 
+  /** Each seat must come once. */
   namesOf(seats: readonly number[]): Names {
-    const wanted = new Set(seats);
-    const items = this.snapshot.students.filter(({ seat }) => wanted.has(seat)).map(named);
-    return { items, unnamed: wanted.size - items.length };
+    const wanted = new Uint8Array(this.counts.length);
+    for (const seat of seats) wanted[seat] = 1;
+    const items = this.snapshot.students.filter(({ seat }) => wanted[seat] === 1).map(named);
+    return { items, unnamed: seats.length - items.length };
   }
 
   private eventsIn({ from, to }: DayRange): Gathering[] {

@@ -45,7 +45,7 @@ export function weekBehind(
     eventsWithoutRoll: scope.withoutRoll(days).map((event) => scope.counted(event)),
     present: present.items,
     unnamed: held.reduce((sum, event) => sum + scope.guestsAt(event), present.unnamed),
-    firstTimers: scope.namesOf(newcomersIn(scope, days).map(({ seat }) => seat)).items,
+    firstTimers: scope.namesOf(newcomersIn(scope, days)).items,
     absentRegulars: scope.namesOf(absentRegulars(scope, monday)).items,
   };
 }
