@@ -2,7 +2,7 @@ import type { Roll, RollEntry } from '@ymd/core/attendance/roll';
 import type { Mark } from '@ymd/core/contract/events';
 import { isoInstant } from './codec';
 import { chunks, type Row } from './database';
-import { amendRoll, readRoll } from './rolls';
+import { amendRoll, amendRolls, readRoll } from './rolls';
 import type { Scope } from './scope';
 import { type Element, type ElementChange, setKind, SetTable } from './sets';
 
@@ -121,15 +121,17 @@ export class AttendanceTable {
     }));
   }
 
-  /** Stores students' marks as they are, whatever is held. */
-  async rewrite(marks: readonly StoredMark[]): Promise<void> {
+  /** Stores students' marks as they are, whatever is held. `inPlaceOf` is a seat that comes off the same rolls. */
+  async rewrite(marks: readonly StoredMark[], inPlaceOf?: number): Promise<void> {
     await this.marks.put(marks);
-    const byEvent = new Map<string, Map<number, RollEntry | null>>();
+    const byEvent = new Map<string, { students: Map<number, RollEntry | null> }>();
     for (const mark of marks) {
-      const entries = byEvent.get(mark.eventId) ?? new Map();
-      byEvent.set(mark.eventId, entries.set(mark.seat, entryOf(mark)));
+      const change = byEvent.get(mark.eventId) ?? { students: new Map() };
+      change.students.set(mark.seat, entryOf(mark));
+      if (inPlaceOf !== undefined) change.students.set(inPlaceOf, null);
+      byEvent.set(mark.eventId, change);
     }
-    for (const [eventId, entries] of byEvent) await amendRoll(this.scope, eventId, entries, 0);
+    await amendRolls(this.scope, byEvent);
   }
 
   /** Gives one student's marks to another. Present beats absent, and a blank grade or school is filled. */
@@ -143,7 +145,12 @@ export class AttendanceTable {
       grade: mark.grade ?? moving[index]?.grade ?? null,
       schoolSeat: mark.schoolSeat ?? moving[index]?.schoolSeat ?? null,
     }));
-    for (const mark of moving) await this.erase(mark.eventId, [mark]);
-    await this.rewrite(joined);
+    for (const eventIds of chunks(moving.map(({ eventId }) => eventId)))
+      await this.scope
+        .delete('attendance')
+        .where('event_id', 'in', eventIds)
+        .where('person_id', '=', fromId)
+        .execute();
+    await this.rewrite(joined, moving[0]?.seat ?? undefined);
   }
 }

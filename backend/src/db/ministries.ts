@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Ministry } from '@ymd/core/contract/accounts';
+import { takeTurns } from '../turns';
 import { Codec } from './codec';
 import type { Queries, Row } from './database';
 import type { Fields } from './kinds';
@@ -92,7 +93,16 @@ export async function updateMinistry(
   return codec.fromRow({ ...row, ...columns });
 }
 
-/** Takes every row of the ministry with it. */
+/** Tables that name a student without an index, so that each student deleted before them would search them all. */
+const SETS_OF_STUDENTS = ['ticks', 'group_members', 'connections', 'parent_links'];
+
+/** Takes every row of the ministry with it. Marks are nearly all of those, and go an event at a time so that other requests run. */
 export async function deleteMinistry(scope: Scope): Promise<void> {
+  const pause = takeTurns();
+  for (const { id } of (await scope.select('events').select('id').orderBy('id').execute()) as Row[]) {
+    await scope.delete('events').where('id', '=', id).execute();
+    await pause();
+  }
+  for (const table of SETS_OF_STUDENTS) await scope.delete(table).execute();
   await scope.queries.deleteFrom('ministries').where('id', '=', scope.ministryId).execute();
 }

@@ -53,14 +53,27 @@ export type Tables = {
   [Name in SourceName]: ReadonlyMap<string, ReturnType<(typeof SOURCES)[Name]['entry']>[1]>;
 };
 
-/** The tables that lose rows, by a foreign key, when a record is deleted. */
-const CASCADES: Partial<Record<string, readonly SourceName[]>> = {
-  staff: ['connections'],
-  students: ['parentLinks', 'groupMembers', 'connections', 'ticks'],
-  parents: ['parentLinks'],
-  groups: ['groupMembers', 'checklists', 'ticks'],
-  checklists: ['ticks'],
+/** The sets whose elements a foreign key deletes with a record, by the field of their key that names it. */
+const CASCADES: Partial<Record<SourceName, Record<string, string>>> = {
+  parentLinks: { parents: 'parentId', students: 'studentId' },
+  groupMembers: { groups: 'groupId', students: 'studentId' },
+  connections: { staff: 'staffId', students: 'studentId' },
+  ticks: { checklists: 'checklistId', students: 'studentId' },
 };
+/** A group takes its checklists and their ticks with it, and leaves no tombstone for either. */
+const READ_AGAIN_WITHOUT_GROUP: readonly SourceName[] = ['checklists', 'ticks'];
+
+/** The keys of a table's rows that went with these deleted records. */
+function keysLost(name: SourceName, held: ReadonlyMap<string, object>, deleted: readonly Row[]): string[] {
+  const idsOf = (table: string): string[] =>
+    deleted.flatMap(({ kind, id }) => (kind === table ? (id as string) : []));
+  const lost = idsOf(name === 'rolls' ? 'events' : SOURCES[name].table);
+  for (const [table, field] of Object.entries(CASCADES[name] ?? {})) {
+    const ids = new Set<unknown>(idsOf(table));
+    if (ids.size > 0) for (const [key, element] of held) if (ids.has((element as Row)[field])) lost.push(key);
+  }
+  return lost;
+}
 
 const ROWS_A_TURN = 100;
 
@@ -88,20 +101,20 @@ export async function advance(
   const deleted = changed?.has('tombstones')
     ? ((await scope.select('tombstones').select(['kind', 'id']).where('rev', '>', since).execute()) as Row[])
     : [];
-  const reread = new Set(deleted.flatMap(({ kind }) => CASCADES[kind as string] ?? []));
+  const reread = deleted.some(({ kind }) => kind === 'groups') ? READ_AGAIN_WITHOUT_GROUP : [];
 
   const pause = takeTurns();
   const tables: Record<string, ReadonlyMap<string, unknown>> = {};
   for (const name of Object.keys(SOURCES) as SourceName[]) {
     const { table, entry } = SOURCES[name];
-    const held = reread.has(name) ? undefined : base?.tables[name];
-    const gone = deleted.filter(({ kind }) => kind === (name === 'rolls' ? 'events' : table));
+    const held = reread.includes(name) ? undefined : base?.tables[name];
+    const gone = held ? keysLost(name, held, deleted) : [];
     if (held && gone.length === 0 && !changed?.has(table)) {
       tables[name] = held;
       continue;
     }
     const next = new Map<string, unknown>(held);
-    for (const { id } of gone) next.delete(id as string);
+    for (const key of gone) next.delete(key);
     const rows = (await scope
       .select(table)
       .selectAll()

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { gone, invalid, notFound } from '@ymd/core/contract/refusal';
 import { sql } from 'kysely';
+import { takeTurns } from '../turns';
 import { chunks, type Row } from './database';
 import type { Fields, Kind, Stored } from './kinds';
 import { mergeFields, stampOf } from './merge';
@@ -9,6 +10,8 @@ import { rowsAmong, type Scope, UNSEEN } from './scope';
 export type NewRecord<Item> = Fields<Item> & Partial<Pick<Stored, 'id' | 'createdAt' | 'updatedAt'>>;
 /** Without `updatedAt` a change is made now, and wins. */
 export type Changes<Item> = Partial<Fields<Item>> & { updatedAt?: string };
+
+const RECORDS_A_TURN = 100;
 
 /** One ministry's records of one kind. A deleted record leaves a tombstone, so that nothing resurrects it. */
 export class RecordTable<Item extends Stored> {
@@ -116,25 +119,27 @@ export class RecordTable<Item extends Stored> {
   ): Promise<Item> {
     const { scope, kind } = this;
     const row = (await this.row(id)) ?? (await this.refuse(id));
-    const incoming = stampOf(changes.updatedAt, scope.now);
-    const { accepted, stamps } = mergeFields<Item>(
-      JSON.parse(row.stamps as string),
-      changes as Partial<Item>,
-      incoming,
-      kind,
-    );
     const before = kind.codec.fromRow(row);
-    if (Object.keys(accepted).length === 0) return before;
-    const columns = {
-      ...kind.codec.toRow(accepted),
-      rev: scope.revision,
-      updated_at: Math.max(row.updated_at as number, incoming.stamp),
-      stamps: keepStamps ? (row.stamps as string) : JSON.stringify(stamps),
-    };
+    const columns = this.changedColumns(row, changes);
+    if (!columns) return before;
+    if (keepStamps) delete columns.stamps;
     const merged = kind.codec.fromRow({ ...row, ...columns });
     await check?.(merged, before);
     await scope.update(kind.table).set(columns).where('id', '=', id).execute();
     return merged;
+  }
+
+  /** As `update` for each of these ids that has a record, in a few statements. */
+  async updateMany(changes: ReadonlyMap<string, Changes<Item>>): Promise<void> {
+    const { scope, kind } = this;
+    const pause = takeTurns();
+    for (const ids of chunks([...changes.keys()], RECORDS_A_TURN)) {
+      const rows = await rowsAmong(scope.select(kind.table).selectAll(), 'id', ids);
+      for (const row of rows)
+        Object.assign(row, this.changedColumns(row, changes.get(row.id as string) as Changes<Item>));
+      await scope.insert(kind.table, rows, ['id']);
+      await pause();
+    }
   }
 
   /** Moves a count and leaves its stamp, so that steps add up in any order, and only a later total beats one. */
@@ -182,6 +187,25 @@ export class RecordTable<Item extends Stored> {
       rev: scope.revision,
     }));
     await scope.insert('tombstones', tombstones, ['kind', 'id']);
+  }
+
+  /** What to store of changes to a row, or nothing if none of them wins. */
+  private changedColumns(row: Row, changes: Changes<Item>): Row | undefined {
+    const { scope, kind } = this;
+    const incoming = stampOf(changes.updatedAt, scope.now);
+    const { accepted, stamps } = mergeFields<Item>(
+      JSON.parse(row.stamps as string),
+      changes as Partial<Item>,
+      incoming,
+      kind,
+    );
+    if (Object.keys(accepted).length === 0) return undefined;
+    return {
+      rev: scope.revision,
+      updated_at: Math.max(row.updated_at as number, incoming.stamp),
+      stamps: JSON.stringify(stamps),
+      ...kind.codec.toRow(accepted),
+    };
   }
 
   private async row(id: string): Promise<Row | undefined> {

@@ -1,6 +1,6 @@
 import { changeRoll, EMPTY_ROLL, type Roll, type RollEntry } from '@ymd/core/attendance/roll';
 import type { Row } from './database';
-import type { Scope } from './scope';
+import { rowsAmong, type Scope } from './scope';
 
 /** Per student: a 4-byte seat, a 4-byte school seat and a 1-byte grade, as three little-endian runs. */
 const ENTRY_BYTES = 9;
@@ -32,18 +32,31 @@ export async function readRoll(scope: Scope, eventId: string): Promise<Roll> {
   return row ? unpackRoll(row as Row) : EMPTY_ROLL;
 }
 
-/** Keeps an event's roll in step with its marks. It must run in the transaction that changed them. */
-export async function amendRoll(
+export interface RollChange {
+  /** By seat: what to put on the roll, or null to take off. */
+  students: ReadonlyMap<number, RollEntry | null>;
+  moreStaff?: number;
+}
+
+/** Keeps events' rolls in step with their marks. It must run in the transaction that changed them. */
+export async function amendRolls(scope: Scope, byEvent: ReadonlyMap<string, RollChange>): Promise<void> {
+  const rows = await rowsAmong(scope.select('rolls').select(['event_id', 'staff', 'students']), 'event_id', [
+    ...byEvent.keys(),
+  ]);
+  const rolls = new Map(rows.map((row) => [row.event_id, unpackRoll(row)]));
+  const amended = Array.from(byEvent, ([eventId, { students, moreStaff = 0 }]) => {
+    const held = rolls.get(eventId) ?? EMPTY_ROLL;
+    const roll = changeRoll(held, students, held.staff + moreStaff);
+    return { event_id: eventId, rev: scope.revision, staff: roll.staff, students: pack(roll) };
+  });
+  await scope.insert('rolls', amended, ['event_id']);
+}
+
+export function amendRoll(
   scope: Scope,
   eventId: string,
-  students: ReadonlyMap<number, RollEntry | null>,
+  students: RollChange['students'],
   moreStaff: number,
 ): Promise<void> {
-  const held = await readRoll(scope, eventId);
-  const roll = changeRoll(held, students, held.staff + moreStaff);
-  await scope.insert(
-    'rolls',
-    [{ event_id: eventId, rev: scope.revision, staff: roll.staff, students: pack(roll) }],
-    ['event_id'],
-  );
+  return amendRolls(scope, new Map([[eventId, { students, moreStaff }]]));
 }

@@ -1,7 +1,8 @@
 import { conflict } from '@ymd/core/contract/refusal';
 import { byId } from '@ymd/core/memo';
 import { LAST_GRADE } from '@ymd/core/people/grades';
-import type { PromotionRecord } from '../db/kinds';
+import type { PromotionRecord, StudentRecord } from '../db/kinds';
+import type { Changes } from '../db/records';
 import type { Store } from '../db/store';
 import type { Actor } from './context';
 
@@ -49,9 +50,10 @@ export async function promote(
   );
   if (dryRun) return { id: null, ...countsOf(moved) };
 
-  for (const [id, grade] of Object.entries(moved)) {
-    await store.students.update(id, grade === LAST_GRADE ? { active: false } : { grade: grade + 1 });
-  }
+  const changes = new Map<string, Changes<StudentRecord>>();
+  for (const [id, grade] of Object.entries(moved))
+    changes.set(id, grade === LAST_GRADE ? { active: false } : { grade: grade + 1 });
+  await store.students.updateMany(changes);
   const { id } = await store.promotions.create({ moved });
   await store.audit(actor.id, 'promotion', id, { ...countsOf(moved) });
   return { id, ...countsOf(moved) };
@@ -63,12 +65,13 @@ export async function undoPromotion(actor: Actor, store: Store, id: string): Pro
   if ((await store.promotions.all()).at(-1)?.id !== id)
     throw conflict('not_latest', 'Only the latest school year can be undone');
   const students = byId((await store.snapshot()).students);
+  const changes = new Map<string, Changes<StudentRecord>>();
   for (const [studentId, grade] of Object.entries(moved)) {
     const student = students.get(studentId);
-    if (grade === LAST_GRADE && student?.grade === grade)
-      await store.students.update(studentId, { active: true });
-    else if (student?.grade === grade + 1) await store.students.update(studentId, { grade });
+    if (grade === LAST_GRADE && student?.grade === grade) changes.set(studentId, { active: true });
+    else if (student?.grade === grade + 1) changes.set(studentId, { grade });
   }
+  await store.students.updateMany(changes);
   await store.promotions.remove(id);
   await store.audit(actor.id, 'promotionUndone', id);
 }
