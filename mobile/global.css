@@ -13,6 +13,11 @@ html {
   font-size: 16px;
 }
 
+/* Shows while the app loads, which would otherwise be white in the dark theme too. */
+body {
+  background: var(--page);
+}
+
 /* On a phone a word that is wider than its box wraps. A browser would let it stick out. */
 :where(div[dir='auto']) {
   min-width: 0;

@@ -24,3 +24,11 @@ export function showFailure<Values extends FieldValues, Output>(
   const known = field !== undefined && form.getValues(field) !== undefined;
   form.setError(known ? field : 'root', { message: (error as Error).message }, { shouldFocus: known });
 }
+
+/** Checks a form and sends it, showing whatever goes wrong. */
+export function submitTo<Values extends FieldValues, Output>(
+  form: UseFormReturn<Values, unknown, Output>,
+  send: (values: Output) => Promise<void>,
+): () => Promise<void> {
+  return () => form.handleSubmit((values) => send(values).catch((error) => showFailure(form, error)))();
+}

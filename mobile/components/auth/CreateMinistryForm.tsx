@@ -9,7 +9,7 @@ import { TextField } from '@/components/ui/form/TextField';
 import { MenuGroup } from '@/components/ui/Menu';
 import { Notice } from '@/components/ui/Notice';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
-import { showFailure } from '@/hooks/useSignIn';
+import { submitTo } from '@/hooks/useSignIn';
 import { devicePlace } from '@/lib/places';
 import { publicApi, signIn } from '@/stores/session';
 import { RegionField, TimeZoneField } from './PlaceFields';
@@ -31,12 +31,8 @@ export function CreateMinistryForm({ serverUrl }: { serverUrl: string }): ReactE
   const { errors, isDirty, isSubmitting } = useFormState({ control });
   useLeaveGuard(isDirty && !isSubmitting);
 
-  const submit = form.handleSubmit(async (body) => {
-    try {
-      signIn(serverUrl, await publicApi(serverUrl).call('auth.signup', { body }));
-    } catch (error) {
-      showFailure(form, error);
-    }
+  const submit = submitTo(form, async (body) => {
+    signIn(serverUrl, await publicApi(serverUrl).call('auth.signup', { body }));
   });
 
   return (
@@ -85,11 +81,11 @@ export function CreateMinistryForm({ serverUrl }: { serverUrl: string }): ReactE
           label={t('accounts.fields.password')}
           hint={t('accounts.fields.passwordHint')}
           autoComplete="new-password"
-          onSubmitEditing={() => submit()}
+          onSubmitEditing={submit}
         />
       </MenuGroup>
       {errors.root?.message && <Notice tone="error" message={errors.root.message} />}
-      <Button label={t('accounts.create.submit')} loading={isSubmitting} onPress={() => submit()} />
+      <Button label={t('accounts.create.submit')} loading={isSubmitting} onPress={submit} />
       <Button
         small
         variant="link"

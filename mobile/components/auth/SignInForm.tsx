@@ -11,7 +11,7 @@ import { TextField } from '@/components/ui/form/TextField';
 import { MenuGroup } from '@/components/ui/Menu';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { showFailure, useServerOptions } from '@/hooks/useSignIn';
+import { showFailure, submitTo, useServerOptions } from '@/hooks/useSignIn';
 import { publicApi, signIn, useSession } from '@/stores/session';
 
 export function SignInForm({ serverUrl }: { serverUrl: string }): ReactElement {
@@ -29,12 +29,8 @@ export function SignInForm({ serverUrl }: { serverUrl: string }): ReactElement {
   const { control } = form;
   const { errors, isSubmitting } = useFormState({ control });
 
-  const submit = form.handleSubmit(async (body) => {
-    try {
-      signIn(serverUrl, await publicApi(serverUrl).call('auth.login', { body }));
-    } catch (error) {
-      showFailure(form, error);
-    }
+  const submit = submitTo(form, async (body) => {
+    signIn(serverUrl, await publicApi(serverUrl).call('auth.login', { body }));
   });
 
   const requestLink = async (): Promise<void> => {
@@ -72,11 +68,11 @@ export function SignInForm({ serverUrl }: { serverUrl: string }): ReactElement {
           label={t('accounts.fields.password')}
           autoComplete="current-password"
           enterKeyHint="go"
-          onSubmitEditing={() => submit()}
+          onSubmitEditing={submit}
         />
       </MenuGroup>
       {errors.root?.message && <Notice tone="error" message={errors.root.message} />}
-      <Button label={t('accounts.signIn.submit')} loading={isSubmitting} onPress={() => submit()} />
+      <Button label={t('accounts.signIn.submit')} loading={isSubmitting} onPress={submit} />
       {options?.mail && (
         <Button
           variant="secondary"

@@ -9,6 +9,7 @@ import { Icon } from '@/components/ui/Icon';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useEvents } from '@/hooks/useEvents';
 import { useCan, useMinistry } from '@/hooks/useMe';
 import { useCramped } from '@/hooks/useTextScale';
 import { formatTime } from '@/lib/dates';
@@ -20,6 +21,7 @@ export function TakeAttendance({ today }: { today: MinistryEvent[] }): ReactElem
   const { t } = useTranslation();
   const { timeZone } = useMinistry();
   const mayAdd = useCan('manageEvents');
+  const loaded = useEvents().data !== undefined;
   const cramped = useCramped();
   const [choosing, setChoosing] = useState(false);
   const options = today.map(({ id, name, startAt }) => ({
@@ -33,6 +35,8 @@ export function TakeAttendance({ today }: { today: MinistryEvent[] }): ReactElem
     if (options.length > 1)
       return [t('home.eventsToday', { count: options.length }), () => setChoosing(true)];
     if (only) return [`${only.label} · ${only.detail}`, () => openRoll(only.value)];
+    // Until the events have loaded, offering to add today's would invite a second one.
+    if (!loaded) return [t('home.eventsUnknown'), () => router.navigate('/events')];
     if (mayAdd) return [t('home.addTodaysEvent'), () => router.push('/events/new?then=roll')];
     return [t('home.pickAnEvent'), () => router.navigate('/events')];
   };

@@ -16,7 +16,7 @@ import { Text } from '@/components/ui/Text';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useMinistry } from '@/hooks/useMe';
-import { showFailure } from '@/hooks/useSignIn';
+import { submitTo } from '@/hooks/useSignIn';
 import { confirm, toast, toastFailure } from '@/stores/overlays';
 import { account, leave } from '@/stores/session';
 
@@ -61,14 +61,10 @@ export function DeleteMinistry(): ReactElement {
   });
   const { control } = form;
   const { errors, isSubmitting } = useFormState({ control });
-  const submit = form.handleSubmit(async (body) => {
-    try {
-      await account().api.call('ministry.remove', { body });
-      await leave('signedOut');
-      toast(t('accounts.profile.ministryDeleted'));
-    } catch (error) {
-      showFailure(form, error);
-    }
+  const submit = submitTo(form, async (body) => {
+    await account().api.call('ministry.remove', { body });
+    await leave('signedOut');
+    toast(t('accounts.profile.ministryDeleted'));
   });
   return (
     <Card title={t('accounts.profile.deleteMinistry')}>
@@ -101,7 +97,7 @@ export function DeleteMinistry(): ReactElement {
         variant="destructive"
         label={t('accounts.profile.deleteMinistry')}
         loading={isSubmitting}
-        onPress={() => submit()}
+        onPress={submit}
       />
     </Card>
   );

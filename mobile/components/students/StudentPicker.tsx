@@ -83,11 +83,11 @@ export function StudentPicker(
       onClose={onClose}
       title={title}
       footer={
-        <View className="flex-row items-center gap-3">
-          <Text aria-live="polite" weight="semibold" className="flex-1 pl-1">
+        <View className="flex-row flex-wrap items-center gap-3">
+          <Text aria-live="polite" weight="semibold" className="grow pl-1">
             {t('students.picker.chosen', { count })}
           </Text>
-          <Button label={t('common.done')} onPress={onClose} className="flex-1" />
+          <Button label={t('common.done')} onPress={onClose} className="grow" />
         </View>
       }
     >

@@ -42,7 +42,7 @@ export function Dialog({ question, answer }: Omit<OpenDialog, 'id'>): ReactEleme
         className="max-h-full w-full max-w-sm rounded-3xl border border-line bg-card"
       >
         <FieldScroll>
-          <View className="gap-3 px-5 pt-5">
+          <View className="gap-3 px-5 pb-1 pt-5">
             <Text variant="heading" role="heading">
               {question.title}
             </Text>
@@ -64,7 +64,7 @@ export function Dialog({ question, answer }: Omit<OpenDialog, 'id'>): ReactEleme
             )}
           </View>
         </FieldScroll>
-        <View className="flex-row flex-wrap gap-2 p-5">
+        <View className="flex-row flex-wrap gap-2 p-5 pt-4">
           <Button
             variant="secondary"
             label={question.cancelLabel ?? t('common.cancel')}

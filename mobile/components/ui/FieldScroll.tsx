@@ -2,7 +2,8 @@ import { type ReactElement, useRef } from 'react';
 import { ScrollView, type ScrollViewProps, View } from 'react-native';
 import { focusedField } from '@/services/device/keyboard';
 
-const ROOM_FOR_ERROR = 48;
+/** For the field's error, and the toast that comes with it. */
+const ROOM_BELOW = 96;
 
 /** Keeps the field being typed in on show when the keyboard shortens the view, or the text grows. */
 export function FieldScroll({ children, onScroll, ...rest }: ScrollViewProps): ReactElement {
@@ -14,7 +15,7 @@ export function FieldScroll({ children, onScroll, ...rest }: ScrollViewProps): R
     if (!content.current || view.current.height === 0) return;
     focusedField(content.current)?.measureLayout(content.current, (_x, y, _width, height) => {
       // With little room, the field matters more than the space under it.
-      const margin = Math.max(0, Math.min(ROOM_FOR_ERROR, view.current.height - height));
+      const margin = Math.max(0, Math.min(ROOM_BELOW, view.current.height - height));
       const top = y + height + margin - view.current.height;
       if (top > view.current.top) scroll.current?.scrollTo({ y: top, animated: false });
     });

@@ -4,7 +4,7 @@ import { MAX_TEXT_SCALE } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import { INPUT_TEXT_SIZE } from './Text';
 
-export interface InputProps extends TextInputProps {
+interface InputProps extends TextInputProps {
   label: string;
   /** Leaves out the box, for an input inside a row that draws its own. */
   bare?: boolean;

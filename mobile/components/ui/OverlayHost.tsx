@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
@@ -14,20 +14,25 @@ import { Touchable } from './Touchable';
 
 const ICONS = { success: CircleCheck, error: CircleAlert, info: Info };
 
+/** A toast lies over the page, so it must leave some of it in view. */
+const MOST_GROWTH = 1.5;
+
 function Message({
   text1 = '',
   props: { tone = 'info', action },
   hide,
 }: ToastConfigParams<ToastOptions>): ReactElement {
   useEffect(() => AccessibilityInfo.announceForAccessibility(text1), [text1]);
+  const { width } = useWindowDimensions();
   return (
     <View
       role="status"
-      className="mx-4 min-h-12 max-w-md flex-row flex-wrap items-center justify-end gap-x-3 rounded-2xl border border-glass-strong bg-header px-4"
+      style={{ maxWidth: Math.min(448, width - 32) }}
+      className="min-h-12 flex-row flex-wrap items-center justify-end gap-x-3 rounded-2xl border border-glass-strong bg-header px-4"
     >
       <View className="shrink grow flex-row items-center gap-3">
         <Icon as={ICONS[tone]} tone="gold" />
-        <Text tone="on-header" weight="medium" className="shrink py-3">
+        <Text tone="on-header" weight="medium" maxFontSizeMultiplier={MOST_GROWTH} className="shrink py-3">
           {text1}
         </Text>
       </View>
@@ -39,7 +44,7 @@ function Message({
             action.onPress();
           }}
         >
-          <Text tone="gold" weight="bold">
+          <Text tone="gold" weight="bold" maxFontSizeMultiplier={MOST_GROWTH}>
             {action.label}
           </Text>
         </Touchable>
@@ -60,11 +65,11 @@ export function OverlayHost(): ReactElement {
   const dialog = useDialog((state) => state.open);
   const { bottom } = useSafeAreaInsets();
   // The library clears the keyboard only on iOS, and Android would hide a failed save behind it.
-  const above = Math.max(bottom, useKeyboardHeight()) + ABOVE_BOTTOM_BARS;
+  const above = Math.max(bottom + ABOVE_BOTTOM_BARS, useKeyboardHeight() + 8);
   return (
     <>
-      {dialog && <Dialog key={dialog.id} question={dialog.question} answer={dialog.answer} />}
       <Toast config={toasts} type="message" position="bottom" avoidKeyboard={false} bottomOffset={above} />
+      {dialog && <Dialog key={dialog.id} question={dialog.question} answer={dialog.answer} />}
     </>
   );
 }

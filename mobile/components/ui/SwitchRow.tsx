@@ -3,7 +3,7 @@ import { Pressable, Switch } from 'react-native';
 import { useTheme } from '@/hooks/useTheme';
 import { MenuRow } from './Menu';
 
-export interface SwitchRowProps extends Pick<
+interface SwitchRowProps extends Pick<
   ComponentProps<typeof MenuRow>,
   'label' | 'detail' | 'icon' | 'tint' | 'disabled'
 > {

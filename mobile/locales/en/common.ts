@@ -4,7 +4,7 @@ export const common = {
   all: 'All',
   back: 'Back',
   cancel: 'Cancel',
-  checkForm: 'Not saved. Check the fields marked in red.',
+  checkForm: 'Not saved. Check the marked fields.',
   choose: 'Choose',
   clear: 'Clear',
   clearNamed: 'Clear {{name}}',

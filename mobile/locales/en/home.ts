@@ -4,6 +4,7 @@ export const home = {
   takeAttendance: 'Take attendance',
   whichEvent: 'Which event?',
   eventsToday: '{{count}} events today',
+  eventsUnknown: 'Choose an event',
   addTodaysEvent: 'No event today. Add one to start.',
   pickAnEvent: 'No event today. Choose another day’s.',
   today: 'Today and next',
