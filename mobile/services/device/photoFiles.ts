@@ -18,6 +18,12 @@ export async function keepPhoto(uri: string): Promise<KeptPhoto> {
   return name;
 }
 
+/** The picker leaves a full-size copy in the app's cache and, on Android, the uncropped picture beside it. */
+export function discardPicked(uri: string): void {
+  const copies = uri.startsWith(Paths.cache.uri) ? [new File(uri)] : [];
+  for (const left of [...copies, new Directory(Paths.cache, 'ImagePicker')]) if (left.exists) left.delete();
+}
+
 export function keptPhotoUri(photo: KeptPhoto): string {
   return new File(folder(), photo).uri;
 }

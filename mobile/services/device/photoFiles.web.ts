@@ -12,6 +12,10 @@ export async function keepPhoto(uri: string): Promise<KeptPhoto> {
   });
 }
 
+export function discardPicked(uri: string): void {
+  URL.revokeObjectURL(uri);
+}
+
 export function keptPhotoUri(photo: KeptPhoto): string {
   return photo;
 }

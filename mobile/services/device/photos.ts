@@ -8,7 +8,7 @@ import {
 } from 'expo-image-picker';
 import { PHOTO_PIXELS, PHOTO_QUALITY } from '@ymd/core/contract/photos';
 import { runErrand } from './away';
-import { type KeptPhoto, keepPhoto } from './photoFiles';
+import { discardPicked, type KeptPhoto, keepPhoto } from './photoFiles';
 
 export type PhotoSource = 'camera' | 'library';
 export type PickedPhoto = { photo: KeptPhoto } | 'cancelled' | 'denied';
@@ -32,7 +32,8 @@ async function squareJpeg(uri: string): Promise<string> {
 
 async function keepPicked({ assets }: ImagePickerResult): Promise<PickedPhoto> {
   const asset = assets?.[0];
-  return asset ? { photo: await keepPhoto(await squareJpeg(asset.uri)) } : 'cancelled';
+  if (!asset) return 'cancelled';
+  return { photo: await keepPhoto(await squareJpeg(asset.uri).finally(() => discardPicked(asset.uri))) };
 }
 
 /** Rejects when the chosen file cannot be read as a picture. The system's library picker needs no permission. */

@@ -11,6 +11,7 @@ beforeEach(() => void Object.assign(camera, { allowed: true, closesApp: false, h
 jest.mock('expo-image-picker', () => {
   const pick = async () => {
     mockDisk.set('file:///cache/picked', JSON.stringify({ width: 3000, height: 2000 }));
+    mockDisk.set('file:///cache/ImagePicker/uncropped', '');
     const result = { canceled: false, assets: [{ uri: 'file:///cache/picked' }] };
     if (!mockCamera.closesApp) return result;
     mockCamera.held = result;
