@@ -101,16 +101,17 @@ describe('staff', () => {
     expect((await admin.send('auth.deleteMe')).status).toBe(409);
   });
 
-  it('keep an admin when two step down at once', async () => {
-    const first = await api.signUp();
-    const admins = [first, await first.invite({ role: 'admin' })];
-    const replies = await Promise.all(
-      admins.map((each) =>
-        each.send('staff.update', { params: { id: each.staff.id }, body: { role: 'staff' } }),
-      ),
-    );
-    expect(replies.map(({ status }) => status).sort()).toEqual([200, 409]);
-  });
+  it.each([{ role: 'staff' as const }, { active: false }])(
+    'keep an admin when two take %j at once',
+    async (body) => {
+      const first = await api.signUp();
+      const admins = [first, await first.invite({ role: 'admin' })];
+      const replies = await Promise.all(
+        admins.map((each) => each.send('staff.update', { params: { id: each.staff.id }, body })),
+      );
+      expect(replies.map(({ status }) => status).sort()).toEqual([200, 409]);
+    },
+  );
 });
 
 describe('deleting', () => {

@@ -7,7 +7,7 @@ import type { z } from 'zod';
 import { refusal, useCappedServer } from './cappedServer';
 import { importRoster, lines } from './importSupport';
 import { jsonSchemaOf } from './random/values';
-import { addEvent, addStudent } from './support';
+import { addEvent, addStudent, mark } from './support';
 
 const MB = 1024 * 1024;
 const JSON_TYPE = { 'content-type': 'application/json' };
@@ -186,6 +186,19 @@ it.each(['stats.trends', 'stats.reach', 'stats.names', 'stats.summary'] as const
     expect(await from('2015-10-13')).toMatchObject(refusal(422, 'at most 10 years'));
   },
 );
+
+it('counts a history that spans 300 years', async () => {
+  const { admin, students } = await ministryOf(5000);
+  for (const date of ['1900-01-03', '2026-10-07', '2199-12-25'])
+    await mark(admin, await addEvent(admin, date), students);
+  const { items } = await admin.call('readyMadeGroups.list');
+  expect(items.find(({ name }) => name === 'Missing details').memberCount).toBe(5000);
+  const fields = ['timesAttended', 'weeksMissed', 'attendanceGrid'];
+  const { rows } = await admin.call('reports.ofNames', {
+    body: { studentIds: students.map(({ id }) => id), fields, from: '1900-01-01', to: '1999-12-31' },
+  });
+  expect(rows.filter(({ timesAttended }) => timesAttended === 1)).toHaveLength(5000);
+});
 
 describe('a photo', () => {
   const blank = (width: number, height: number) =>

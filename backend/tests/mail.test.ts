@@ -89,6 +89,15 @@ it('answers a request for a link before it looks for the account, so the wait te
   await vi.waitFor(() => expect(inbox).toHaveLength(1), 20_000);
 });
 
+it('mails one address 5 links in 15 minutes, however many are asked for', async () => {
+  const { staff } = await api.signUp();
+  const counted = vi.spyOn(api.server.lookups, 'countAttempt');
+  const lookedUp = vi.spyOn(api.server.lookups, 'account');
+  for (let n = 0; n < 7; n++) await ask(staff.email);
+  await vi.waitFor(() => expect([counted.mock.settledResults.length, inbox.length]).toEqual([7, 5]), 20_000);
+  expect(lookedUp).toHaveBeenCalledTimes(5);
+});
+
 it('makes a link for the server’s command', async () => {
   await api.signUp({ email: 'pat@example.org' });
   expect(await verify((await linkForEmail(api.server, 'Pat@Example.org')).split('#')[1])).toBe(200);

@@ -9,7 +9,7 @@ import type { Body } from './context';
 
 /** Schools and series are both just a name that other records point to. */
 export type Label = Series;
-export type LabelKind = 'schools' | 'series';
+type LabelKind = 'schools' | 'series';
 
 const tableOf = (store: Store, kind: LabelKind): RecordTable<Label> => store[kind] as RecordTable<Label>;
 

@@ -14,7 +14,7 @@ import {
   text,
 } from './values';
 
-export const seriesFields = z.object({ name: requiredText('Enter a name') });
+const seriesFields = z.object({ name: requiredText('Enter a name') });
 export const series = seriesFields.extend(stored);
 export type Series = z.infer<typeof series>;
 

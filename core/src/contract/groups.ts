@@ -26,7 +26,7 @@ export const RULE_FIELDS = [
 ] as const;
 export type RuleField = (typeof RULE_FIELDS)[number];
 
-export const RULE_OPS = ['eq', 'neq', 'gte', 'lte', 'in'] as const;
+const RULE_OPS = ['eq', 'neq', 'gte', 'lte', 'in'] as const;
 export type RuleOp = (typeof RULE_OPS)[number];
 
 /** A message that starts with the rule's number, counted from 1 as the editor does. */

@@ -14,7 +14,7 @@ const fieldList = z
   .min(1, CHOOSE_FIELDS)
   .max(MOST_FIELDS, `Choose at most ${MOST_FIELDS} columns`);
 
-export const layoutFields = z.object({ name: requiredText('Enter a name'), fields: fieldList });
+const layoutFields = z.object({ name: requiredText('Enter a name'), fields: fieldList });
 export const layout = layoutFields.extend(stored);
 export type Layout = z.infer<typeof layout>;
 

@@ -88,7 +88,7 @@ export const PARENT_DEFAULTS = {
   doNotText: false,
 } as const satisfies Partial<Parent>;
 
-export const schoolFields = z.object({ name: requiredText('Enter a name') });
+const schoolFields = z.object({ name: requiredText('Enter a name') });
 export const school = schoolFields.extend(stored);
 export type School = z.infer<typeof school>;
 

@@ -7,7 +7,7 @@ import { itemsOf, stamped } from './values';
  * `{read}` names the GET route that answers with the record as it is now, `sameReply` keeps a reply
  * made only of ids and counts, and `runAgain` suits a write that is harmless to repeat.
  */
-export type OnRepeat = { read: string } | 'sameReply' | 'runAgain';
+type OnRepeat = { read: string } | 'sameReply' | 'runAgain';
 
 export interface Route {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';

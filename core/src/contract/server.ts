@@ -21,7 +21,7 @@ export const auditAction = z.enum([
 ]);
 export type AuditAction = z.infer<typeof auditAction>;
 
-export const auditEntry = z.object({
+const auditEntry = z.object({
   id,
   staffId: id,
   action: auditAction,
