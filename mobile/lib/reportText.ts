@@ -41,9 +41,12 @@ export function cellText(value: NonNullable<Cell>, kind: Kind, region: string): 
   }
 }
 
-/** An attendance grid's columns are narrow, so the event's name goes under a short date. */
+/** Narrow columns lead with what tells them apart: a date above its event, an item above its checklist. */
 export function headingOf({ key, label }: ReportColumn): { title: string; detail?: string; full: string } {
-  if (formatOf(key).kind !== 'mark') return { title: label, full: label };
+  const { kind } = formatOf(key);
+  const [checklist, ...item] = label.split(': ');
+  if (kind === 'tick' && item.length > 0) return { title: item.join(': '), detail: checklist, full: label };
+  if (kind !== 'mark') return { title: label, full: label };
   const { date, name } = splitGridLabel(label);
   return { title: formatDay(date, 'short'), detail: name, full: `${name}, ${formatDay(date)}` };
 }

@@ -29,10 +29,12 @@ export function ChartReadout({ chart, index }: { chart: ChartData; index: number
         <Text variant="meta" tone="body" weight="medium" className="shrink grow">
           {[formatDay(week.weekStart), weekRemark(week)].filter(Boolean).join(' · ')}
         </Text>
-        <Text variant="meta" tone="link" weight="semibold">
-          {t('trends.chart.openWeek')}
-        </Text>
-        <Icon as={ChevronRight} size={15} tone="link" />
+        <View className="flex-row items-center gap-1">
+          <Text variant="meta" tone="link" weight="semibold">
+            {t('trends.chart.openWeek')}
+          </Text>
+          <Icon as={ChevronRight} size={15} tone="link" />
+        </View>
       </View>
       <View className="flex-row flex-wrap gap-y-1.5">
         {lines.map(({ label, values, color, stroke }, position) => (
