@@ -12,8 +12,9 @@ function pack({ seats, schools, grades }: Roll): Buffer {
 }
 
 export function unpackRoll(row: Row): Roll {
-  // A driver's buffer may start at any offset, and Uint32Array needs an aligned one.
-  const { buffer } = new Uint8Array(row.students as Uint8Array);
+  const bytes = row.students as Uint8Array;
+  // A driver's buffer may start at any offset and share its memory, and Uint32Array needs an aligned one.
+  const { buffer } = bytes.byteLength === bytes.buffer.byteLength ? bytes : new Uint8Array(bytes);
   const size = buffer.byteLength / ENTRY_BYTES;
   return {
     seats: new Uint32Array(buffer, 0, size),

@@ -9,6 +9,8 @@ import { Download } from './download';
 /** Loaded on the first upload, as it would slow every start. Its decoders for other formats are never reached. */
 async function loadSharp() {
   const { default: sharp } = await import('sharp');
+  // No photo is decoded twice, so its cache would only hold on to 50 MB.
+  sharp.cache(false);
   sharp.block({ operation: ['VipsForeignLoad'] });
   sharp.unblock({ operation: ['Jpeg', 'Png', 'Webp'].map((format) => `VipsForeignLoad${format}Buffer`) });
   return sharp;
