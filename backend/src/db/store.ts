@@ -55,7 +55,6 @@ export function createStore(scope: Scope, ministry: Ministry, snapshot: () => Pr
     ...Object.entries(SETS).map(([name, kind]) => [name, new SetTable(scope, kind as SetKind<object>)]),
   ]) as Records & Sets;
   return {
-    ...tables,
     ministry,
     now: scope.now,
     today: dayOf(scope.now, ministry.timeZone),
@@ -70,5 +69,7 @@ export function createStore(scope: Scope, ministry: Ministry, snapshot: () => Pr
     },
     updateMinistry: (changes) => updateMinistry(scope, changes),
     deleteMinistry: () => deleteMinistry(scope),
+    // Last, since V8 is slow to add keys after a spread, and every request makes a store.
+    ...tables,
   };
 }

@@ -1,14 +1,7 @@
 import { notFound } from '@ymd/core/contract/refusal';
-import type {
-  EventStats,
-  LeadershipSummary,
-  Names,
-  Reach,
-  StudentAttendance,
-  Trend,
-  TrendQuery,
-  Week,
-} from '@ymd/core/contract/trends';
+import type { ReplyOf } from '@ymd/core/contract/route';
+import type { RouteName, Routes } from '@ymd/core/contract/routes';
+import type { TrendQuery } from '@ymd/core/contract/trends';
 import { parseDay } from '@ymd/core/calendar/days';
 import { evaluationOf } from '@ymd/core/groups/evaluation';
 import { byId } from '@ymd/core/memo';
@@ -22,6 +15,8 @@ import { leadershipSummary, trendOf } from '@ymd/core/trends/trend';
 import { weekBehind } from '@ymd/core/trends/week';
 import type { Store } from '../db/store';
 import type { Query } from './context';
+
+type Reply<Name extends RouteName> = Promise<ReplyOf<Routes[Name]>>;
 
 function found<Item extends { id: string }>(records: readonly Item[], id: string, thing: string): Item {
   const record = byId(records).get(id);
@@ -37,33 +32,37 @@ async function scopeOf(store: Store, { seriesId, groupId }: TrendQuery): Promise
   });
 }
 
-export async function readTrend(store: Store, query: Query<'stats.trends'>): Promise<Trend> {
+export async function readTrend(store: Store, query: Query<'stats.trends'>): Reply<'stats.trends'> {
   return trendOf(await scopeOf(store, query), rangeOf(query, store.today), query.by);
 }
 
-export async function readWeek(store: Store, weekStart: string, query: Query<'stats.week'>): Promise<Week> {
+export async function readWeek(
+  store: Store,
+  weekStart: string,
+  query: Query<'stats.week'>,
+): Reply<'stats.week'> {
   const range = (query.from ?? query.to) ? rangeOf(query, store.today) : undefined;
   return weekBehind(await scopeOf(store, query), parseDay(weekStart), range);
 }
 
-export async function readReach(store: Store, query: Query<'stats.reach'>): Promise<Reach> {
+export async function readReach(store: Store, query: Query<'stats.reach'>): Reply<'stats.reach'> {
   return reachOf(await scopeOf(store, query), rangeOf(query, store.today));
 }
 
-export async function readNames(store: Store, query: Query<'stats.names'>): Promise<Names> {
+export async function readNames(store: Store, query: Query<'stats.names'>): Reply<'stats.names'> {
   return namesBehind(await scopeOf(store, query), rangeOf(query, store.today), query);
 }
 
-export async function readSummary(store: Store, query: Query<'stats.summary'>): Promise<LeadershipSummary> {
+export async function readSummary(store: Store, query: Query<'stats.summary'>): Reply<'stats.summary'> {
   return leadershipSummary(await store.snapshot(), store.today, rangeOf(query, store.today));
 }
 
-export async function readEventStats(store: Store, eventId: string): Promise<EventStats> {
+export async function readEventStats(store: Store, eventId: string): Reply<'stats.event'> {
   const snapshot = await store.snapshot();
   return eventStats(snapshot, store.today, found(snapshot.gatherings, eventId, 'event'));
 }
 
-export async function readStudentAttendance(store: Store, studentId: string): Promise<StudentAttendance> {
+export async function readStudentAttendance(store: Store, studentId: string): Reply<'stats.student'> {
   const snapshot = await store.snapshot();
   return studentAttendance(snapshot, store.today, found(snapshot.students, studentId, 'student'));
 }

@@ -44,10 +44,6 @@ export class Scope {
     this.scratch = noSeats(seatCount);
   }
 
-  private covers(event: Gathering): boolean {
-    return this.filters.seriesId === undefined || event.seriesId === this.filters.seriesId;
-  }
-
   held(range: DayRange): Gathering[] {
     return this.eventsIn(range).filter((event) => isHeld(event, this.today));
   }
@@ -125,8 +121,8 @@ export class Scope {
   private eventsIn({ from, to }: DayRange): Gathering[] {
     const { gatherings } = this.snapshot;
     const days = daysOf(gatherings);
-    return gatherings
-      .slice(lowerBound(days, from), lowerBound(days, to + 1))
-      .filter((event) => this.covers(event));
+    const { seriesId } = this.filters;
+    const events = gatherings.slice(lowerBound(days, from), lowerBound(days, to + 1));
+    return seriesId === undefined ? events : events.filter((event) => event.seriesId === seriesId);
   }
 }
