@@ -39,7 +39,14 @@ const TASKS = {
   start: () => serve('serve'),
   demo: () => serve('demo'),
   mobile: (args) => tool(['expo', 'start', ...args], { cwd: join(ROOT, 'mobile') }),
-  bench: (args) => tool(['tsx', 'bench/main.ts', ...args]),
+
+  async bench(args) {
+    if (args.includes('browser') || !args.some((arg) => /^[a-z]/.test(arg))) {
+      await buildBrowserApp();
+      await installBrowser();
+    }
+    await tool(['tsx', 'bench/main.ts', ...args]);
+  },
 
   async test() {
     say('Lint and types');
