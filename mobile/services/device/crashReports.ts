@@ -1,5 +1,6 @@
-import { type ErrorEvent, init, setUser } from '@sentry/react-native';
+import type { ErrorEvent } from '@sentry/react-native';
 import Constants from 'expo-constants';
+import { withSentry } from './sentry';
 
 /**
  * Rebuilds an event from an allow-list. An error's message is left out because it can quote a student's
@@ -31,12 +32,16 @@ function withoutStudentData(event: ErrorEvent): ErrorEvent {
   };
 }
 
+function dsn(): string | undefined {
+  const given: unknown = Constants.expoConfig?.extra?.sentryDsn;
+  return typeof given === 'string' ? given : undefined;
+}
+
 /** Call once, at launch. A build without a DSN reports nothing. */
 export function startCrashReports(): void {
-  const dsn: unknown = Constants.expoConfig?.extra?.sentryDsn;
-  if (typeof dsn !== 'string' || !dsn) return;
-  init({
-    dsn,
+  if (!dsn()) return;
+  const options = {
+    dsn: dsn(),
     sendDefaultPii: false,
     // Native crashes skip `beforeSend`, so the native side must collect no addresses, taps or console lines.
     maxBreadcrumbs: 0,
@@ -46,9 +51,10 @@ export function startCrashReports(): void {
     attachScreenshot: false,
     attachViewHierarchy: false,
     beforeSend: withoutStudentData,
-  });
+  };
+  withSentry(({ init }) => init(options));
 }
 
 export function reportCrashesAs(staffId: string | null): void {
-  setUser(staffId === null ? null : { id: staffId });
+  if (dsn()) withSentry(({ setUser }) => setUser(staffId === null ? null : { id: staffId }));
 }
