@@ -32,3 +32,12 @@ input {
 textarea {
   field-sizing: content;
 }
+
+/*
+ * The router takes a covered screen out of the layout. Its lists would then find every row 0 high, and spend
+ * seconds drawing hundreds more to fill the window.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

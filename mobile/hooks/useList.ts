@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { notFound } from '@ymd/core/contract/refusal';
 import { type RouteName, routes } from '@ymd/core/contract/routes';
 import { byId } from '@ymd/core/memo';
+import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { listKey } from '@/lib/queryKeys';
 import type { CachedList } from '@/lib/takenWrites';
@@ -82,13 +83,17 @@ export function useList<Name extends ListName>(
   const current = overlaid(data?.items ?? NONE, commands);
   const items = arrange ? arrange(current) : current;
   const missing = !data || data.partial === true;
-  return {
-    items,
-    data: missing ? undefined : items,
-    isLoading: wanted && missing && !error,
-    error: missing ? error : null,
-    refetch,
-  };
+  const failure = missing ? error : null;
+  return useMemo(
+    () => ({
+      items,
+      data: missing ? undefined : items,
+      isLoading: wanted && missing && !failure,
+      error: failure,
+      refetch,
+    }),
+    [items, missing, wanted, failure, refetch],
+  );
 }
 
 /** One record of a list. It has no query of its own, so it cannot disagree with the list. */

@@ -17,15 +17,35 @@ export type RollPerson = Student | Staff;
 
 export const typeOf = (person: RollPerson): Mark['personType'] => ('role' in person ? 'staff' : 'student');
 
+export interface Attendance {
+  present: ReadonlySet<string>;
+  students: number;
+  staff: number;
+}
+
 export interface Roll {
   /** Active students, then active staff, with anyone inactive who has a mark here. A tap does not change it. */
   people: readonly RollPerson[];
-  present: ReadonlySet<string>;
-  studentsHere: number;
-  staffHere: number;
+  here: Attendance;
   students: List<Student>;
   /** Other phones' marks have never reached this one. */
   alone: boolean;
+}
+
+type People = ReadonlyMap<string, RollPerson>;
+
+/** The ids of those who have a mark and are inactive or unknown: as text, so that they are equal from one tap to the next. */
+function offTheRoll(
+  marks: readonly Mark[],
+  students: People,
+  staff: People,
+): Record<'inactive' | 'strangers', string> {
+  const ids = { inactive: '', strangers: '' };
+  for (const { personId } of marks) {
+    const person = students.get(personId) ?? staff.get(personId);
+    if (!person?.active) ids[person ? 'inactive' : 'strangers'] += `${personId},`;
+  }
+  return ids;
 }
 
 /** An event's roll, which follows other phones' marks while its screen is in front. */
@@ -36,12 +56,10 @@ export function useRoll(eventId: string): Roll {
   const students = useStudents();
   const staff = useStaff().items;
 
-  const find = ({ personId }: Mark): RollPerson | undefined =>
-    byId(students.items).get(personId) ?? byId(staff).get(personId);
-  // As text, so that they are equal from one tap to the next.
-  const idsOf = (some: Mark[]): string => some.map(({ personId }) => personId).join();
-  const inactive = idsOf(marks.items.filter((mark) => find(mark)?.active === false));
-  const strangers = idsOf(marks.items.filter((mark) => !find(mark)));
+  const { inactive, strangers } = useMemo(
+    () => offTheRoll(marks.items, byId(students.items), byId(staff)),
+    [marks.items, students.items, staff],
+  );
 
   // A mark for someone unknown means that another phone has just added them.
   const { refetch, isLoading } = students;
@@ -59,10 +77,10 @@ export function useRoll(eventId: string): Roll {
     const staffHere = present.filter(({ personType }) => personType === 'staff').length;
     return {
       present: new Set(present.map(({ personId }) => personId)),
-      studentsHere: present.length - staffHere,
-      staffHere,
+      students: present.length - staffHere,
+      staff: staffHere,
     };
   }, [marks.items]);
 
-  return { people, ...here, students, alone: marks.error !== null };
+  return { people, here, students, alone: marks.error !== null };
 }

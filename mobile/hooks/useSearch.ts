@@ -1,6 +1,6 @@
 import { foldName } from '@ymd/core/people/names';
 import Fuse from 'fuse.js';
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 
 const plain = (text: string): string => foldName(text).replaceAll("'", '');
 
@@ -37,6 +37,6 @@ export function useSearch<Item>(
   textOf: (item: Item) => string,
 ): readonly Item[] {
   const search = useMemo(() => createSearch(items, textOf), [items, textOf]);
-  const typed = useDeferredValue(query.trim());
+  const typed = query.trim();
   return useMemo(() => (typed === '' ? items : search(typed)), [items, search, typed]);
 }

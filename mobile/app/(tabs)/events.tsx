@@ -1,1 +1,4 @@
-export { EventsScreen as default } from '@/components/events/EventsScreen';
+import { memo } from 'react';
+import { EventsScreen } from '@/components/events/EventsScreen';
+
+export default memo(EventsScreen);

@@ -1,1 +1,4 @@
-export { GroupsScreen as default } from '@/components/groups/GroupsScreen';
+import { memo } from 'react';
+import { GroupsScreen } from '@/components/groups/GroupsScreen';
+
+export default memo(GroupsScreen);

@@ -1,1 +1,4 @@
-export { MoreScreen as default } from '@/components/home/MoreScreen';
+import { memo } from 'react';
+import { MoreScreen } from '@/components/home/MoreScreen';
+
+export default memo(MoreScreen);

@@ -1,1 +1,4 @@
-export { StatsScreen as default } from '@/components/trends/StatsScreen';
+import { memo } from 'react';
+import { StatsScreen } from '@/components/trends/StatsScreen';
+
+export default memo(StatsScreen);

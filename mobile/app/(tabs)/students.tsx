@@ -1,1 +1,4 @@
-export { StudentsScreen as default } from '@/components/students/StudentsScreen';
+import { memo } from 'react';
+import { StudentsScreen } from '@/components/students/StudentsScreen';
+
+export default memo(StudentsScreen);

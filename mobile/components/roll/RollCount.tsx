@@ -2,7 +2,7 @@ import type { MinistryEvent } from '@ymd/core/contract/events';
 import { LIMITS } from '@ymd/core/contract/limits';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
+import { type ReactElement, use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BottomBar } from '@/components/ui/BottomBar';
@@ -11,16 +11,12 @@ import { Text } from '@/components/ui/Text';
 import { countingGuest } from '@/hooks/useAttendance';
 import { attempt } from '@/stores/attempt';
 import { save } from '@/stores/writes';
-
-interface Props {
-  event: MinistryEvent;
-  students: number;
-  staff: number;
-}
+import { AttendanceContext } from './attendanceContext';
 
 /** The running count, and the stepper for students who are counted without a name. */
-export function RollCount({ event, students, staff }: Props): ReactElement {
+export function RollCount({ event }: { event: MinistryEvent }): ReactElement {
   const { t } = useTranslation();
+  const { students, staff } = use(AttendanceContext);
   const { guests } = event;
   const step = (by: 1 | -1) => () => attempt(() => save(countingGuest(event, by)));
   return (

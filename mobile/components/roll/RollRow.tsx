@@ -1,5 +1,5 @@
 import { displayName } from '@ymd/core/people/names';
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, use } from 'react';
 import { StudentRow } from '@/components/students/StudentRow';
 import { PersonRow } from '@/components/ui/PersonRow';
 import { marking } from '@/hooks/useAttendance';
@@ -7,23 +7,23 @@ import { type RollPerson, typeOf } from '@/hooks/useRoll';
 import { t } from '@/lib/i18n';
 import { attempt } from '@/stores/attempt';
 import { save } from '@/stores/writes';
+import { AttendanceContext } from './attendanceContext';
 
 interface Props {
   eventId: string;
   eventName: string;
   person: RollPerson;
-  present: boolean;
   last: boolean;
 }
 
 /** Every prop is a plain value or a cached record, so a tap redraws only the row that it changes. */
-export const RollRow = memo(function RollRow({
+const Row = memo(function Row({
   eventId,
   eventName,
   person,
   present,
   last,
-}: Props): ReactElement {
+}: Props & { present: boolean }): ReactElement {
   const event = { id: eventId, name: eventName };
   const row = {
     checked: present,
@@ -34,3 +34,7 @@ export const RollRow = memo(function RollRow({
     return <PersonRow name={displayName(person)} detail={t('events.roll.staff')} {...row} />;
   return <StudentRow student={person} {...row} />;
 });
+
+export function RollRow(props: Props): ReactElement {
+  return <Row {...props} present={use(AttendanceContext).present.has(props.person.id)} />;
+}

@@ -5,7 +5,7 @@ import ChartPie from 'lucide-react-native/icons/chart-pie';
 import Pencil from 'lucide-react-native/icons/pencil';
 import SearchX from 'lucide-react-native/icons/search-x';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -17,21 +17,26 @@ import { useCan, useMinistry } from '@/hooks/useMe';
 import { type RollPerson, useRoll } from '@/hooks/useRoll';
 import { useToday } from '@/hooks/useToday';
 import { formatDayAndTime } from '@/lib/dates';
+import { AttendanceContext } from './attendanceContext';
 import { QuickAddSheet } from './QuickAddSheet';
 import { RollCount } from './RollCount';
 import { RollFilterBar } from './RollFilterBar';
 import { RollRow } from './RollRow';
-import { useRollFilters } from './useRollFilters';
+import { type RollFilters, useRollFilters } from './useRollFilters';
 
 const idOf = ({ id }: RollPerson): string => id;
 
-export function RollScreen({ event }: { event: MinistryEvent }): ReactElement {
+interface Props {
+  event: MinistryEvent;
+  filters: RollFilters;
+  alone: boolean;
+}
+
+const RollPage = memo(function RollPage({ event, filters, alone }: Props): ReactElement {
   const { t } = useTranslation();
   const { timeZone } = useMinistry();
   const canEdit = useCan('manageEvents');
   const isAhead = dayOf(event.startAt, timeZone) > useToday();
-  const roll = useRoll(event.id);
-  const filters = useRollFilters(roll);
   const { query, setQuery } = filters;
   const [adding, setAdding] = useState(false);
 
@@ -63,7 +68,7 @@ export function RollScreen({ event }: { event: MinistryEvent }): ReactElement {
         }
         pinned={<RollFilterBar filters={filters} onAdd={add} />}
         header={
-          (isAhead || roll.alone) && (
+          (isAhead || alone) && (
             <Notice
               tone={isAhead ? 'warning' : 'info'}
               message={isAhead ? t('events.roll.notYet', { day: when }) : t('events.roll.onlyThisPhone')}
@@ -73,13 +78,7 @@ export function RollScreen({ event }: { event: MinistryEvent }): ReactElement {
         data={filters.shown}
         keyExtractor={idOf}
         renderItem={({ item, last }) => (
-          <RollRow
-            eventId={event.id}
-            eventName={event.name}
-            person={item}
-            present={roll.present.has(item.id)}
-            last={last}
-          />
+          <RollRow eventId={event.id} eventName={event.name} person={item} last={last} />
         )}
         empty={
           <QueryState query={filters.source}>
@@ -94,7 +93,7 @@ export function RollScreen({ event }: { event: MinistryEvent }): ReactElement {
           </QueryState>
         }
         footer={<Button variant="secondary" icon={UserPlus} label={addLabel} onPress={add} />}
-        bottomBar={<RollCount event={event} students={roll.studentsHere} staff={roll.staffHere} />}
+        bottomBar={<RollCount event={event} />}
       />
       <QuickAddSheet
         event={event}
@@ -104,5 +103,15 @@ export function RollScreen({ event }: { event: MinistryEvent }): ReactElement {
         onMarked={() => setQuery('')}
       />
     </>
+  );
+});
+
+export function RollScreen({ event }: { event: MinistryEvent }): ReactElement {
+  const roll = useRoll(event.id);
+  const filters = useRollFilters(roll);
+  return (
+    <AttendanceContext value={roll.here}>
+      <RollPage event={event} filters={filters} alone={roll.alone} />
+    </AttendanceContext>
   );
 }

@@ -26,7 +26,7 @@ export interface RollFilters extends Narrowing {
 const namesOf = (person: RollPerson): string =>
   'role' in person ? displayName(person) : searchedName(person);
 
-export function useRollFilters({ people, present, students }: Roll): RollFilters {
+export function useRollFilters({ people, here: { present }, students }: Roll): RollFilters {
   const [query, setQuery] = useState('');
   const [narrowing, setNarrowing] = useState<Narrowing>({ hereOnly: false, staffOnly: false, groupId: null });
   const { hereOnly, staffOnly, groupId } = narrowing;
@@ -45,12 +45,9 @@ export function useRollFilters({ people, present, students }: Roll): RollFilters
     return searching ? found : found.filter(fits);
   }, [found, searching, staffOnly, here, members]);
 
-  return {
-    ...narrowing,
-    query,
-    setQuery,
-    narrow: (change) => setNarrowing({ ...narrowing, ...change }),
-    shown,
-    source: groupId && !searching ? group : students,
-  };
+  const source = groupId && !searching ? group : students;
+  return useMemo(() => {
+    const narrow = (change: Partial<Narrowing>): void => setNarrowing({ ...narrowing, ...change });
+    return { ...narrowing, query, setQuery, narrow, shown, source };
+  }, [narrowing, query, shown, source]);
 }

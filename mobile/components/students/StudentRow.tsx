@@ -1,7 +1,7 @@
 import type { Student } from '@ymd/core/contract/roster';
 import { displayName } from '@ymd/core/people/names';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StudentAvatar } from '@/components/photos/StudentAvatar';
 import { PersonRow, type PersonRowProps } from '@/components/ui/PersonRow';
 import { useSchools } from '@/hooks/useSchools';
@@ -10,7 +10,7 @@ import { describeStudent } from './describeStudent';
 type Props = { student: Student } & Omit<PersonRowProps, 'name' | 'avatar'>;
 
 /** Photo, name, grade and school. It opens the student, unless `onPress` says otherwise. */
-export function StudentRow({ student, detail, ...row }: Props): ReactElement {
+export const StudentRow = memo(function StudentRow({ student, detail, ...row }: Props): ReactElement {
   const { items: schools } = useSchools();
   return (
     <PersonRow
@@ -21,4 +21,4 @@ export function StudentRow({ student, detail, ...row }: Props): ReactElement {
       {...row}
     />
   );
-}
+});

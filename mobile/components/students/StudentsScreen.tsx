@@ -80,7 +80,7 @@ export function StudentsScreen(): ReactElement {
       }
       stats={VIEWS.map(({ name, icon, filters: own }, index) => ({
         icon,
-        value: counts[index] ?? 0,
+        value: (roster.data && counts[index]) ?? '–',
         label: t(`students.${name}`),
         selected: name === view,
         onPress: () => finder.change(own),
