@@ -59,6 +59,7 @@ export function openAccount(identity: Identity, credentials: Credentials): Accou
       if (state.refused.length > useQueue.getState().refused.length) refresher.after();
       useQueue.setState(state);
     },
+    onGone: () => refresher.after(),
     later(run, delayMs) {
       const timer = setTimeout(run, delayMs);
       return () => clearTimeout(timer);

@@ -112,7 +112,7 @@ export function account(): Account {
   return (opened = created);
 }
 
-/** For the one library that sends its own requests, the image loader. `account().api.renew()` replaces it. */
+/** For the one library that sends its own requests, the image loader. */
 export function accessToken(): string | undefined {
   return tokens?.accessToken;
 }

@@ -1,11 +1,10 @@
 import type { Member } from '@ymd/backend/testing/client';
 import { act, screen, waitFor } from 'expo-router/testing-library';
 import * as personRow from '@/components/ui/PersonRow';
-import { listKey } from '@/lib/queryKeys';
 import { account } from '@/stores/session';
 import { setSignal } from './fakes/network';
 import { disk } from './fakes/storage';
-import { allSent, launch, openAs, press, type, standIn } from './support/app';
+import { allSent, launch, openAs, prefetched, press, type, standIn } from './support/app';
 
 const server = standIn();
 const NAMES = ['Ava', 'Ben', 'Cal', 'Dee', 'Eli', 'Fay'];
@@ -24,8 +23,6 @@ async function ministry(date = '2026-10-15') {
 const tap = (name: string) => press(new RegExp(`^${name} `), 'checkbox');
 const ticked = (name: string) =>
   screen.findByRole('checkbox', { name: new RegExp(`^${name} `), checked: true });
-const prefetched = () =>
-  waitFor(() => expect(account().queryClient.getQueryData(listKey('moments.list'))).toBeDefined());
 
 async function presentAt(member: Member, { id }: { id: string }) {
   const { items } = await member.call('attendance.list', { params: { id } });

@@ -1,7 +1,8 @@
+import { holdEvent } from '@ymd/backend/testing/autumn';
 import type { Member } from '@ymd/backend/testing/client';
 import { DAY_MS } from '@ymd/core/calendar/days';
 import { router } from 'expo-router';
-import { act, screen, waitFor } from 'expo-router/testing-library';
+import { act, cleanupAsync, screen, waitFor } from 'expo-router/testing-library';
 import { studentWrites } from '@/hooks/useStudents';
 import { listKey } from '@/lib/queryKeys';
 import { useQueue } from '@/stores/queue';
@@ -9,8 +10,9 @@ import { account, signIn, signOut, useSession } from '@/stores/session';
 import { writeValue } from '@/stores/values';
 import { setAppState } from './fakes/appState';
 import { setSignal } from './fakes/network';
+import { tapNotification } from './fakes/notifications';
 import { disk, storedText } from './fakes/storage';
-import { allSent, launch, openAs, press, standIn } from './support/app';
+import { allSent, launch, openAs, prefetched, press, standIn, type } from './support/app';
 
 const server = standIn();
 const names = async (member: Member) =>
@@ -24,7 +26,7 @@ async function phoneWithUnsentWrite() {
   await admin.call('students.create', { body: { firstName: 'Ava', lastName: 'Quillfeather' } });
   const volunteer = await admin.invite({ lastName: 'Thistlewood' });
   await openAs(volunteer, '/events');
-  await waitFor(() => expect(account().queryClient.getQueryData(listKey('moments.list'))).toBeDefined());
+  await prefetched();
   await setSignal(false);
   await act(async () => void studentWrites.create({ firstName: 'Zoe', lastName: 'Marrowbone' }));
   return { admin, volunteer };
@@ -84,7 +86,7 @@ test('an expired sign-in keeps its queue for the same person, and never replays 
   server.faults.clear();
 
   await act(async () => signIn(server.url, admin.session));
-  await waitFor(() => expect(account().queryClient.getQueryData(listKey('moments.list'))).toBeDefined());
+  await prefetched();
   expect(useQueue.getState().unsent).toEqual([]);
   expect(await names(admin)).toEqual(['Quillfeather']);
 
@@ -147,4 +149,82 @@ test('signing out leaves no screen to go back to', async () => {
   await act(signOut);
   await waitFor(() => expect(screen).toHavePathname('/sign-in'));
   expect(router.canGoBack()).toBe(false);
+});
+
+test('signing out with an unsent change says so, and offers to stay or to discard it', async () => {
+  const { admin } = await phoneWithUnsentWrite();
+  await launch('/more');
+  await press('Sign out');
+  expect(await screen.findByText('1 change has not been sent')).toBeTruthy();
+  await press('Stay signed in');
+  expect(useSession.getState().signedIn).toBe(true);
+  expect(storedText()).toContain('Marrowbone');
+
+  await press('Sign out');
+  await press('Discard and sign out');
+  await waitFor(() => expect(screen).toHavePathname('/sign-in'));
+  expect(storedText()).not.toContain('Marrowbone');
+  expect(await names(admin)).toEqual(['Quillfeather']);
+});
+
+test('a tap on a notification that launches the app opens the birthdays, once', async () => {
+  const admin = await server.signUp();
+  await admin.call('students.create', {
+    body: { firstName: 'Ava', lastName: 'Reyes', birthDate: '2011-10-14' },
+  });
+  await openAs(admin, '/events');
+  await prefetched();
+  await setSignal(false);
+  await cleanupAsync();
+  tapNotification();
+  await launch('/');
+  await waitFor(() => expect(screen).toHavePathname('/birthdays'));
+  expect(await screen.findByRole('button', { name: 'Text Ava Reyes' })).toBeTruthy();
+
+  await launch('/');
+  await screen.findByRole('tab', { name: 'Home' });
+  expect(screen).toHavePathname('/');
+});
+
+test('a phone whose storage is full keeps the form open, and says that it was not saved', async () => {
+  const admin = await server.signUp();
+  await openAs(admin, '/students/new');
+  await prefetched();
+  await type('First name', 'Zoe');
+  await type('Last name', 'Marrowbone');
+  disk.full = true;
+  await press('Save');
+  expect(await screen.findByText(/^Not saved: this device’s storage is full/)).toBeTruthy();
+  expect(screen).toHavePathname('/students/new');
+
+  disk.full = false;
+  await press('Save');
+  await waitFor(async () => expect(await names(admin)).toEqual(['Marrowbone']));
+});
+
+test('a choice that cannot be stored says so, and an old result is dated by the server’s clock', async () => {
+  daysPass(400);
+  const admin = await server.signUp();
+  await holdEvent(admin, '2026-10-07', { guests: 12 });
+  await openAs(admin, '/stats');
+  await prefetched();
+  await setSignal(false);
+  expect(await screen.findByText(/^Last updated .*Oct 14.* 12:0\d/)).toBeTruthy();
+
+  disk.full = true;
+  await press('52 weeks');
+  expect(await screen.findByText(/^Not saved: this device’s storage is full/)).toBeTruthy();
+});
+
+test('a list that never arrives, while the others do, fails with Retry and is not asked for in a loop', async () => {
+  const admin = await server.signUp();
+  server.faults.inject('drop', { match: /^GET \/students$/, times: Infinity });
+  await openAs(admin, '/students');
+  await screen.findByRole('button', { name: 'Retry' });
+  await waitFor(() => expect(account().queryClient.isFetching()).toBe(0));
+  expect(server.faults.seen.filter((line) => line === 'GET /students').length).toBeLessThan(10);
+
+  server.faults.clear();
+  await press('Retry');
+  expect(await screen.findByText(/^No students yet/)).toBeTruthy();
 });

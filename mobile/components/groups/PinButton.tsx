@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui/IconButton';
 import { usePins } from '@/hooks/useGroups';
-import { attempt } from '@/stores/attempt';
 
 export function PinButton({ group, onHeader }: { group: Group; onHeader?: boolean }): ReactElement {
   const { t } = useTranslation();
@@ -16,7 +15,7 @@ export function PinButton({ group, onHeader }: { group: Group; onHeader?: boolea
       filled={isPinned}
       variant={onHeader ? 'header' : isPinned ? 'tinted' : 'plain'}
       label={t(isPinned ? 'groups.unpin' : 'groups.pin', { name: group.name })}
-      onPress={() => attempt(() => togglePin(group.id))}
+      onPress={() => togglePin(group.id)}
     />
   );
 }

@@ -15,7 +15,6 @@ import { BAR_TEXT_SCALE } from '@/components/ui/TopBar';
 import { useChecklists, useGroupChecklists } from '@/hooks/useChecklists';
 import type { Layouts } from '@/hooks/useLayouts';
 import { useCramped } from '@/hooks/useTextScale';
-import { attempt } from '@/stores/attempt';
 import { deleteLayout, saveLayout } from './layoutActions';
 
 const FIELD_CHOICES = Object.entries(FIELDS).map(([key, { label, section }]) => ({ key, label, section }));
@@ -47,7 +46,7 @@ export function ColumnsSheet({ open, onClose, layouts, groupId }: Props): ReactE
   const move = (field: string, to: number): void =>
     setDraft([...without(field).slice(0, to), field, ...without(field).slice(to)]);
   const close = (): void => {
-    if (draft) attempt(() => layouts.choose(layouts.chosen.id, draft));
+    if (draft) layouts.choose(layouts.chosen.id, draft);
     setDraft(undefined);
     onClose();
   };

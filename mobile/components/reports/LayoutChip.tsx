@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/ui/Chip';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import type { Layouts } from '@/hooks/useLayouts';
-import { attempt } from '@/stores/attempt';
 
 export function LayoutChip({
   layouts: { choices, chosen, edited, choose },
@@ -28,7 +27,7 @@ export function LayoutChip({
         title={t('reports.layouts.title')}
         options={choices.map(({ id, name: label, hint }) => ({ value: id, label, detail: hint }))}
         value={edited ? undefined : chosen.id}
-        onChange={(id) => attempt(() => choose(id))}
+        onChange={(id) => choose(id)}
       />
     </>
   );

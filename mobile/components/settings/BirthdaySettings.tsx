@@ -9,7 +9,6 @@ import { MenuGroup } from '@/components/ui/Menu';
 import { Notice } from '@/components/ui/Notice';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { askToNotify, useBirthdaySetting, usePushPermission } from '@/hooks/useBirthdayNotifications';
-import { attempt } from '@/stores/attempt';
 
 export function BirthdaySettings(): ReactElement {
   const { t } = useTranslation();
@@ -25,7 +24,7 @@ export function BirthdaySettings(): ReactElement {
           tint="pink"
           label={t('birthdays.settings.on')}
           value={on}
-          onChange={(next) => attempt(() => change({ on: next, time }))}
+          onChange={(next) => change({ on: next, time })}
         />
         {on && (
           <FieldRow label={label}>
@@ -33,7 +32,7 @@ export function BirthdaySettings(): ReactElement {
               mode="time"
               label={label}
               value={time}
-              onChange={(next) => next && attempt(() => change({ on, time: next }))}
+              onChange={(next) => next && change({ on, time: next })}
             />
           </FieldRow>
         )}

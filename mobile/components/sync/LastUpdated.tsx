@@ -6,6 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useMinistry } from '@/hooks/useMe';
 import { useOnline } from '@/hooks/useOnline';
+import { clock } from '@/lib/clock';
 import { formatDayAndTime } from '@/lib/dates';
 
 interface Props {
@@ -18,11 +19,13 @@ export function LastUpdated({ query: { dataUpdatedAt, error } }: Props): ReactEl
   const { timeZone } = useMinistry();
   const online = useOnline();
   if (dataUpdatedAt === 0 || (online && !error)) return null;
+  // The cache times its results by the device's own clock.
+  const when = formatDayAndTime(dataUpdatedAt + clock.now() - clock.deviceNow(), timeZone);
   return (
     <View className="flex-row items-center justify-center gap-1.5">
       <Icon as={CloudOff} size={14} />
       <Text variant="meta" className="shrink">
-        {t('sync.lastUpdated', { when: formatDayAndTime(dataUpdatedAt, timeZone) })}
+        {t('sync.lastUpdated', { when })}
       </Text>
     </View>
   );

@@ -25,7 +25,7 @@ export interface ApiParts {
   newId: () => string;
   /** Without these, only public routes answer. */
   credentials?: Credentials;
-  /** Told after each request whether our server answered it. */
+  /** Told when a request gets no answer from our server, and when one sent since then does. */
   onReach?: (reached: boolean) => void;
   adapter?: AxiosAdapter;
 }
@@ -36,8 +36,6 @@ export interface Api {
   /** `call` for a route that is only known at run time. */
   send(name: RouteName, args: AnyArgs, options?: CallOptions): Promise<unknown>;
   download<Name extends RouteName>(name: Name, ...rest: ArgsThen<Name, CallOptions>): Promise<Uint8Array>;
-  /** Trades the refresh token for new tokens. Callers at the same time share one request. */
-  renew(): Promise<void>;
 }
 
 /** The file goes last, so that the server has the other fields when it arrives. */
@@ -58,16 +56,23 @@ function refusalIn({ status, data, config }: AxiosResponse): Error {
 export function createApi({ serverUrl, clock, newId, credentials, onReach, adapter }: ApiParts): Api {
   const http = create({ baseURL: serverUrl, validateStatus: null, adapter });
   const lastReplies = new Map<string, { etag: string; data: unknown }>();
+  let unanswered = 0;
   let renewal: Promise<void> | undefined;
 
   async function exchange(config: AxiosRequestConfig): Promise<AxiosResponse> {
     const correct = clock.measure();
+    const unansweredBefore = unanswered;
     const response = await http.request(config).catch((error: unknown) => {
       if (config.signal?.aborted || !isAxiosError(error)) throw error;
     });
     const serverTime = Number(response?.headers[SERVER_TIME_HEADER]);
-    onReach?.(serverTime > 0);
-    if (!response || !(serverTime > 0)) throw new Unreachable();
+    if (!response || !(serverTime > 0)) {
+      unanswered += 1;
+      onReach?.(false);
+      throw new Unreachable();
+    }
+    // Reconnecting reads everything again. If an older request could report it, one route that always fails would loop.
+    if (unanswered === unansweredBefore) onReach?.(true);
     correct(serverTime);
     if (response.status >= 400) throw refusalIn(response);
     return response;
@@ -85,8 +90,9 @@ export function createApi({ serverUrl, clock, newId, credentials, onReach, adapt
     }
   }
 
-  async function renew(): Promise<void> {
-    if (credentials) await (renewal ??= trade(credentials).finally(() => (renewal = undefined)));
+  /** Callers at the same time share one request. */
+  function renew(who: Credentials): Promise<void> {
+    return (renewal ??= trade(who).finally(() => (renewal = undefined)));
   }
 
   async function signed(
@@ -106,7 +112,7 @@ export function createApi({ serverUrl, clock, newId, credentials, onReach, adapt
         who.onEnded(error.code === 'deactivated' ? 'deactivated' : 'expired');
         throw error;
       }
-      if (who.tokens().accessToken === accessToken) await renew();
+      if (who.tokens().accessToken === accessToken) await renew(who);
       return signed(config, who, false);
     }
   }
@@ -154,5 +160,5 @@ export function createApi({ serverUrl, clock, newId, credentials, onReach, adapt
     return new Uint8Array((await request(name, args, options, { responseType: 'arraybuffer' })).data);
   }
 
-  return { call: send as Api['call'], send, download: download as Api['download'], renew };
+  return { call: send as Api['call'], send, download: download as Api['download'] };
 }

@@ -8,26 +8,37 @@ const CHUNK = 8192;
 function asText(bytes: Uint8Array): string {
   let text = '';
   for (let at = 0; at < bytes.length; at += CHUNK)
-    text += String.fromCharCode(...bytes.subarray(at, at + CHUNK));
+    // A spread would step through the bytes with an iterator, which is several times slower.
+    text += Reflect.apply(String.fromCharCode, null, bytes.subarray(at, at + CHUNK));
   return text;
 }
 
 function asBytes(text: string): Uint8Array {
-  return new Uint8Array(text.length).map((_, at) => text.charCodeAt(at));
+  const bytes = new Uint8Array(text.length);
+  for (let at = 0; at < bytes.length; at++) bytes[at] = text.charCodeAt(at);
+  return bytes;
 }
 
 function openShelf(storage: Storage, prefix: string, key: Uint8Array): Shelf {
   const cipher = managedNonce(xchacha20poly1305)(key);
+  // Screens read their values at every drawing, and a run of texts can be megabytes.
+  const lastRead = new Map<string, { sealed: string; text: string }>();
   const keys = (): string[] =>
     Object.keys(storage)
       .filter((name) => name.startsWith(prefix))
       .map((name) => name.slice(prefix.length));
-  const remove = (name: string): void => storage.removeItem(prefix + name);
+  const remove = (name: string): void => {
+    lastRead.delete(name);
+    storage.removeItem(prefix + name);
+  };
   return {
     get(name) {
       const sealed = storage.getItem(prefix + name);
+      if (!sealed) return undefined;
       try {
-        return sealed ? new TextDecoder().decode(cipher.decrypt(asBytes(sealed))) : undefined;
+        if (lastRead.get(name)?.sealed !== sealed)
+          lastRead.set(name, { sealed, text: new TextDecoder().decode(cipher.decrypt(asBytes(sealed))) });
+        return lastRead.get(name)?.text;
       } catch {
         return undefined;
       }
@@ -37,6 +48,11 @@ function openShelf(storage: Storage, prefix: string, key: Uint8Array): Shelf {
     remove,
     keys,
     clear: () => keys().forEach(remove),
+    watch(onChange) {
+      const report = (event: StorageEvent): void => void (event.key?.startsWith(prefix) && onChange());
+      addEventListener('storage', report);
+      return () => removeEventListener('storage', report);
+    },
   };
 }
 

@@ -19,6 +19,8 @@ export interface JournalParts {
   clock: Clock;
   newId: () => string;
   onChange: (state: QueueState) => void;
+  /** Another tab has sent or discarded writes that this one was showing. */
+  onGone?: () => void;
   photos: { part(photo: string): Blob; discard(photo: string): void };
 }
 
@@ -47,7 +49,7 @@ function oneByOne(write: Write): Write[] {
   return elementsOf(write, batch).map((element) => ({ ...write, body: { [batch.field]: [element] } }));
 }
 
-export function openJournal({ shelf, clock, newId, onChange, photos }: JournalParts): Journal {
+export function openJournal({ shelf, clock, newId, onChange, onGone, photos }: JournalParts): Journal {
   let state = stateOf([]);
   let lastStamp = 0;
   const publish = (unsent: readonly Command[]): void => onChange((state = stateOf(unsent)));
@@ -75,8 +77,10 @@ export function openJournal({ shelf, clock, newId, onChange, photos }: JournalPa
     const known = byId(state.unsent);
     // What cannot be read stays on the shelf for a version that can.
     const stored = shelf.keys().flatMap((key) => known.get(key) ?? readCommand(shelf.get(key)) ?? []);
-    if (stored.length === known.size && stored.every(({ id }) => known.has(id))) return;
+    const kept = stored.filter(({ id }) => known.has(id)).length;
+    if (kept === known.size && kept === stored.length) return;
     publish(stored.sort((a, b) => Date.parse(a.stamp) - Date.parse(b.stamp)));
+    if (kept < known.size) onGone?.();
   }
 
   reload();

@@ -56,6 +56,7 @@ function nextParcel(pending: readonly Command[], postponed: ReadonlySet<string>)
 export function openQueue(parts: QueueParts): Queue {
   const { send, later, newId, onTaken, photos, clock } = parts;
   const journal = openJournal(parts);
+  const stopWatching = parts.shelf.watch?.(journal.reload);
   let running: Promise<void> | undefined;
   let cancelRetry: (() => void) | undefined;
   let retryMs = FIRST_RETRY_MS;
@@ -155,6 +156,7 @@ export function openQueue(parts: QueueParts): Queue {
     },
     close() {
       closed = true;
+      stopWatching?.();
       cancelRetry?.();
     },
   };

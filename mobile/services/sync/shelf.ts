@@ -7,6 +7,8 @@ export interface Shelf {
   remove(key: string): void;
   keys(): string[];
   clear(): void;
+  /** Reports changes made by another tab of a browser. Answers with the way to stop. */
+  watch?(onChange: () => void): () => void;
 }
 
 /** Everything that a device keeps for one account on one server. */

@@ -4,6 +4,7 @@ import { configure } from '@testing-library/react-native';
 import type { Member } from '@ymd/backend/testing/client';
 import type * as StandIn from '@ymd/backend/testing/server';
 import { act, cleanupAsync, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
+import { listKey } from '@/lib/queryKeys';
 import { useQueue } from '@/stores/queue';
 import { account, publicApi, signIn, useSession } from '@/stores/session';
 import { restartStores } from '../fakes/memory';
@@ -73,4 +74,9 @@ export async function type(label: string | RegExp, text: string) {
 /** Waits until the server has taken or refused every write that can be sent. */
 export function allSent() {
   return waitFor(() => expect(useQueue.getState().pending).toEqual([]));
+}
+
+/** Waits until the phone holds the lists that it needs without a signal. */
+export function prefetched() {
+  return waitFor(() => expect(account().queryClient.getQueryData(listKey('moments.list'))).toBeDefined());
 }
