@@ -13,12 +13,6 @@ function asRefusal(error: FastifyError): Refusal {
     return new Refusal(503, 'unavailable', 'The server cannot reach its data just now. Try again shortly');
   const status = error.statusCode ?? 500;
   if (status === 413) return tooLarge('request', LIMITS.jsonBytes);
-  if (status === 429)
-    return new Refusal(
-      429,
-      'too_many_requests',
-      'Too many requests from this address. Try again in a minute',
-    );
   if (status === 403 || status === 404) return noSuchRoute();
   if (status < 500)
     return new Refusal(
