@@ -7,10 +7,11 @@ import { emptyPlace, ENGINE, opened, processAt } from '../places';
 import { heldOf, IMPORTS } from './importFiles';
 import { CUT_OFF, startRollCall, statusOf } from './rollCall';
 
-/** Kills a server that is taking a roll, and in two rounds of three importing too. Gives the check to make after a restart. */
+/** Kills a server that is taking two ministries' rolls, and in two rounds of three importing too. Gives the check to make after a restart. */
 async function killUnderLoad(server: ServerProcess, round: number) {
   const chance = dice(round);
-  const rollCall = await startRollCall(server.url);
+  // On SQLite, writes of different ministries share a transaction.
+  const [rollCall, neighbour] = await Promise.all([startRollCall(server.url), startRollCall(server.url)]);
   const admin = rollCall.adminAt(server.url);
   const kind = [undefined, IMPORTS.history, IMPORTS.roster][round % 3];
   const imports: number[] = [];
@@ -18,7 +19,7 @@ async function killUnderLoad(server: ServerProcess, round: number) {
   await rollCall.run([server.url], () => rollCall.statuses.length < 12);
 
   const start = performance.now();
-  const writing = rollCall.run([server.url], (status) => status !== CUT_OFF);
+  const writing = [rollCall, neighbour].map(({ run }) => run([server.url], (status) => status !== CUT_OFF));
   if (kind) {
     const importNext = async () => imports.push(await statusOf(kind.send(admin, `File ${imports.length}`)));
     await importNext();
@@ -29,12 +30,15 @@ async function killUnderLoad(server: ServerProcess, round: number) {
   // A share of what that took, so that the kill falls anywhere within the next import on a machine of any speed.
   await sleep(((performance.now() - start) * chance.below(100)) / 100);
   expect(await server.stop('SIGKILL')).toBe('SIGKILL');
-  await Promise.all([writing, importing]);
-  expect(new Set([...rollCall.statuses, ...imports])).toEqual(new Set([200, 201, CUT_OFF]));
+  await Promise.all([...writing, importing]);
+  expect(new Set([...rollCall.statuses, ...neighbour.statuses, ...imports])).toEqual(
+    new Set([200, 201, CUT_OFF]),
+  );
 
   return async (url: string, database: Database) => {
     // This goes first: its writes wait for any commit that was on its way to PostgreSQL.
     await rollCall.check(url, database);
+    await neighbour.check(url, database);
     const listed = (await rollCall.adminAt(url).call('imports.list')).items.length;
     // The last import got no answer, so it may be there or not.
     expect([imports.length - 1, imports.length]).toContain(listed);
