@@ -81,7 +81,7 @@ test('from a new ministry and a roster file to attendance, stats, a smart group 
       await button(page, 'Add a rule').click();
       await page.getByRole('dialog', { name: 'Add a rule' }).getByText(rule, { exact: true }).click();
     }
-    await expect(shown('2 of 5 students')).toBeVisible();
+    await expect(shown('2 of 5')).toBeVisible();
     await button(page, 'Save').click();
     await button(page, 'Report').click();
     await expect(page.getByRole('row').filter({ hasText: 'Meg Hale' })).toContainText('(312) 555-0190');

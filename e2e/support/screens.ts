@@ -46,7 +46,7 @@ export const SCREENS: Record<string, string> = {
   'checklists/new': '/checklists/new?groupId=:group',
   'checklists/[id]/index': '/checklists/:checklist',
   'checklists/[id]/edit': '/checklists/:checklist/edit',
-  names: '/checklists/:checklist > /\\d+ missing/',
+  names: '/checklists/:checklist > /^Paid: /',
   report: '/report?groupId=:group',
   compose: '/compose?groupId=:group',
   'texts/[id]': '/compose?groupId=:group > Templates > /^We miss you/ > /^Start \\d+ texts/',

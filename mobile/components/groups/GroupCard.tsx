@@ -45,7 +45,7 @@ export function GroupCard({ group, catalog }: { group: Group; catalog: Catalog }
           )}
         </View>
       </Touchable>
-      <PinButton group={group} />
+      {!cramped && <PinButton group={group} />}
     </Card>
   );
 }
