@@ -1,13 +1,26 @@
-import { setImmediate } from 'node:timers/promises';
+import { setImmediate, setTimeout as sleep } from 'node:timers/promises';
 
-/** A mark on PostgreSQL is a dozen round trips, and each may have to wait out one turn. */
 const TURN_MS = 1;
+/** A pause that took longer than this was used by another request. */
+const UNUSED_PAUSE_MS = 0.15;
+/** A mark on PostgreSQL is a dozen round trips. Without a rest, each would have to wait out a turn. */
+const REST_MS = 3;
 
-/** Gives a function for long work to await often. It lets other requests run once the work has had its turn. */
-export function takeTurns(): () => Promise<void> | void {
+type Pause = () => Promise<void> | void;
+
+function turns(rests: boolean): Pause {
   let began = performance.now();
-  return () => {
-    if (performance.now() - began < TURN_MS) return;
-    return setImmediate().then(() => void (began = performance.now()));
-  };
+  async function giveWay(): Promise<void> {
+    const paused = performance.now();
+    await setImmediate();
+    if (rests && performance.now() - paused > UNUSED_PAUSE_MS) await sleep(REST_MS);
+    began = performance.now();
+  }
+  return () => (performance.now() - began < TURN_MS ? undefined : giveWay());
 }
+
+/** Gives a function for long work to await often. Other requests run after each turn, and for longer if there are any. */
+export const takeTurns = (): Pause => turns(true);
+
+/** The same for work in a write, which never rests: on SQLite the other writes are waiting for it to end. */
+export const takeTurnsInWrite = (): Pause => turns(false);

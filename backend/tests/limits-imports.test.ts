@@ -49,3 +49,42 @@ it('takes 2,000 columns, also when they make 20 million cells', async () => {
   const [heading, row] = ['Name', 'Otis Hale'].map((name) => `${name}${','.repeat(1999)}\n`);
   expect(await send(heading + row.repeat(10_000))).toMatchObject(added(1));
 });
+
+// A pattern that tries each place in a cell against each other would take hours on these.
+it.each([
+  ['Name', 'a ('],
+  ['Parent name', '&'],
+  ['Birth date', '1 '],
+  ['Grade', '9/10/'],
+  ['Phone', '1-'],
+  ['Email', 'a.'],
+  ['School', '\x1b[1'],
+])('passes over a cell of 2 MB under %s', async (heading, piece) => {
+  const cell = `"${piece.repeat((2 * MB) / piece.length)},!"`;
+  const file =
+    heading === 'Name' ? lines('Name', cell, 'Otis Hale') : lines(`Name,${heading}`, `Otis Hale,${cell}`);
+  const reply = await send(file);
+  expect(reply).toMatchObject(added(1));
+  expect(reply.body.problems).toMatchObject([{ row: 2 }]);
+  expect(reply.bytes.length).toBeLessThan(10_000);
+});
+
+it('passes over a heading of 2 MB', async () => {
+  const reply = await send(
+    lines(`Name,2026-09-02,${'1 ('.repeat(MB / 1.5)}`, 'Otis Hale,x,x'),
+    'imports.attendance',
+  );
+  expect(reply).toMatchObject(added(1));
+  expect(reply.bytes.length).toBeLessThan(100_000);
+});
+
+it('does not swell on a grid of millions of unreadable marks', async () => {
+  const dates = Array.from({ length: 1000 }, (_, n) =>
+    new Date(Date.UTC(2022, 0, 1 + n)).toISOString().slice(0, 10),
+  );
+  const rows = Array.from({ length: 4000 }, (_, n) => `Sam Number${n}${',z'.repeat(1000)}`);
+  const reply = await send(lines(`Name,${dates}`, ...rows), 'imports.attendance');
+  expect(reply.body.problems).toHaveLength(20_000);
+  expect(reply.body.notes).toContain('Only the first 20,000 problems are listed, and not 3,980,000 more.');
+  expect(reply.bytes.length).toBeLessThan(20 * MB);
+});

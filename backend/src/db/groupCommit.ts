@@ -9,7 +9,7 @@ interface Write {
 }
 
 /** A group takes no more writes after this long, so that its first is answered and reads get their turn. */
-const GROUP_MS = 10;
+const GROUP_MS = 25;
 
 const [SAVE, UNDO, KEEP] = ['savepoint', 'rollback to', 'release'].map((verb) =>
   CompiledQuery.raw(`${verb} one_write`),

@@ -2,7 +2,7 @@ import type { Roll, RollEntry } from '@ymd/core/attendance/roll';
 import type { NewMarks } from '@ymd/core/imports/newMarks';
 import type { NewEvent } from '@ymd/core/imports/plan';
 import type { CompiledQuery } from 'kysely';
-import { takeTurns } from '../turns';
+import { takeTurnsInWrite } from '../turns';
 import { type Cell, chunks, type Row } from './database';
 import { HeldBackEvents, unseen } from './heldBack';
 import { KINDS } from './kinds';
@@ -58,7 +58,7 @@ export class BulkTables {
   /** Marks students present at an event where they have no mark yet. */
   async addMarks(eventId: string, { rolls, studentIds }: NewMarks, markedBy: string): Promise<void> {
     const { scope } = this;
-    const pause = takeTurns();
+    const pause = takeTurnsInWrite();
     const { seats, grades, schools } = rolls.get(eventId) as Roll;
     const entries = new Map<number, RollEntry>();
     const seatOf = new Map<string, number>();

@@ -5,7 +5,7 @@ import type { StoredMark } from '../../db/attendance';
 import { chunks } from '../../db/database';
 import type { StudentRecord } from '../../db/kinds';
 import type { Store } from '../../db/store';
-import { takeTurns } from '../../turns';
+import { takeTurnsInWrite } from '../../turns';
 import { correctedMarks } from '../attendance';
 import type { Actor } from '../context';
 import { ADDED_KINDS, type FilledKind, type Trace } from './trace';
@@ -16,7 +16,7 @@ async function inTurns<Item>(
   items: readonly Item[],
   write: (some: Item[]) => Promise<unknown>,
 ): Promise<void> {
-  const pause = takeTurns();
+  const pause = takeTurnsInWrite();
   for (const chunk of chunks(items, RECORDS_AT_ONCE)) {
     await write(chunk);
     await pause();
@@ -37,7 +37,7 @@ export function rewriteMarks<Student>(
 }
 
 async function fill(store: Store, plan: ImportPlan, kind: FilledKind): Promise<Trace['filled'][FilledKind]> {
-  const pause = takeTurns();
+  const pause = takeTurnsInWrite();
   const filled: Trace['filled'][FilledKind] = {};
   for (const [id, edits] of await store.bulk.editsOf(kind, [...plan.fills[kind].keys()])) {
     const values = plan.fills[kind].get(id) ?? {};
@@ -59,7 +59,7 @@ export async function applyPlan(
   marks: NewMarks,
   heldBack: ReadonlySet<string>,
 ): Promise<Trace> {
-  const pause = takeTurns();
+  const pause = takeTurnsInWrite();
   const before = byId((await store.snapshot()).students);
   await inTurns(plan.schools, (some) => store.schools.createMany(some));
   await inTurns(plan.series, (some) => store.series.createMany(some));

@@ -7,7 +7,7 @@ import { type NewMarks, newMarks } from '@ymd/core/imports/newMarks';
 import { type ImportPlan, reviewOf } from '@ymd/core/imports/plan';
 import type { Findings } from '@ymd/core/imports/findings';
 import type { Store } from '../../db/store';
-import { takeTurns } from '../../turns';
+import { takeTurns, takeTurnsInWrite } from '../../turns';
 import type { Actor, Server } from '../context';
 import { applyPlan } from './apply';
 import { discardHeldBack, writeAhead } from './shortWrites';
@@ -39,11 +39,16 @@ interface Draft {
 }
 
 /** `ids` are given out in order and added to, so that a second draft of an unchanged ministry equals the first. */
-async function draftOf(store: Store, file: ReadFile, ids: string[]): Promise<Draft> {
+async function draftOf(
+  store: Store,
+  file: ReadFile,
+  ids: string[],
+  pause: HistoryContext['pause'],
+): Promise<Draft> {
   let used = 0;
   const context: HistoryContext = {
     today: store.today,
-    pause: takeTurns(),
+    pause,
     snapshot: await store.snapshot(),
     sourceIds: new Map(
       (await store.imports.all()).flatMap((record) => Object.entries(traceOf(record).sourceIds)),
@@ -78,14 +83,15 @@ export async function prepareImport(
 ): Promise<Finish> {
   const { kind, columns, dateOrder } = file;
   const ids: string[] = [];
-  const early = await draftOf(reading, file, ids);
+  const early = await draftOf(reading, file, ids, takeTurns());
   if (query.dryRun) return async () => ({ id: null, ...early.review, columns, dateOrder });
   // What a failed import left goes first.
   const writes = (await discardHeldBack(server, reading)) + (await writeAhead(server, actor, early));
   const undisturbed = reading.bulk.revision + writes + 1;
 
   return async ({ store }) => {
-    const draft = store.bulk.revision === undisturbed ? early : await draftOf(store, file, ids);
+    const draft =
+      store.bulk.revision === undisturbed ? early : await draftOf(store, file, ids, takeTurnsInWrite());
     const { plan, marks, review } = draft;
     const undo = await applyPlan(actor, store, plan, marks, await keepWhatHolds(store, early, draft));
     const { created, matchedStudents, filled, linked } = review;

@@ -6,7 +6,7 @@ import { byId } from '@ymd/core/memo';
 import type { StoredMark } from '../../db/attendance';
 import { chunks } from '../../db/database';
 import type { Store } from '../../db/store';
-import { takeTurns } from '../../turns';
+import { takeTurnsInWrite } from '../../turns';
 import type { Actor, Server } from '../context';
 import { rewriteMarks } from './apply';
 import { laterWork } from './laterWork';
@@ -39,7 +39,7 @@ async function blankedMarks(
 
 /** A field that someone has edited since keeps their value. */
 async function emptyFills(store: Store, trace: Trace, importedAt: string): Promise<void> {
-  const pause = takeTurns();
+  const pause = takeTurnsInWrite();
   const emptied: [id: string, fields: string[]][] = [];
   for (const kind of FILLED_KINDS) {
     const filled = trace.filled[kind];
@@ -59,7 +59,7 @@ async function emptyFills(store: Store, trace: Trace, importedAt: string): Promi
 
 /** From events that were there before. A mark that someone has made again since is theirs, and stays. */
 async function eraseMarks(store: Store, trace: Trace, importedAt: string): Promise<void> {
-  const pause = takeTurns();
+  const pause = takeTurnsInWrite();
   const events = byId((await store.snapshot()).gatherings);
   const added = new Set([...trace.added.events, ...trace.added.students]);
   for (const [eventId, seats] of Object.entries(trace.marks)) {
@@ -101,7 +101,7 @@ async function undoImport(actor: Actor, store: Store, id: string): Promise<void>
   await eraseMarks(store, trace, record.createdAt);
   await emptyFills(store, trace, record.createdAt);
   await store.bulk.heldBack.withdraw([...(await store.bulk.editsOf('events', trace.added.events)).keys()]);
-  const pause = takeTurns();
+  const pause = takeTurnsInWrite();
   for (const kind of ['parents', 'students', 'series', 'schools'] as const) {
     // One that was merged away since has a tombstone that points to its survivor, which must stay.
     const ids = [...(await store.bulk.editsOf(kind, trace.added[kind])).keys()];
