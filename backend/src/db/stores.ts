@@ -52,6 +52,8 @@ export class Stores {
       this.database.write(async (queries) =>
         work(this.writer(queries, required(await bumpRevision(queries, ministryId)))),
       );
+    // SQLite keeps its own queue, in which a ministry's writes can share a sync.
+    if (this.database.engine === 'sqlite') return run();
     // Waiting here holds no connection, so the phones behind one ministry's import cannot use up the pool.
     const write = this.lastWrites.get(ministryId)?.then(run, run) ?? run();
     this.lastWrites.set(ministryId, write);

@@ -2,8 +2,8 @@ import { bySeat, type Gathering, type Snapshot } from '../attendance/snapshot';
 import { isoDay } from '../calendar/days';
 import { timeOf } from '../calendar/zones';
 import { LIMITS } from '../contract/limits';
-import { byId, memo } from '../memo';
-import { type CsvCell, csvLines, writeCsv } from '../reports/csv';
+import { byId } from '../memo';
+import { csvLines, writeCsv } from '../reports/csv';
 import type { Piece } from './exportTable';
 
 // prettier-ignore
@@ -12,33 +12,39 @@ const HEADINGS = [
   'First name', 'Last name', 'Guests', 'Grade at the time', 'School at the time', 'Student ID',
 ];
 
-const ROW_END = '\r\n';
-const cellsOf = (cells: CsvCell[]): string => csvLines([cells]).slice(0, -ROW_END.length);
-
 /** At least the text's size in UTF-8. */
 const bytesOf = (text: string): number => text.length + 2 * (text.match(/[\u0080-\uffff]/g)?.length ?? 0);
 
-/** Gives an event's rows. A history repeats a few thousand names a million times, so each is written as CSV once. */
+/** Gives an event's rows. A student's cells seldom differ from one visit to the next, so the last are kept. */
 function rowWriter(snapshot: Snapshot): (event: Gathering) => string {
   const [students, schools] = [bySeat(snapshot.students), bySeat(snapshot.schools)];
-  const studentCells = memo(({ firstName, lastName }: Snapshot['students'][number]) =>
-    cellsOf([firstName, lastName]),
-  );
-  const schoolCell = memo(({ name }: Snapshot['schools'][number]) => cellsOf([name]));
+  const last: { grade: number; school: number; cells: string }[] = [];
+  function visitCells(seat: number, grade: number, school: number): string | undefined {
+    const known = last[seat];
+    if (known?.grade === grade && known.school === school) return known.cells;
+    const student = students.get(seat);
+    if (!student) return undefined;
+    const { firstName, lastName, id } = student;
+    const cells = csvLines([
+      [firstName, lastName, null, grade || null, schools.get(school)?.name ?? null, id],
+    ]);
+    last[seat] = { grade, school, cells };
+    return cells;
+  }
   return ({ id, day, startAt, name, seriesId, guests, roll }) => {
     const series = byId(snapshot.series).get(seriesId ?? '')?.name ?? null;
-    const about = cellsOf([isoDay(day), timeOf(startAt, snapshot.ministry.timeZone), name, series, id]);
-    let text = '';
+    const time = timeOf(startAt, snapshot.ministry.timeZone);
+    const eventCells = csvLines([[isoDay(day), time, name, series, id, null]]).trimEnd();
+    const rows = [''];
     // Erased students have no name left, so they count as guests.
     let nameless = guests;
     roll.seats.forEach((seat, at) => {
-      const student = students.get(seat);
-      const school = schools.get(roll.schools[at] as number);
-      if (!student) nameless++;
-      else
-        text += `${about},${studentCells(student)},,${roll.grades[at] || ''},${school ? schoolCell(school) : ''},${student.id}${ROW_END}`;
+      const cells = visitCells(seat, roll.grades[at] as number, roll.schools[at] as number);
+      if (cells) rows.push(cells);
+      else nameless++;
     });
-    return nameless > 0 ? `${text}${about},,,${nameless},,,${ROW_END}` : text;
+    if (nameless > 0) rows.push(csvLines([[null, null, nameless, null, null, null]]));
+    return rows.join(eventCells);
   };
 }
 

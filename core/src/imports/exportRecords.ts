@@ -136,8 +136,8 @@ function* groupFiles(snapshot: Snapshot, today: Day): Generator<Piece> {
 
 async function* staffPresentFile(snapshot: Snapshot, { staffPresent }: OtherRecords): AsyncGenerator<Piece> {
   const name = 'staff-present.csv';
-  const columns: Columns<{ event: Gathering; staffId: string }> = {
-    Date: ({ event }) => isoDay(event.day),
+  const columns: Columns<{ event: Gathering; date: string; staffId: string }> = {
+    Date: ({ date }) => date,
     'Event name': ({ event }) => event.name,
     'Event ID': ({ event }) => event.id,
     ...peopleColumns(snapshot).staff,
@@ -145,7 +145,8 @@ async function* staffPresentFile(snapshot: Snapshot, { staffPresent }: OtherReco
   yield* tableFile(name, [], columns);
   for (const event of snapshot.gatherings) {
     if (event.roll.staff === 0) continue;
-    const marks = (await staffPresent(event.id)).map((staffId) => ({ event, staffId }));
+    const date = isoDay(event.day);
+    const marks = (await staffPresent(event.id)).map((staffId) => ({ event, date, staffId }));
     yield [name, rowsOf(marks, columns)];
   }
 }

@@ -1,6 +1,7 @@
 import type { NewMarks } from '@ymd/core/imports/newMarks';
 import type { ImportPlan, NewEvent } from '@ymd/core/imports/plan';
 import type { Store } from '../../db/store';
+import { takeTurns } from '../../turns';
 import type { Actor, Server } from '../context';
 
 /** About as long as another write should have to wait. One event is never split. */
@@ -16,6 +17,7 @@ async function inShortWrites<Event>(
   work: (store: Store, event: Event) => Promise<void>,
 ): Promise<number> {
   const left = [...marksAt].reverse();
+  const pause = takeTurns();
   let writes = 0;
   for (; left.length > 0; writes++) {
     await server.stores.write(ministryId, async (store) => {
@@ -25,6 +27,7 @@ async function inShortWrites<Event>(
         marks += size + MARKS_AN_EVENT;
       }
     });
+    await pause();
   }
   return writes;
 }

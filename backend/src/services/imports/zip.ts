@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import { promisify } from 'node:util';
 import { constants, crc32, deflateRaw } from 'node:zlib';
 import { Zip, type ZipInputFile } from 'fflate';
@@ -12,6 +13,8 @@ interface Block {
   isText: boolean;
   isLast: boolean;
 }
+
+type Packed = Block & { packed: Buffer };
 
 const BLOCK_BYTES = 256 * 1024;
 const [STORED, DEFLATED] = [0, 8];
@@ -38,20 +41,26 @@ async function* blocks(pieces: AsyncIterable<ZipPiece>): AsyncGenerator<Block> {
 }
 
 /** Node's zlib works in other threads, unlike fflate's own. Blocks that end in a flush join into one deflate stream. */
-async function compressed({ bytes, isText, isLast }: Block): Promise<Buffer> {
+async function packed(block: Block): Promise<Packed> {
+  const { bytes, isText, isLast } = block;
   const finishFlush = isLast ? constants.Z_FINISH : constants.Z_SYNC_FLUSH;
-  return isText ? promisify(deflateRaw)(bytes, { level: 2, finishFlush, chunkSize: BLOCK_BYTES }) : bytes;
+  const options = { level: 2, finishFlush, chunkSize: BLOCK_BYTES };
+  return { ...block, packed: isText ? await promisify(deflateRaw)(bytes, options) : bytes };
 }
 
-/** Makes the zip only as fast as it is read, so that memory holds one block at a time. */
+/** Makes the zip only as fast as it is read, so that memory holds a few blocks at a time. */
 export async function* zipped(pieces: AsyncIterable<ZipPiece>, mtime: number): AsyncGenerator<Uint8Array> {
   const ready: Uint8Array[] = [];
   const zip = new Zip((error, bytes) => {
     if (error) throw error;
     ready.push(bytes);
   });
+  const packedBlocks: AsyncIterable<Packed> = Readable.from(blocks(pieces), { highWaterMark: 1 }).map(
+    packed,
+    { concurrency: 2 },
+  );
   let file: ZipInputFile | undefined;
-  for await (const block of blocks(pieces)) {
+  for await (const block of packedBlocks) {
     if (file?.filename !== block.name)
       zip.add(
         (file = {
@@ -64,7 +73,7 @@ export async function* zipped(pieces: AsyncIterable<ZipPiece>, mtime: number): A
       );
     file.size += block.bytes.length;
     file.crc = crc32(block.bytes, file.crc);
-    file.ondata?.(null, (await compressed(block)) as Buffer<ArrayBuffer>, block.isLast);
+    file.ondata?.(null, block.packed as Buffer<ArrayBuffer>, block.isLast);
     yield* ready.splice(0);
   }
   zip.end();
