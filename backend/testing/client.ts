@@ -20,6 +20,8 @@ export interface Response<Body> {
   status: number;
   headers: Record<string, string | string[] | undefined>;
   bytes: Buffer;
+  /** `performance.now()` at the last byte, before any parsing. */
+  receivedAt: number;
   /** Parsed, where the reply is JSON. */
   body: Body;
 }
@@ -83,6 +85,7 @@ export class Client {
     return new Promise((resolve, reject) => {
       request(this.url + path, { method, headers: all }, (reply) => {
         reply.toArray().then((chunks) => {
+          const receivedAt = performance.now();
           const bytes = Buffer.concat(chunks);
           const isJson =
             bytes.length > 0 &&
@@ -92,6 +95,7 @@ export class Client {
             status: reply.statusCode ?? 0,
             headers: reply.headers,
             bytes,
+            receivedAt,
             body: isJson ? JSON.parse(bytes.toString()) : undefined,
           });
         }, reject);
