@@ -187,6 +187,13 @@ it.each(['stats.trends', 'stats.reach', 'stats.names', 'stats.summary'] as const
   },
 );
 
+it('imports a spreadsheet’s day one as a student who can be saved', async () => {
+  const admin = await api.signUp();
+  await importRoster(admin, lines('Name,Birth date,Added to roster', 'Otis Hale,1900-01-01,1900-01-01'));
+  const [body] = (await admin.call('students.list')).items;
+  expect((await admin.send('students.update', { params: { id: body.id }, body })).status).toBe(200);
+});
+
 it('counts a history that spans 300 years', async () => {
   const { admin, students } = await ministryOf(5000);
   for (const date of ['1900-01-03', '2026-10-07', '2199-12-25'])

@@ -16,7 +16,7 @@ export const anyDate = z.iso.date('Check the date');
 export const plainDate = anyDate.refine((date) => date >= '1900' && date < '2200', 'Check the year');
 
 /** A day inside those years at each end, so that an instant's date is a `plainDate` in every zone. */
-const ERA = { from: Date.parse('1900-01-02'), to: Date.parse('2199-12-31') };
+export const ERA = { from: Date.parse('1900-01-02'), to: Date.parse('2199-12-31') };
 export const instant = z.iso
   .datetime({ offset: true, error: 'Check the date and time' })
   .refine((value) => Date.parse(value) >= ERA.from && Date.parse(value) < ERA.to, 'Check the year');

@@ -3,6 +3,7 @@ import { ageOn } from '../calendar/birthdays';
 import { parseDay } from '../calendar/days';
 import { instantAt } from '../calendar/zones';
 import { STUDENT_DEFAULTS } from '../contract/roster';
+import { ERA } from '../contract/values';
 import { notAParent } from './households';
 import { matchStudents, mergeRepeats } from './namesakes';
 import { append } from './pairing';
@@ -125,7 +126,7 @@ export async function planRoster(
     };
     if (addedOn && parseDay(addedOn) < context.today)
       student.createdAt = new Date(
-        instantAt(parseDay(addedOn), '12:00', snapshot.ministry.timeZone),
+        Math.max(ERA.from, instantAt(parseDay(addedOn), '12:00', snapshot.ministry.timeZone)),
       ).toISOString();
     plan.students.push(student);
     plan.added.push({ row: row.row, name: fullName(row) });
