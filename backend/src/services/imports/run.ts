@@ -14,7 +14,7 @@ import { discardHeldBack, writeAhead } from './shortWrites';
 import { type Summary, traceOf } from './trace';
 
 /** A file that has been read, and can be planned against the ministry as often as need be. */
-export interface ReadFile {
+interface ReadFile {
   kind: ImportKind;
   columns: ImportResult['columns'];
   findings: Findings;
