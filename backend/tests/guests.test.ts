@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { importHistory, lines, undo } from './importSupport';
 import { addEvent, at, useServer } from './support';
 
 const api = useServer();
@@ -45,5 +46,30 @@ describe('guests', () => {
     expect(await set(30, '19:30')).toBe(30);
     expect(await add(1, '19:10')).toBe(30);
     expect(await add(1, '19:40')).toBe(31);
+  });
+
+  it('outlast an earlier total that arrives after them', async () => {
+    const { add, set } = await lastNight();
+    await add(1, '19:10');
+    await add(1, '19:40');
+    expect(await set(30, '19:30')).toBe(31);
+    expect(await set(20, '19:35')).toBe(21);
+    expect(await set(10, '19:45')).toBe(10);
+  });
+
+  it('stop an import of their event from being undone', async () => {
+    const admin = await api.signUp();
+    const imported = await importHistory(admin, lines('Date,Headcount', '2026-10-07,30'));
+    const [{ id }] = (await admin.call('events.list')).items;
+    await admin.call('guests.add', { params: { id }, body: { count: 1 } });
+    expect((await undo(admin, imported)).body.code).toBe('import_in_use');
+  });
+
+  it('stay when an import that filled in their count is undone', async () => {
+    const { admin, params, add } = await lastNight();
+    const imported = await importHistory(admin, lines('Date,Headcount', '2026-10-13,30'));
+    expect(await add(5, '19:05')).toBe(35);
+    expect((await undo(admin, imported)).status).toBe(204);
+    expect((await admin.call('events.get', { params })).guests).toBe(35);
   });
 });

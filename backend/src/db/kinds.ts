@@ -3,10 +3,12 @@ import type { Staff } from '@ymd/core/contract/accounts';
 import type { Contact, Moment, Template } from '@ymd/core/contract/care';
 import type { MinistryEvent, Series } from '@ymd/core/contract/events';
 import type { Group } from '@ymd/core/contract/groups';
+import { LIMITS } from '@ymd/core/contract/limits';
 import type { Layout } from '@ymd/core/contract/reports';
 import type { Parent, Student } from '@ymd/core/contract/roster';
 import type { AuditEntry } from '@ymd/core/contract/server';
 import { Codec, type ColumnType } from './codec';
+import type { Tally } from './tally';
 
 export interface Stored {
   id: string;
@@ -27,6 +29,7 @@ export interface Kind<Item> {
   fields: readonly string[];
   /** Fields that are won or lost together. */
   coupled?: readonly string[];
+  tally?: Tally;
   /** The ministry's counter that gives each new record its seat. */
   seats?: 'student_seats' | 'school_seats';
 }
@@ -35,7 +38,7 @@ function kind<Item>(
   table: string,
   one: string,
   fields: Record<keyof Fields<Item>, ColumnType>,
-  options: Pick<Kind<Item>, 'coupled' | 'seats'> = {},
+  options: Pick<Kind<Item>, 'coupled' | 'tally' | 'seats'> = {},
 ): Kind<Item> {
   const types = {
     id: 'plain',
@@ -106,7 +109,7 @@ export const KINDS = {
       seriesId: plain,
       guests: plain,
     },
-    { coupled: ['startAt', 'endAt'] },
+    { coupled: ['startAt', 'endAt'], tally: { field: 'guests', most: LIMITS.guests } },
   ),
   groups: kind<GroupRecord>(
     'groups',

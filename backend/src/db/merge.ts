@@ -18,6 +18,8 @@ export function wins(incoming: Stamp, held: number): boolean {
 /** When each field was last written. `*` covers the fields not written since the record was made. */
 export type Stamps = Record<string, number>;
 
+export const stampHeld = (stamps: Stamps, key: string): number => stamps[key] ?? stamps['*'] ?? 0;
+
 interface Merged<Fields> {
   /** The changes that won. */
   accepted: Partial<Fields>;
@@ -36,7 +38,7 @@ export function mergeFields<Fields extends object>(
   for (const [field, value] of Object.entries(changes)) {
     if (value === undefined || !fields.includes(field)) continue;
     const key = coupled.includes(field) ? coupled.join('+') : field;
-    if (!wins(incoming, held[key] ?? held['*'] ?? 0)) continue;
+    if (!wins(incoming, stampHeld(held, key))) continue;
     accepted[field] = value;
     stamps[key] = incoming.stamp;
   }

@@ -4,8 +4,9 @@ import { sql } from 'kysely';
 import { takeTurns } from '../turns';
 import { chunks, type Row } from './database';
 import type { Fields, Kind, Stored } from './kinds';
-import { mergeFields, stampOf } from './merge';
+import { mergeFields, type Stamp, stampHeld, stampOf, type Stamps, wins } from './merge';
 import { rowsAmong, type Scope, UNSEEN } from './scope';
+import { bounded, settle, type Tally, withStep } from './tally';
 
 export type NewRecord<Item> = Fields<Item> & Partial<Pick<Stored, 'id' | 'createdAt' | 'updatedAt'>>;
 /** Without `updatedAt` a change is made now, and wins. */
@@ -115,14 +116,12 @@ export class RecordTable<Item extends Stored> {
     id: string,
     changes: Changes<Item>,
     check?: (merged: Item, before: Item) => void | Promise<void>,
-    { keepStamps = false } = {},
   ): Promise<Item> {
     const { scope, kind } = this;
     const row = (await this.row(id)) ?? (await this.refuse(id));
     const before = kind.codec.fromRow(row);
     const columns = this.changedColumns(row, changes);
     if (!columns) return before;
-    if (keepStamps) delete columns.stamps;
     const merged = kind.codec.fromRow({ ...row, ...columns });
     await check?.(merged, before);
     await scope.update(kind.table).set(columns).where('id', '=', id).execute();
@@ -142,9 +141,20 @@ export class RecordTable<Item extends Stored> {
     }
   }
 
-  /** Moves a count and leaves its stamp, so that steps add up in any order, and only a later total beats one. */
-  step(id: string, changes: Changes<Item>): Promise<Item> {
-    return this.update(id, changes, undefined, { keepStamps: true });
+  /** Moves the kind's tally. Steps add up in any order, and only a later total beats one. */
+  async step(id: string, by: number, updatedAt: string | undefined): Promise<Item> {
+    const { scope, kind } = this;
+    const tally = kind.tally as Tally;
+    const row = (await this.row(id)) ?? (await this.refuse(id));
+    const held = JSON.parse(row.stamps as string) as Stamps;
+    const made = stampOf(updatedAt, scope.now);
+    if (!wins(made, stampHeld(held, tally.field))) return kind.codec.fromRow(row);
+    const columns = {
+      ...this.touched(row, made, withStep(held, tally, made.stamp, by)),
+      [tally.field]: bounded(tally, (row[tally.field] as number) + by),
+    };
+    await scope.update(kind.table).set(columns).where('id', '=', id).execute();
+    return kind.codec.fromRow({ ...row, ...columns });
   }
 
   /** Blanks a column that names a record about to be deleted. Stamps stay, so that an edit still on its way can fill it. */
@@ -200,12 +210,16 @@ export class RecordTable<Item extends Stored> {
       kind,
     );
     if (Object.keys(accepted).length === 0) return undefined;
-    return {
-      rev: scope.revision,
-      updated_at: Math.max(row.updated_at as number, incoming.stamp),
-      stamps: JSON.stringify(stamps),
-      ...kind.codec.toRow(accepted),
-    };
+    const columns = kind.codec.toRow(accepted);
+    const { tally } = kind;
+    if (tally && tally.field in columns)
+      columns[tally.field] = settle(stamps, tally, columns[tally.field] as number, incoming);
+    return { ...this.touched(row, incoming, stamps), ...columns };
+  }
+
+  private touched(row: Row, { stamp }: Stamp, stamps: Stamps): Row {
+    const updated = Math.max(row.updated_at as number, stamp);
+    return { rev: this.scope.revision, updated_at: updated, stamps: JSON.stringify(stamps) };
   }
 
   private async row(id: string): Promise<Row | undefined> {

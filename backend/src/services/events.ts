@@ -1,6 +1,5 @@
 import type { Gathering } from '@ymd/core/attendance/snapshot';
 import { endsAfterStart, EVENT_DEFAULTS, eventFields, type MinistryEvent } from '@ymd/core/contract/events';
-import { LIMITS } from '@ymd/core/contract/limits';
 import { parseOrRefuse } from '@ymd/core/contract/refusal';
 import { refuseIfNamed } from '@ymd/core/groups/references';
 import type { EventRecord } from '../db/kinds';
@@ -38,14 +37,12 @@ export async function updateEvent(
   );
 }
 
-/** Two phones may take away the same guest, so the count stops at its bounds and refuses nothing. */
 export async function addGuests(
   store: Store,
   id: string,
   { count, updatedAt }: Body<'guests.add'>,
 ): Promise<MinistryEvent> {
-  const guests = Math.min(Math.max((await store.events.get(id)).guests + count, 0), LIMITS.guests);
-  return withCount(store, await store.events.step(id, { guests, updatedAt }));
+  return withCount(store, await store.events.step(id, count, updatedAt));
 }
 
 /** Its marks go with it. */

@@ -28,6 +28,7 @@ export function chooseDeed(dice: Dice, cast: Cast, students: string[], events: s
   const tick = { kind: 'tick', id: cast.itemId, student, on };
   return dice.pick([
     ...[mark, mark, mark, mark, mark, tick, tick, edit, edit, edit, addStudent],
+    { kind: 'guests', id: event, count: 1 + dice.below(3) },
     { kind: 'member', id: cast.groupId, student, on },
     { kind: 'editEvent', id: event, fields: dice.pick([{ name: word() }, { guests: dice.below(9) }]) },
     dice.pick([addEvent, addEvent, addEvent, { kind: 'deleteEvent', id: event }]),
@@ -45,6 +46,8 @@ export function writeFor(deed: Deed, { checklistId }: Cast): Omit<Write, 'label'
       return { route: 'events.create', body: { id, ...SPAN, ...deed.fields } };
     case 'editEvent':
       return { route: 'events.update', params: { id }, body: deed.fields };
+    case 'guests':
+      return { route: 'guests.add', params: { id }, body: { count: deed.count } };
     case 'deleteEvent':
       return { route: 'events.remove', params: { id } };
     case 'member':

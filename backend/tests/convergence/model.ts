@@ -8,6 +8,7 @@ export type Deed = { at: number; phone: number } & (
       fields: Record<string, unknown>;
     }
   | { kind: 'deleteEvent'; id: string }
+  | { kind: 'guests'; id: string; count: number }
   /** `id` is the event, the checklist item or the group. */
   | { kind: 'mark' | 'tick' | 'member'; id: string; student: string; on: boolean }
 );
@@ -34,6 +35,7 @@ export class Model {
   /** A deleted id, and the student who took its place, if any. */
   private readonly gone = new Map<string, string | null>();
   private readonly sets = new Map<string, Map<string, Cell<boolean>>>();
+  private steps: { id: string; at: number; count: number }[] = [];
   private readonly answered = new Set<string>();
   /** Keys whose receipts may be pruned, and whether each has been. A repeat of one must still change nothing. */
   private readonly pruned = new Map<string, boolean>();
@@ -44,7 +46,7 @@ export class Model {
     if (!trusted && !this.isOpen(deed)) return 403;
     const seenBefore = this.answered.has(key);
     const hasReceipt = seenBefore && !this.pruned.get(key);
-    if (this.gone.has(deed.id) && (!hasReceipt || 'fields' in deed)) return 410;
+    if (this.gone.has(deed.id) && (!hasReceipt || 'fields' in deed || 'count' in deed)) return 410;
     if (!hasReceipt && deed.kind === 'mark' && !stampedAhead) this.pruned.set(key, false);
     if (!seenBefore) {
       if (deed.kind === 'member' && this.survivor(deed.student) === null) return 410;
@@ -67,6 +69,8 @@ export class Model {
       const tieGoesToHeld = deed.kind === 'mark' && held && held.at === deed.at && held.value;
       if (student && (!held || (held.at <= deed.at && !tieGoesToHeld)))
         set.set(student, { value: deed.on, at: deed.at });
+    } else if (deed.kind === 'guests') {
+      if (deed.at >= table.get(deed.id)!.get('guests')!.at) this.steps.push(deed);
     } else if (deed.kind === 'deleteEvent') {
       table.delete(deed.id);
       this.sets.delete(deed.id);
@@ -78,6 +82,8 @@ export class Model {
       const record = table.get(deed.id)!;
       for (const [field, cell] of row(deed.fields, deed.at))
         if (record.get(field)!.at <= cell.at) record.set(field, cell);
+      if ('guests' in deed.fields)
+        this.steps = this.steps.filter(({ id, at }) => id !== deed.id || at > deed.at);
     }
   }
 
@@ -116,14 +122,16 @@ export class Model {
     const sets = [...this.sets].flatMap(([owner, set]) =>
       [...set].flatMap(([student, { value }]) => (value ? `${owner} ${student}` : [])),
     );
-    return { students: plain(this.students), events: plain(this.events), sets: sets.sort() };
+    const events = plain(this.events);
+    for (const { id, count } of this.steps) if (events[id]) (events[id].guests as number) += count;
+    return { students: plain(this.students), events, sets: sets.sort() };
   }
 
   /** What a volunteer without permissions may do. */
   private isOpen(deed: Deed) {
     if (deed.kind === 'addStudent') return !('preferredName' in deed.fields);
     if (deed.kind === 'editEvent') return !('name' in deed.fields);
-    return deed.kind === 'mark' || deed.kind === 'tick';
+    return ['mark', 'tick', 'guests'].includes(deed.kind);
   }
 
   private set(owner: string) {

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { schoolYearStart } from '@ymd/core/calendar/days';
 import { dayOf, instantAt } from '@ymd/core/calendar/zones';
 import { conflict } from '@ymd/core/contract/refusal';
@@ -5,7 +6,9 @@ import { BLANKS } from '@ymd/core/imports/plan';
 import { byId } from '@ymd/core/memo';
 import type { StoredMark } from '../../db/attendance';
 import { chunks } from '../../db/database';
+import type { Stamps } from '../../db/merge';
 import type { Store } from '../../db/store';
+import { stepsOf } from '../../db/tally';
 import { takeTurnsInWrite } from '../../turns';
 import type { Actor, Server } from '../context';
 import { rewriteMarks } from './apply';
@@ -37,6 +40,8 @@ async function blankedMarks(
   return marks.map(({ mark }) => ({ ...mark, ...blanks }));
 }
 
+const lastEdit = (edits: Stamps, field: string): unknown => [edits[field], stepsOf(edits, field)];
+
 /** A field that someone has edited since keeps their value. */
 async function emptyFills(store: Store, trace: Trace, importedAt: string): Promise<void> {
   const pause = takeTurnsInWrite();
@@ -44,7 +49,8 @@ async function emptyFills(store: Store, trace: Trace, importedAt: string): Promi
   for (const kind of FILLED_KINDS) {
     const filled = trace.filled[kind];
     for (const [id, edits] of await store.bulk.editsOf(kind, Object.keys(filled))) {
-      const fields = filled[id]?.fields.filter((field) => edits[field] === filled[id]?.edits[field]) ?? [];
+      const { fields: all = [], edits: then = {} } = filled[id] ?? {};
+      const fields = all.filter((field) => isDeepStrictEqual(lastEdit(edits, field), lastEdit(then, field)));
       await store.bulk.fill(
         kind,
         id,
