@@ -17,6 +17,13 @@ async function expectClearOfKeyboard(page: Page, input: Locator, save: Locator) 
   await page.setViewportSize(SMALL_PHONE);
 }
 
+/** Waits for the page to draw first, as a person's hand would. */
+const pressBack = (page: Page) =>
+  page.evaluate(async () => {
+    for (let frame = 0; frame < 3; frame++) await new Promise(requestAnimationFrame);
+    history.back();
+  });
+
 test('the keyboard hides neither the field nor its button, on a page, a sheet or a dialog', async ({
   page,
   admin,
@@ -55,21 +62,28 @@ test('a reload warns only while a form is changed', async ({ page, admin }) => {
 });
 
 test('the browser’s Back button asks before it leaves a changed form', async ({ page, admin }) => {
-  const { id } = await addStudent(admin, 'Ava Reyes');
-  await openAs(page, admin, `/students/${id}`);
+  await addStudent(admin, 'Ava Reyes');
+  await openAs(page, admin, '/students');
+  await button(page, /^Ava Reyes/).click();
   await button(page, 'Edit student').click();
   await field(page, 'Notes').fill('Plays the oboe');
-  await page.evaluate(() => history.back());
-  await answer(page, 'Keep editing');
+  for (let tries = 0; tries < 2; tries++) {
+    await pressBack(page);
+    await answer(page, 'Keep editing');
+    await expect(page).toHaveURL(/edit$/);
+  }
   await expect(field(page, 'Notes')).toHaveValue('Plays the oboe');
   await button(page, 'Save').click();
   await expect(page.getByRole('heading', { name: 'Details' })).toBeVisible();
 
   await button(page, 'Edit student').click();
   await field(page, 'Notes').fill('Plays the tuba');
-  await page.evaluate(() => history.back());
+  await pressBack(page);
   await answer(page, 'Discard');
   await expect(page.getByText('Plays the oboe')).toBeVisible();
+  await expect(page).not.toHaveURL(/edit$/);
+  await pressBack(page);
+  await expect(page).toHaveURL(/students$/);
 });
 
 test('a half-typed parent, sign-up or import is not dropped without a question', async ({
@@ -89,7 +103,7 @@ test('a half-typed parent, sign-up or import is not dropped without a question',
   await button(page, 'Import').click();
   await chooseFile(page, 'roster.csv', 'First name,Last name\nAva,Reyes\n');
   await expect(page.getByRole('heading', { name: 'Check the columns' })).toBeVisible();
-  await page.evaluate(() => history.back());
+  await pressBack(page);
   await answer(page, 'Stay');
   await expect(page.getByRole('heading', { name: 'Check the columns' })).toBeVisible();
 

@@ -9,6 +9,8 @@ export async function setTextSize(page: Page, percent: number): Promise<void> {
 /** Runs in the page. A string, since tsx would add helpers of its own to a function. */
 const FIND_LAYOUT_PROBLEMS = `{
   const problems = [];
+  // A covered screen keeps its boxes.
+  const shown = (element) => element.checkVisibility({ visibilityProperty: true });
   const cutOff = (box, from) => {
     for (let parent = from; parent; parent = parent.parentElement) {
       const { overflowX, textOverflow } = getComputedStyle(parent);
@@ -28,6 +30,7 @@ const FIND_LAYOUT_PROBLEMS = `{
   const texts = document.createTreeWalker(document.getElementById('root'), NodeFilter.SHOW_TEXT);
   while (texts.nextNode()) {
     const node = texts.currentNode;
+    if (!shown(node.parentElement)) continue;
     for (const { 0: word, index } of node.data.matchAll(/\\S+/g)) {
       const rects = rectsOf(node, index, index + word.length);
       if (rects.some((box) => cutOff(box, node.parentElement))) problems.push('cut off: ' + node.data);
@@ -37,7 +40,7 @@ const FIND_LAYOUT_PROBLEMS = `{
   }
   for (const control of document.querySelectorAll('button, input, textarea, [role=checkbox], [role=radio]')) {
     const box = control.getBoundingClientRect();
-    if (box.width > 0 && cutOff(box, control.parentElement))
+    if (shown(control) && cutOff(box, control.parentElement))
       problems.push('cut off: ' + (control.ariaLabel ?? control.textContent));
   }
   [...new Set(problems)];

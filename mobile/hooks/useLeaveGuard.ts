@@ -1,7 +1,8 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect } from 'react';
-import { warnBeforeUnload } from '@/services/device/unload';
+import { goBack } from '@/lib/navigation';
+import { guardPage } from '@/services/device/pageGuard';
 import { confirmDiscard } from '@/stores/overlays';
 
 /** While something has `changed`, going back, swiping back, reloading or closing the tab asks first. */
@@ -13,5 +14,8 @@ export function useLeaveGuard(
   usePreventRemove(changed, async ({ data }) => {
     if (await mayLeave()) navigation.dispatch(data.action);
   });
-  useEffect(() => (changed ? warnBeforeUnload() : undefined), [changed]);
+  useEffect(
+    () => (changed ? guardPage({ isShowing: navigation.isFocused, onBack: goBack }) : undefined),
+    [changed, navigation],
+  );
 }
