@@ -63,7 +63,8 @@ test('a reload warns only while a form is changed', async ({ page, admin }) => {
 
 test('the browser’s Back button asks before it leaves a changed form', async ({ page, admin }) => {
   await addStudent(admin, 'Ava Reyes');
-  await openAs(page, admin, '/students');
+  await openAs(page, admin);
+  await page.getByRole('tab', { name: 'Students' }).click();
   await button(page, /^Ava Reyes/).click();
   await button(page, 'Edit student').click();
   await field(page, 'Notes').fill('Plays the oboe');

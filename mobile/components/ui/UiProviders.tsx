@@ -1,5 +1,6 @@
 import '@/global.css';
 import '@/lib/i18n';
+import '@/services/device/pageGuard';
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';

@@ -1,21 +1,25 @@
 import type { GuardedPage } from './pageGuard';
 
+const guards = new Set<GuardedPage & { url: URL; state: unknown }>();
+
+// The router answers Back by resetting its whole state, which asks no screen, so the step is undone first.
+// A window calls its listeners in the order they were added, so this one is added before the router starts.
+window.addEventListener('popstate', (event) => {
+  const guard = [...guards].find(({ isShowing }) => isShowing());
+  if (!guard || guard.url.pathname === location.pathname) return;
+  event.stopImmediatePropagation();
+  history.pushState(guard.state, '', guard.url);
+  guard.onBack();
+});
+
 /** Has the browser ask before a reload or closing, and takes over its Back button. Returns how to stop. */
-export function guardPage({ isShowing, onBack }: GuardedPage): () => void {
-  const { href, pathname } = location;
-  const { state } = history;
+export function guardPage(page: GuardedPage): () => void {
+  const guard = { ...page, url: new URL(location.href), state: history.state };
   const warn = (event: Event): void => event.preventDefault();
-
-  // The router answers Back by resetting its whole state, which asks no screen. So the step is undone first.
-  const undoStep = (event: Event): void => {
-    if (!isShowing() || location.pathname === pathname) return;
-    event.stopImmediatePropagation();
-    history.pushState(state, '', href);
-    onBack();
+  guards.add(guard);
+  window.addEventListener('beforeunload', warn);
+  return () => {
+    guards.delete(guard);
+    window.removeEventListener('beforeunload', warn);
   };
-
-  const listening = new AbortController();
-  window.addEventListener('beforeunload', warn, { signal: listening.signal });
-  window.addEventListener('popstate', undoStep, { signal: listening.signal, capture: true });
-  return () => listening.abort();
 }
