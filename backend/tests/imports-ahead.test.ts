@@ -1,6 +1,8 @@
+import { DAY_MS } from '@ymd/core/calendar/days';
 import { afterEach, expect, test, vi } from 'vitest';
 import { HeldBackEvents } from '../src/db/heldBack';
 import { Lookups } from '../src/db/lookups';
+import { prune } from '../src/db/prune';
 import { RecordTable } from '../src/db/records';
 import { Stores } from '../src/db/stores';
 import { prepareHistory } from '../src/services/imports/imports';
@@ -9,7 +11,11 @@ import { everything, importHistory, lines, undo } from './importSupport';
 import { addEvent, addStudent, mark, useServer } from './support';
 
 const api = useServer();
-afterEach(() => void vi.restoreAllMocks());
+const endings: (() => Promise<unknown>)[] = [];
+afterEach(async () => {
+  vi.restoreAllMocks();
+  for (const end of endings.splice(0)) await end();
+});
 
 const HISTORY = lines(
   'Name,Date,Event',
@@ -38,7 +44,13 @@ async function freshStore({ staff }: Member) {
 
 /** Writes the file's marks ahead, and gives the function that finishes the import. */
 async function begin(admin: Member) {
-  const asking = { server: api.server, actor: admin.staff, store: await freshStore(admin), query: {} };
+  const asking = {
+    server: api.server,
+    actor: admin.staff,
+    store: await freshStore(admin),
+    query: {},
+    atEnd: (work: () => Promise<unknown>) => void endings.push(work),
+  };
   const finish = await prepareHistory(asking, Buffer.from(HISTORY), {});
   return () => api.server.stores.write(admin.staff.ministryId, (store) => finish({ store }));
 }
@@ -109,13 +121,39 @@ test.each(Object.entries(MEANWHILE))(
   },
 );
 
-test('the next import clears what a failed one wrote ahead', async () => {
+test.each(['a new grade', 'a merge'])('%s leaves rolls that are held back out of sight', async (what) => {
+  const ministry = await established();
+  await begin(ministry.admin);
+  await MEANWHILE[what]!(ministry);
+  const rolls = api.database.reader.selectFrom('rolls').where('ministry_id', '=', ministry.jo.ministryId);
+  expect(await rolls.select('rev').execute()).toEqual([{ rev: 0 }, { rev: 0 }, { rev: 0 }]);
+});
+
+test('an import that fails clears what it wrote ahead, and not what another waits for', async () => {
   const { admin } = await established();
-  vi.spyOn(RecordTable.prototype, 'create').mockRejectedValueOnce(new Error('power cut'));
+  await begin(admin);
+  vi.spyOn(RecordTable.prototype, 'create').mockRejectedValueOnce(new Error('disk'));
   await expect(importHistory(admin, HISTORY)).rejects.toThrow(/answered 500/);
   expect(await storedMarks(admin)).toHaveLength(5);
-  await importHistory(admin, lines('Date,Headcount', '2026-08-05,12'));
-  expect(await storedMarks(admin)).toEqual([]);
+});
+
+test('a repeat after an undo writes nothing ahead', async () => {
+  const { admin } = await established();
+  const request = { file: { name: 'history.csv', bytes: HISTORY }, headers: { 'idempotency-key': 'once' } };
+  await undo(admin, await admin.call('imports.attendance', request));
+  const add = vi.spyOn(HeldBackEvents.prototype, 'add');
+  expect((await admin.send('imports.attendance', request)).status).toBe(410);
+  expect(add).not.toHaveBeenCalled();
+});
+
+test('what a killed import wrote ahead is pruned after a day', async () => {
+  const { admin, event, jo } = await established();
+  await mark(admin, event, [jo]);
+  await begin(admin);
+  await prune(api.database, api.server.clock() + DAY_MS - 1);
+  expect(await storedMarks(admin)).toHaveLength(6);
+  await prune(api.database, api.server.clock() + DAY_MS);
+  expect(await storedMarks(admin)).toHaveLength(1);
 });
 
 test('an undone import’s events are gone at once, even if deleting their marks fails', async () => {

@@ -68,6 +68,27 @@ it('keep rolls equal to a recount under writes to one event from all sides', asy
   for (const url of urls) await rollCall.check(url, database);
 });
 
+it('import one file once when all three are sent it, though each may discard what another wrote ahead', async () => {
+  const admin = await signUp(urls[0]);
+  const { ministryId } = admin.staff;
+  const dates = [8, 7, 6, 5, 4, 3, 2, 1].map((weeks) =>
+    new Date(Date.now() - weeks * 7 * 864e5).toISOString().slice(0, 10),
+  );
+  const rows = Array.from({ length: 500 }, (_, n) => `Sam Number${n}${',x'.repeat(8)}`);
+  const bytes = [`Name,${dates}`, ...rows].join('\n');
+  const replies = await race(`select from ministries where id = '${ministryId}' for update`, (index) =>
+    via(index, admin).send('imports.attendance', { file: { name: 'history.csv', bytes } }),
+  );
+  expect(statuses(replies)).toEqual([201, 201, 201]);
+  expect(replies.map(({ body }) => body.created.marks).sort()).toEqual([0, 0, 4000]);
+  for (const index of [0, 1, 2]) {
+    const { items } = await via(index, admin).call('events.list');
+    expect(items.map(({ studentsPresent }) => studentsPresent)).toEqual(Array(8).fill(500));
+  }
+  const marks = database.reader.selectFrom('attendance').select('seat').where('ministry_id', '=', ministryId);
+  expect(await marks.execute()).toHaveLength(4000);
+});
+
 it('each read what another has just written, erased or revoked', async () => {
   const { adminAt, event } = await startRollCall(urls[0]);
   const seen = () =>

@@ -3,7 +3,7 @@ import type { Mark } from '@ymd/core/contract/events';
 import { isoInstant } from './codec';
 import { chunks, type Row } from './database';
 import { amendRoll, amendRolls, readRoll } from './rolls';
-import type { Scope } from './scope';
+import { type Scope, UNSEEN } from './scope';
 import { type Element, type ElementChange, setKind, SetTable } from './sets';
 
 export interface MarkFields {
@@ -102,7 +102,7 @@ export class AttendanceTable {
     personId: string,
     since: number = Number.MIN_SAFE_INTEGER,
   ): Promise<{ mark: StoredMark; startAt: number }[]> {
-    const events = this.scope.select('events').where('start_at', '>=', since);
+    const events = this.scope.select('events').where('start_at', '>=', since).where('rev', '!=', UNSEEN);
     const starts = new Map(
       ((await events.select(['id', 'start_at']).execute()) as Row[]).map((row) => [
         row.id,

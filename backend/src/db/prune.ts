@@ -3,6 +3,7 @@ import { DAY_MS } from '@ymd/core/calendar/days';
 import { sql } from 'kysely';
 import { SESSION_IDLE_MS } from './accounts';
 import type { Database } from './database';
+import { UNSEEN } from './scope';
 
 /** Few enough that no request waits long behind one batch. */
 const BATCH_ROWS = 500;
@@ -13,6 +14,13 @@ export async function prune(database: Database, now: number, stopping?: AbortSig
     { table: 'receipts', key: 'ministry_id, staff_id, key', when: sql`expires_at <= ${now}` },
     { table: 'links', key: 'token_hash', when: sql`expires_at <= ${now}` },
     { table: 'sign_in_attempts', key: 'key', when: sql`since <= ${now - DAY_MS}` },
+    // What a killed import wrote ahead. Each event takes its marks along.
+    {
+      table: 'events',
+      key: 'ministry_id, id',
+      when: sql`rev = ${UNSEEN} and created_at <= ${now - DAY_MS}`,
+      rows: 1,
+    },
     {
       table: 'sessions',
       key: 'ministry_id, id',
@@ -22,13 +30,13 @@ export async function prune(database: Database, now: number, stopping?: AbortSig
       )`,
     },
   ];
-  for (const { table, key, when } of spent) {
+  for (const { table, key, when, rows = BATCH_ROWS } of spent) {
     const [from, columns] = [sql.table(table), sql.raw(key)];
     // The test is made again on each row, which another process may have renewed since it was picked.
     const batch = sql`delete from ${from} where ${when} and (${columns}) in (
-      select ${columns} from ${from} where ${when} limit ${BATCH_ROWS}
+      select ${columns} from ${from} where ${when} limit ${rows}
     )`;
-    for (let deleted = BATCH_ROWS; deleted === BATCH_ROWS && !stopping?.aborted; await letOthersRun())
+    for (let deleted = rows; deleted === rows && !stopping?.aborted; await letOthersRun())
       deleted = Number((await database.write((queries) => batch.execute(queries))).numAffectedRows);
   }
 }

@@ -7,7 +7,7 @@ import { inputReader } from './input';
 import { describeRoute } from './openapi';
 import { sendAnswer } from './replies';
 import { type Caller, identify } from './signIn';
-import { runWrite } from './writes';
+import { prepareWrite, runWrite } from './writes';
 
 /** Generous, since thirty volunteers may share one church address. Guessing a password is throttled per account. */
 const PUBLIC_POSTS = { max: 1200, timeWindow: 60_000 };
@@ -44,20 +44,27 @@ export function bindRoutes(
         const input = { ...(await readInput(request)), server };
         const caller = callers.get(request);
         if (caller) checkFields(caller.actor, route, input.body);
+        const lastly: (() => Promise<unknown>)[] = [];
         const call = caller
           ? {
               ...input,
               actor: caller.actor,
               sessionId: caller.sessionId,
               store: server.stores.read(caller.state),
+              atEnd: (work: () => Promise<unknown>) => void lastly.push(work),
             }
           : input;
-        const handle = 'prepare' in handler ? await handler.prepare(call) : handler;
         // A dry run only reads, so it holds no lock and makes nothing.
         const dryRun = (input.query as { dryRun?: boolean } | undefined)?.dryRun === true;
-        const answer = await (caller && isWrite(route) && !dryRun
-          ? runWrite(route, request, { ...call, actor: caller.actor }, handle, handlers)
-          : handle(call));
+        let answer: unknown;
+        try {
+          if (caller && isWrite(route) && !dryRun) {
+            const handle = await prepareWrite(route, request, call, handler);
+            answer = await runWrite(route, request, { ...call, actor: caller.actor }, handle, handlers);
+          } else answer = await ('prepare' in handler ? await handler.prepare(call) : handler)(call);
+        } finally {
+          for (const work of lastly) await work().catch((error) => server.logFailure(error, 'tidying up'));
+        }
         return sendAnswer(route, request, reply.code(dryRun ? 200 : (route.status ?? 200)), answer);
       },
     });

@@ -8,6 +8,26 @@ import { receiptExpiry } from './receiptExpiry';
 
 const idempotencyKey = requiredText('Send a key, or leave the header out', 200).optional();
 
+const keyOf = ({ onRepeat }: Route, { headers }: FastifyRequest): string | undefined =>
+  onRepeat === 'runAgain'
+    ? undefined
+    : parseOrRefuse(idempotencyKey, headers['idempotency-key'], 'Idempotency-Key');
+
+/** The handler to run in the transaction. A repeat is answered from its receipt, so it prepares nothing. */
+export async function prepareWrite(
+  route: Route,
+  request: FastifyRequest,
+  call: AnyCall,
+  handler: AnyHandler,
+): Promise<AnyHandle> {
+  if (!('prepare' in handler)) return handler;
+  const key = keyOf(route, request);
+  const receipt = key !== undefined && call.actor && (await call.store?.receipts.find(call.actor.id, key));
+  return receipt
+    ? () => Promise.reject(new Error('The receipt of a repeated write has gone'))
+    : handler.prepare(call);
+}
+
 /** Runs a write in its one transaction, with its receipt. A key that was seen before changes nothing. */
 export async function runWrite(
   route: Route,
@@ -18,10 +38,7 @@ export async function runWrite(
 ): Promise<unknown> {
   const { onRepeat } = route;
   const { server, actor } = call;
-  const key =
-    onRepeat === 'runAgain'
-      ? undefined
-      : parseOrRefuse(idempotencyKey, request.headers['idempotency-key'], 'Idempotency-Key');
+  const key = keyOf(route, request);
   const asked = `${request.method} ${request.url}`;
   const later: (() => Promise<void>)[] = [];
 

@@ -25,6 +25,8 @@ interface SignedIn {
   store: Store;
   /** Runs once the write is on disk, before the reply. For what cannot be rolled back, such as mail. */
   afterCommit: (work: () => Promise<void>) => void;
+  /** Runs before the reply, however the call ends. For tidying up after `prepare`: its failure is only logged. */
+  atEnd: (work: () => Promise<unknown>) => void;
 }
 
 export type Call<R extends Route> = Input<R> & (R extends { access: 'public' } ? unknown : SignedIn);

@@ -10,7 +10,7 @@ import type { Store } from '../../db/store';
 import { takeTurns, takeTurnsInWrite } from '../../turns';
 import type { Actor, Server } from '../context';
 import { applyPlan } from './apply';
-import { discardHeldBack, writeAhead } from './shortWrites';
+import { discardHeldBack, spare, writeAhead } from './shortWrites';
 import { type Summary, traceOf } from './trace';
 
 /** A file that has been read, and can be planned against the ministry as often as need be. */
@@ -27,6 +27,7 @@ export interface Asking {
   actor: Actor;
   store: Store;
   query: { dryRun?: boolean };
+  atEnd: (work: () => Promise<unknown>) => void;
 }
 
 /** The part of an import that runs in its transaction. */
@@ -78,14 +79,19 @@ async function keepWhatHolds({ bulk }: Store, early: Draft, { plan, marks }: Dra
 
 /** Does all that can be done before the import's own transaction. A dry run plans alike, and writes nothing. */
 export async function prepareImport(
-  { server, actor, store: reading, query }: Asking,
+  { server, actor, store: reading, query, atEnd }: Asking,
   file: ReadFile,
 ): Promise<Finish> {
   const { kind, columns, dateOrder } = file;
   const ids: string[] = [];
   const early = await draftOf(reading, file, ids, takeTurns());
   if (query.dryRun) return async () => ({ id: null, ...early.review, columns, dateOrder });
-  // What a failed import left goes first.
+  const letGo = spare(early.plan);
+  atEnd(() => {
+    letGo();
+    return discardHeldBack(server, reading);
+  });
+  // What a killed import left goes first.
   const writes = (await discardHeldBack(server, reading)) + (await writeAhead(server, actor, early));
   const undisturbed = reading.bulk.revision + writes + 1;
 

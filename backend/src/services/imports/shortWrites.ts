@@ -9,6 +9,9 @@ const MARKS_A_WRITE = 1000;
 /** An event's own rows cost about as much as this many marks. */
 const MARKS_AN_EVENT = 30;
 
+/** The events of the imports under way in this process. */
+const awaited = new Set<string>();
+
 /** Works through events in transactions short enough to let other writes in between, and gives how many it made. */
 async function inShortWrites<Event>(
   server: Server,
@@ -48,9 +51,16 @@ export function writeAhead(
   );
 }
 
-/** Deletes the ministry's events that nobody sees. `reading` must not be in a write. Gives how many writes it made. */
+/** Deletes the ministry's events that nobody sees or waits for. `reading` must not be in a write. Gives how many writes it made. */
 export async function discardHeldBack(server: Server, reading: Store): Promise<number> {
-  return inShortWrites(server, reading.ministry.id, await reading.bulk.heldBack.sizes(), (store, id) =>
+  const left = [...(await reading.bulk.heldBack.sizes())].filter(([id]) => !awaited.has(id));
+  return inShortWrites(server, reading.ministry.id, new Map(left), (store, id) =>
     store.bulk.heldBack.discard(id),
   );
+}
+
+/** Spares a plan's events until the function given back is called. Another process may still discard them, which only costs time. */
+export function spare({ events }: ImportPlan): () => void {
+  for (const { id } of events) awaited.add(id);
+  return () => events.forEach(({ id }) => awaited.delete(id));
 }
