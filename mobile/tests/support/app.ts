@@ -9,12 +9,8 @@ import { useQueue } from '@/stores/queue';
 import { account, publicApi, signIn, useSession } from '@/stores/session';
 import { restartStores } from '../fakes/memory';
 
-// The server is loaded by Node itself, outside jest's sandbox, where the phone's polyfills cannot reach it.
 const nodeRequire = process.getBuiltinModule('node:module').createRequire(__filename);
-const { startStandIn, EXAMPLE_NOW }: typeof StandIn = nodeRequire('tsx/cjs/api').require(
-  '@ymd/backend/testing/server',
-  __filename,
-);
+const loading: Promise<typeof StandIn> = nodeRequire('./loadStandIn.js');
 
 configure({ asyncUtilTimeout: 45_000 });
 // Real replies arrive when they will, so no test could wrap every update in act().
@@ -23,7 +19,10 @@ beforeAll(() => void Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false
 /** A new stand-in API for each test, its clock starting at noon on Wednesday 14 October 2026 in Chicago. */
 export function standIn(options: StandIn.TestOptions = {}) {
   const server = {} as StandIn.TestServer;
-  beforeEach(async () => void Object.assign(server, await startStandIn({ now: EXAMPLE_NOW, ...options })));
+  beforeEach(async () => {
+    const { startStandIn, EXAMPLE_NOW } = await loading;
+    Object.assign(server, await startStandIn({ now: EXAMPLE_NOW, ...options }));
+  });
   afterEach(async () => {
     await quit();
     await server.close();
