@@ -187,7 +187,7 @@ export const ACCESS: Record<string, Row> = {
 };
 
 /** Requests whose need depends on what they set, or on whose record they change. */
-export const VARIANTS: [what: string, route: string, ...Row][] = [
+const VARIANTS: [what: string, route: string, ...Row][] = [
   [
     'a quick add',
     'students.create',

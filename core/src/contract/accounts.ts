@@ -30,7 +30,7 @@ export const ministry = ministryFields.extend({ id, createdAt: instant, updatedA
 export type Ministry = z.infer<typeof ministry>;
 
 const flag = z.boolean();
-export const permissions = z.object({
+const permissions = z.object({
   editStudents: flag,
   viewMoments: flag,
   manageGroups: flag,
@@ -52,7 +52,7 @@ export const staff = z.object({
 export type Staff = z.infer<typeof staff>;
 
 const typedPassword = z.string('Enter your password').max(...atMost(200));
-export const password = typedPassword
+const password = typedPassword
   .min(8, 'Use at least 8 characters')
   .refine((value) => !isEasilyGuessed(value), 'That password is too easy to guess. Try a few words');
 const token = z.string('Send the token as it was given').min(1).max(200);

@@ -16,7 +16,7 @@ export interface Filters {
 
 const daysOf = memo((gatherings: readonly Gathering[]) => Int32Array.from(gatherings, ({ day }) => day));
 
-export function named({ id, firstName, lastName, preferredName }: SeatedStudent): NamedStudent {
+function named({ id, firstName, lastName, preferredName }: SeatedStudent): NamedStudent {
   return { id, firstName, lastName, preferredName };
 }
 
