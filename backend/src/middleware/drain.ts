@@ -22,6 +22,8 @@ export class Drain {
         return void sendRefusal(reply.header('connection', 'close'), refusal);
       }
       this.inFlight++;
+      // A compressed file's streams already take the ten listeners after which Node warns of a leak.
+      reply.raw.setMaxListeners(reply.raw.getMaxListeners() + 1);
       reply.raw.once('close', () => --this.inFlight === 0 && this.events.emit('drained'));
       done();
     });
