@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { t } from '@/lib/i18n';
-import { onReturn } from '@/services/device/away';
+import { forgetErrands, onReturn } from '@/services/device/away';
 import { askToUnlock } from '@/services/device/biometrics';
 import { useDialog } from '@/stores/overlays';
 import { leave } from '@/stores/session';
@@ -21,6 +21,7 @@ interface Lock {
 export function useLock(): Lock {
   const [locked, setLocked] = useState<Lock['locked']>(() => usesFingerprint() && 'atLaunch');
 
+  useEffect(forgetErrands, []);
   useEffect(
     () =>
       onReturn(({ ms, onErrand }) => {

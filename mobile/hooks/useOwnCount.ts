@@ -11,6 +11,14 @@ import { useSchools } from './useSchools';
 import { useStudents } from './useStudents';
 import { useToday } from './useToday';
 
+const whoCame = ({ present, staff, guests }: EventStats): string =>
+  [staff, guests, ...present.map(({ id }) => id).sort()].join();
+
+/** Whether two counts of an event are of the same roll. */
+export function sameRoll(one: EventStats, other: EventStats): boolean {
+  return whoCame(one) === whoCame(other);
+}
+
 const NOTHING_ELSE = {
   staff: [],
   parents: [],

@@ -1,6 +1,8 @@
 import type { Report, ReportRow } from '@ymd/core/contract/reports';
 import { searchRows, type Sort, sortRows } from '@ymd/core/reports/view';
 import { useDeferredValue, useMemo, useState } from 'react';
+import { withItems } from '@/lib/reportText';
+import { useChecklists } from './useChecklists';
 
 export interface ReportView {
   /** The report as it is on screen: searched and sorted. */
@@ -19,7 +21,11 @@ const EMPTY: Report = { columns: [], rows: [] };
 
 /** Searching, sorting and selecting happen on the phone, so none waits for the network. */
 export function useReportView(loaded: Report | undefined, typed: string): ReportView {
-  const report = loaded ?? EMPTY;
+  const checklists = useChecklists().items;
+  const report = useMemo(
+    () => (loaded ? { ...loaded, columns: withItems(loaded.columns, checklists) } : EMPTY),
+    [loaded, checklists],
+  );
   const search = useDeferredValue(typed);
   const [asked, setSort] = useState(BY_NAME);
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(new Set());

@@ -8,10 +8,15 @@ export function useTextScale(): number {
   return Math.min(MAX_TEXT_SCALE, Math.max(1, fontScale * addedTextScale));
 }
 
-/** The window's width in points of usual text, below which a row cannot hold words beside anything else. */
+/** The window's width in points of usual text: it halves when text is twice as large. */
+export function useRoomForText(): number {
+  return useWindowDimensions().width / useTextScale();
+}
+
+/** The room below which a row cannot hold words beside anything else. */
 const CRAMPED_BELOW = 270;
 
 /** Whether text is so large for this window that rows should stack, and drop their pictures. */
 export function useCramped(): boolean {
-  return useWindowDimensions().width / useTextScale() < CRAMPED_BELOW;
+  return useRoomForText() < CRAMPED_BELOW;
 }

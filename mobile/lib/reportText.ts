@@ -1,7 +1,8 @@
+import type { StoredChecklist } from '@ymd/core/attendance/snapshot';
 import type { Gender } from '@ymd/core/contract/values';
 import type { Cell, ReportColumn } from '@ymd/core/contract/reports';
 import { displayPhone } from '@ymd/core/people/phones';
-import { formatOf, splitGridLabel } from '@ymd/core/reports/columns';
+import { formatOf, itemKey, splitGridLabel } from '@ymd/core/reports/columns';
 import type { Kind } from '@ymd/core/reports/scope';
 import type { Total } from '@ymd/core/reports/view';
 import { formatDay } from './dates';
@@ -41,12 +42,31 @@ export function cellText(value: NonNullable<Cell>, kind: Kind, region: string): 
   }
 }
 
+type HeadedColumn = ReportColumn & { item?: { title: string; detail: string } };
+
+/** Gives each checklist's column its item and title apart, since either may hold the label's ": ". */
+export function withItems(
+  columns: readonly ReportColumn[],
+  checklists: readonly StoredChecklist[],
+): HeadedColumn[] {
+  const parts = new Map(
+    checklists.flatMap(({ title, items }) =>
+      items
+        .filter(({ text }) => text !== title)
+        .map(({ id, text }) => [itemKey(id), { title: text, detail: title }]),
+    ),
+  );
+  return columns.map((column) => ({ ...column, item: parts.get(column.key) }));
+}
+
 /** Narrow columns lead with what tells them apart: a date above its event, an item above its checklist. */
-export function headingOf({ key, label }: ReportColumn): { title: string; detail?: string; full: string } {
-  const { kind } = formatOf(key);
-  const [checklist, ...item] = label.split(': ');
-  if (kind === 'tick' && item.length > 0) return { title: item.join(': '), detail: checklist, full: label };
-  if (kind !== 'mark') return { title: label, full: label };
+export function headingOf({ key, label, item }: HeadedColumn): {
+  title: string;
+  detail?: string;
+  full: string;
+} {
+  if (item) return { ...item, full: label };
+  if (formatOf(key).kind !== 'mark') return { title: label, full: label };
   const { date, name } = splitGridLabel(label);
   return { title: formatDay(date, 'short'), detail: name, full: `${name}, ${formatDay(date)}` };
 }

@@ -9,6 +9,7 @@ interface Draft<Form> {
   /** Null for a new student. */
   studentId: string | null;
   form: Form;
+  reopened?: true;
 }
 
 /** Android may close the app to make room for the camera, so the form waits on disk until `errand` is over. */
@@ -34,8 +35,11 @@ export function forgetDraft(): void {
   attempt(() => writeValue(KEY, undefined));
 }
 
-/** At launch, leads back to a form that was cut off. */
+/** At launch, leads back to a form that was cut off. Only once, since that form may no longer open. */
 export function reopenDraft(): void {
-  const studentId = readValue<Draft<unknown>>(KEY)?.studentId;
-  if (studentId !== undefined) router.navigate(studentId ? `/students/${studentId}/edit` : '/students/new');
+  const draft = readValue<Draft<unknown>>(KEY);
+  if (!draft) return;
+  if (draft.reopened) return forgetDraft();
+  attempt(() => writeValue(KEY, { ...draft, reopened: true }));
+  router.navigate(draft.studentId ? `/students/${draft.studentId}/edit` : '/students/new');
 }

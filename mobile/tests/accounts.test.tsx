@@ -1,4 +1,5 @@
 import { PASSWORD } from '@ymd/backend/testing/client';
+import { router } from 'expo-router';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { runErrand } from '@/services/device/away';
 import { useSession } from '@/stores/session';
@@ -6,7 +7,7 @@ import { setAppState } from './fakes/appState';
 import { pickDateTime } from './fakes/dateTimePicker';
 import { sensor } from './fakes/fingerprint';
 import { notifications, tapNotification } from './fakes/notifications';
-import { launch, openAs, press, standIn, type } from './support/app';
+import { launch, openAs, prefetched, press, standIn, type } from './support/app';
 
 const server = standIn();
 
@@ -74,6 +75,17 @@ test('Acceptance check 11: after a relaunch the fingerprint prompt comes before 
   expect(await screen.findByText('Ava Reyes')).toBeTruthy();
 });
 
+test('an errand that never ended does not hold off the lock once the app has started again', async () => {
+  await turnOnFingerprint();
+  void runErrand(() => new Promise(() => undefined));
+  sensor.answer = undefined;
+  await launch();
+  await touchSensor({ success: true });
+  await screen.findByText('Hi, Pat');
+  await stayAway(61_000);
+  expect(await screen.findByText('Locked')).toBeTruthy();
+});
+
 test('a minute away locks the app, unless it sent the person away itself', async () => {
   await turnOnFingerprint();
   await runErrand(() => stayAway(5 * 60_000));
@@ -106,4 +118,15 @@ test('a link for an unknown server asks before it is spent', async () => {
   await press('Continue');
   await waitFor(() => expect(useSession.getState().profile?.staff.firstName).toBe('Val'));
   await waitFor(() => expect(screen).toHavePathname('/'));
+});
+
+test('the new school year shows the server’s counts while the phone’s roster is behind', async () => {
+  const admin = await server.signUp();
+  await openAs(admin, '/settings');
+  await prefetched();
+  for (const grade of [8, 9, 12])
+    await admin.call('students.create', { body: { firstName: 'Sam', lastName: `In ${grade}`, grade } });
+  await act(async () => router.push('/settings/school-year'));
+  expect(await screen.findByText('2 students')).toBeTruthy();
+  expect(screen.getByText('1 student')).toBeTruthy();
 });

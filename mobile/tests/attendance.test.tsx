@@ -142,3 +142,20 @@ test('a phone whose storage is full says that the mark was not saved', async () 
   expect(await screen.findByText(/^Not saved: this device’s storage is full/)).toBeTruthy();
   expect(screen.getByText('0 students here')).toBeTruthy();
 });
+
+test('deleting the later events spares one whose marks are not sent yet', async () => {
+  const { admin, event } = await ministry();
+  const repeat = (date: string) =>
+    admin.call('events.create', {
+      body: { name: event.name, startAt: `${date}T00:00:00Z`, endAt: `${date}T01:30:00Z` },
+    });
+  const marked = await repeat('2026-10-22');
+  await repeat('2026-10-29');
+  await openAs(admin, `/events/${marked.id}/roll`);
+  await prefetched();
+  await setSignal(false);
+  await tap('Ava');
+
+  await launch(`/events/${event.id}/edit`);
+  expect(await screen.findByRole('button', { name: 'Delete the 1 later event' })).toBeTruthy();
+});

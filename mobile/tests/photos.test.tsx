@@ -1,5 +1,6 @@
 import { screen, waitFor } from 'expo-router/testing-library';
 import { useQueue } from '@/stores/queue';
+import { keepDraftDuring } from '@/stores/studentDraft';
 import { camera } from './fakes/camera';
 import { files } from './fakes/files';
 import { setSignal } from './fakes/network';
@@ -63,6 +64,30 @@ test('a form and its photo come back when Android closes the app for the camera'
   ]);
   expect(useQueue.getState().unsent[0].body).not.toHaveProperty('grade');
 
+  await launch();
+  await screen.findByText('Hi, Pat');
+  expect(screen).toHavePathname('/');
+});
+
+test('a photo that Android lost is asked for again', async () => {
+  await openAs(await server.signUp(), '/students/new');
+  await type('Notes', 'Allergic to nuts');
+  camera.closesApp = true;
+  await press('Take photo');
+  await waitFor(() => expect(camera.held).not.toBeNull());
+  camera.held = null;
+  await launch();
+  expect(await screen.findByDisplayValue('Allergic to nuts')).toBeTruthy();
+  expect(await screen.findByText(/Take the photo again/)).toBeTruthy();
+});
+
+test('a cut-off form whose student is gone is led back to only once', async () => {
+  await openAs(await server.signUp());
+  await screen.findByText('Hi, Pat');
+  const studentId = '00000000-0000-4000-8000-000000000000';
+  void keepDraftDuring({ studentId, form: {} }, () => new Promise(() => undefined));
+  await launch();
+  await waitFor(() => expect(screen).toHavePathname(`/students/${studentId}/edit`));
   await launch();
   await screen.findByText('Hi, Pat');
   expect(screen).toHavePathname('/');

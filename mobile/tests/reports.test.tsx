@@ -87,13 +87,13 @@ test('a trip list opened at home is shared without a signal, and its file is gon
 test('a checklist’s column leads with its item, which a narrow heading would cut off', async () => {
   const { admin, group } = await camp();
   const { id } = await admin.call('checklists.create', {
-    body: { groupId: group.id, title: 'Before the bus leaves', items: ['Paid: $50'] },
+    body: { groupId: group.id, title: 'Retreat: Fall', items: ['Paid: $50'] },
   });
   await openAs(admin, `/checklists/${id}`);
   await press('Report on this checklist');
-  expect(
-    await screen.findByRole('button', { name: 'Sort by Before the bus leaves: Paid: $50' }),
-  ).toHaveTextContent(/^Paid: \$50/);
+  expect(await screen.findByRole('button', { name: 'Sort by Retreat: Fall: Paid: $50' })).toHaveTextContent(
+    /^Paid: \$50/,
+  );
 });
 
 test('closing the print window is no error, and signing out deletes exports', async () => {

@@ -5,7 +5,7 @@ import { holdEvent, seedAutumn } from '@ymd/backend/testing/autumn';
 import { haptics } from '@/services/device/haptics';
 import { shared } from './fakes/files';
 import { setSignal } from './fakes/network';
-import { launch, openAs, press, standIn } from './support/app';
+import { allSent, launch, openAs, press, standIn } from './support/app';
 
 const server = standIn();
 
@@ -56,6 +56,27 @@ it('counts an event on the phone until its roll is sent, and by the server after
   await act(async () => setSignal(true));
   await waitFor(() => expect(screen.queryByText(/^Counted on this phone/)).toBeNull());
   expect(await screen.findByRole('button', { name: '2 Students' })).toBeTruthy();
+});
+
+it('counts on the phone without a signal only once the roll has moved on from the last stats', async () => {
+  const admin = await server.signUp();
+  await seedAutumn(admin);
+  const id = await holdEvent(admin, '2026-10-14', { guests: 1, staff: [admin.staff] });
+  await openAs(admin, `/events/${id}/roll`);
+  await screen.findByRole('checkbox', { name: /Ava Example/ });
+  await launch(`/events/${id}/stats`);
+  await screen.findByRole('button', { name: '1 Students' });
+  await act(async () => setSignal(false));
+  expect(screen.queryByText(/^Counted on this phone/)).toBeNull();
+
+  await act(async () => setSignal(true));
+  await launch(`/events/${id}/roll`);
+  await press(/Ava Example/, 'checkbox');
+  await allSent();
+  await act(async () => setSignal(false));
+  await launch(`/events/${id}/stats`);
+  expect(await screen.findByRole('button', { name: '2 Students' })).toBeTruthy();
+  expect(screen.getByText(/^Counted on this phone/)).toBeTruthy();
 });
 
 it('opens who came back, and offers a volunteer only what they may do with them', async () => {

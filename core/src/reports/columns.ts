@@ -18,11 +18,16 @@ export function narrowedBy(fields: readonly string[]): { range: boolean; series:
   return { range: limits.includes('range'), series: limits.some(Boolean) };
 }
 
+/** The name of a checklist item's field, and the key of its column. */
+export function itemKey(itemId: string): string {
+  return ITEM_PREFIX + itemId;
+}
+
 /** The field for each item of these checklists. */
 export function itemFields(checklists: readonly StoredChecklist[]): ReportColumn[] {
   return checklists.flatMap(({ title, items }) =>
     items.map(({ id, text }) => ({
-      key: ITEM_PREFIX + id,
+      key: itemKey(id),
       label: text === title ? text : `${title}: ${text}`,
     })),
   );

@@ -24,7 +24,6 @@ import { useCan } from '@/hooks/useMe';
 import { useSearch } from '@/hooks/useSearch';
 import { searchedName } from '@/hooks/useStudentFinder';
 import { openComposer, openReport } from '@/lib/nameLinks';
-import { attempt } from '@/stores/attempt';
 import { TickGrid } from './TickGrid';
 
 /** Several leaders may be collecting slips at one door. */
@@ -49,7 +48,7 @@ export function ChecklistScreen({ checklist }: { checklist: StoredChecklist }): 
   const rows = onlyIds ? found.filter((student) => onlyIds.has(student.id)) : found;
 
   const report = (): void => {
-    attempt(() => layouts.choose('tripList'));
+    layouts.choose('tripList');
     openReport({ title, groupId, studentIds: memberIds });
   };
   const clear = (): void => {

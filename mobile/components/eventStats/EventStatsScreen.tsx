@@ -15,14 +15,14 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { BAR_TEXT_SCALE } from '@/components/ui/TopBar';
+import { useMarks } from '@/hooks/useAttendance';
 import { useEvent } from '@/hooks/useEvents';
 import { useCan, useMinistry } from '@/hooks/useMe';
 import { useOnline } from '@/hooks/useOnline';
-import { useOwnCount } from '@/hooks/useOwnCount';
+import { sameRoll, useOwnCount } from '@/hooks/useOwnCount';
 import { useEventStats } from '@/hooks/useStats';
 import { formatDayAndTime } from '@/lib/dates';
 import { openNames } from '@/lib/nameLinks';
-import { useQueue } from '@/stores/queue';
 import { EventSplits } from './EventSplits';
 import { StaffSheet } from './StaffSheet';
 
@@ -33,10 +33,10 @@ export function EventStatsScreen({ eventId }: { eventId: string }): ReactElement
   const event = useEvent(eventId).data;
   const query = useEventStats(eventId);
   const online = useOnline();
-  const unsent = useQueue(({ pending }) => pending.some(({ params }) => params?.id === eventId));
-  // The server's figures are behind, or out of reach. Those of a past event know its grades, so they come first.
-  const behind = (unsent || !query.data) && (!online || query.error !== null);
-  const ownCount = useOwnCount(eventId, behind ? event : undefined);
+  const marks = useMarks(eventId);
+  const counted = useOwnCount(eventId, !online || query.error ? event : undefined);
+  // The server's last figures know a past event's grades, so they stand until the roll has moved on.
+  const ownCount = counted && query.data && sameRoll(counted, query.data) ? undefined : counted;
   const stats = ownCount ?? query.data;
   const [staffOpen, setStaffOpen] = useState(false);
   const openStaff = (): void => setStaffOpen(true);
@@ -78,7 +78,7 @@ export function EventStatsScreen({ eventId }: { eventId: string }): ReactElement
           { icon: ShieldCheck, label: t('trends.event.ratio'), value: stats.ratio, onPress: openStaff },
         ]
       }
-      onRefresh={query.refetch}
+      onRefresh={() => Promise.all([query.refetch(), marks.refetch()])}
       bottomBar={
         event && (
           <BottomBar>

@@ -3,20 +3,23 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { useAgenda } from '@/hooks/useAgenda';
+import { useHasMarks } from '@/hooks/useAttendance';
 import { eventWrites } from '@/hooks/useEvents';
 import { attempt } from '@/stores/attempt';
 import { confirmDelete, toast } from '@/stores/overlays';
 import { save } from '@/stores/writes';
 
-/** Ends a repeating event here. Only events still to come, with nobody marked, are offered. */
+/** Ends a repeating event here. Only events still to come, with no student or guest marked, are offered. */
 export function DeleteLater({ event }: { event: MinistryEvent }): ReactElement | null {
   const { t } = useTranslation();
+  const hasMarks = useHasMarks();
   const later = useAgenda().later.filter(
-    ({ name, seriesId, startAt, studentsPresent, guests }) =>
+    ({ id, name, seriesId, startAt, studentsPresent, guests }) =>
       name === event.name &&
       seriesId === event.seriesId &&
       startAt > event.startAt &&
-      studentsPresent + guests === 0,
+      studentsPresent + guests === 0 &&
+      !hasMarks(id),
   );
   const count = later.length;
   if (count === 0) return null;

@@ -2,11 +2,10 @@ import { LIMITS } from '@ymd/core/contract/limits';
 import { router } from 'expo-router';
 import Layers from 'lucide-react-native/icons/layers';
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { createManagedGroup } from '@/hooks/useGroups';
-import { useTextScale } from '@/hooks/useTextScale';
+import { useRoomForText } from '@/hooks/useTextScale';
 import { t } from '@/lib/i18n';
 import { attempt } from '@/stores/attempt';
 import { prompt, toast } from '@/stores/overlays';
@@ -33,7 +32,7 @@ async function saveAsGroup({ title, studentIds }: NameList): Promise<void> {
 
 /** Asks for a name, and saves the list as a managed group. On a narrow screen it is the Groups tab's icon alone. */
 export function SaveAsGroupButton({ list }: { list: NameList }): ReactElement {
-  const roomy = useWindowDimensions().width / useTextScale() >= ROOM_FOR_WORDS;
+  const roomy = useRoomForText() >= ROOM_FOR_WORDS;
   const button = {
     label: t('names.saveAsGroup'),
     disabled: list.studentIds.length === 0,

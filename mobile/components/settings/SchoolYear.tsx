@@ -18,8 +18,7 @@ import { formatDay } from '@/lib/dates';
 import { openNames } from '@/lib/nameLinks';
 import { confirm, toast, toastFailure } from '@/stores/overlays';
 
-const FATES = ['promoted', 'archived', 'blank'] as const;
-type Fate = (typeof FATES)[number];
+type Fate = 'promoted' | 'archived' | 'blank';
 
 const fateOf = (grade: number | null): Fate =>
   grade === null ? 'blank' : grade === LAST_GRADE ? 'archived' : 'promoted';
@@ -29,14 +28,14 @@ export function NextSchoolYear(): ReactElement {
   const preview = useApiQuery('promotions.create', { query: { dryRun: 'true' } });
   const promote = useApiMutation('promotions.create');
   const students = useActiveStudents().items;
-  const row = (fate: Fate): ReactElement => {
+  const row = (fate: Fate, count?: number): ReactElement => {
     const title = t(`accounts.schoolYear.${fate}`);
     const studentIds = students.filter(({ grade }) => fateOf(grade) === fate).map(({ id }) => id);
     return (
       <MenuRow
         key={fate}
         label={title}
-        value={t('common.students', { count: studentIds.length })}
+        value={t('common.students', { count: count ?? studentIds.length })}
         onPress={studentIds.length > 0 ? () => openNames({ title, studentIds }) : undefined}
       />
     );
@@ -59,7 +58,9 @@ export function NextSchoolYear(): ReactElement {
       {({ promoted, archived }) => (
         <>
           <MenuGroup title={t('accounts.schoolYear.preview')} footer={t('accounts.schoolYear.past')}>
-            {FATES.map(row)}
+            {row('promoted', promoted)}
+            {row('archived', archived)}
+            {students.length > 0 && row('blank')}
           </MenuGroup>
           <Button
             label={t('accounts.schoolYear.start')}

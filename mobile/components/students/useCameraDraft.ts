@@ -1,8 +1,10 @@
 import { useEffect, useEffectEvent } from 'react';
 import type { ParentChanges } from '@/components/parents/ParentLinks';
 import type { PhotoChange } from '@/hooks/usePhotos';
+import { t } from '@/lib/i18n';
 import { discardPhoto } from '@/services/device/photoFiles';
 import { type PickedPhoto, recoverPhoto } from '@/services/device/photos';
+import { toast } from '@/stores/overlays';
 import { cutOffDraft, forgetDraft, keepDraftDuring } from '@/stores/studentDraft';
 import type { StudentValues } from './studentValues';
 
@@ -20,7 +22,7 @@ interface Options {
   setPhoto: (photo: PhotoChange) => void;
 }
 
-/** Brings a student's form and its new photo back, when Android closed the app while the camera was open. */
+/** Brings a student's form back when Android closed the app for the camera, with the photo if that survived. */
 export function useCameraDraft({
   studentId,
   unsaved,
@@ -36,6 +38,7 @@ export function useCameraDraft({
     if (draft.photo) discardPhoto(draft.photo);
     const picked = await recoverPhoto().catch(() => undefined);
     if (typeof picked === 'object') setPhoto(picked.photo);
+    else toast(t('photos.lost'), { tone: 'info' });
   });
   useEffect(() => void recover(), []);
   return (picking) => keepDraftDuring({ studentId, form: unsaved() }, picking);

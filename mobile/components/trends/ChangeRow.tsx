@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import type { SliceChange } from '@ymd/core/contract/trends';
 import { tenths } from '@ymd/core/trends/chart';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -9,7 +9,7 @@ import { Sparkline } from '@/components/charts/Sparkline';
 import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import { MenuRow } from '@/components/ui/Menu';
-import { useCramped, useTextScale } from '@/hooks/useTextScale';
+import { useCramped, useRoomForText } from '@/hooks/useTextScale';
 import { directionOf, formatFigure } from '@/lib/figures';
 import { DIRECTIONS } from './Verdict';
 
@@ -26,7 +26,7 @@ interface Props {
 /** One row of a breakdown, with its own line picked out of the chart. */
 export function ChangeRow({ row, weeks, line, onPress }: Props): ReactElement {
   const { t } = useTranslation();
-  const roomForLine = useWindowDimensions().width / useTextScale() >= ROOM_FOR_LINE;
+  const roomForLine = useRoomForText() >= ROOM_FOR_LINE;
   const cramped = useCramped();
   const figures = { now: formatFigure(row.average), before: formatFigure(row.previous) };
   // From the figures as they are shown, so that the row's own subtraction comes out right.

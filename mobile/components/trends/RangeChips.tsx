@@ -1,11 +1,10 @@
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { isoRange, rangeOf } from '@ymd/core/trends/ranges';
 import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
-import { useTextScale } from '@/hooks/useTextScale';
+import { useRoomForText } from '@/hooks/useTextScale';
 import { useToday } from '@/hooks/useToday';
 import { type NamedRange, type RangeChoice, rangeName, rangeQuery } from '@/lib/ranges';
 import { RangeSheet } from './RangeSheet';
@@ -25,7 +24,7 @@ export function RangeChips({ pills, range, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const [open, setOpen] = useState(false);
-  const roomy = useWindowDimensions().width / useTextScale() >= ROOM_FOR_PILLS;
+  const roomy = useRoomForText() >= ROOM_FOR_PILLS;
   return (
     <>
       {roomy && pills.some((pill) => pill === range) ? (

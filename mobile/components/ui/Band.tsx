@@ -17,3 +17,10 @@ export function Band({ colors, children }: Props): ReactElement {
     </View>
   );
 }
+
+const LONG_TITLE = 16;
+
+/** A long title in a band is set smaller. */
+export function titleVariant(title: string): 'heading' | 'title' {
+  return title.length > LONG_TITLE ? 'heading' : 'title';
+}

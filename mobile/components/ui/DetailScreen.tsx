@@ -2,7 +2,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { type ScrollViewProps, View } from 'react-native';
 import { gradients } from '@/constants/theme';
 import { useCramped } from '@/hooks/useTextScale';
-import { Band } from './Band';
+import { Band, titleVariant } from './Band';
 import { Frame, type FrameProps } from './Frame';
 import { List, type ListProps } from './List';
 import { ScrollBody } from './ScrollBody';
@@ -32,7 +32,7 @@ function HeroFrame(props: HeroProps & { body: Body }): ReactElement {
         <View className={cramped ? 'items-start gap-3' : 'flex-row items-center gap-4'}>
           {leading}
           <View className={`gap-1 ${cramped ? 'w-full' : 'flex-1'}`}>
-            <Text variant={title.length > 16 ? 'heading' : 'title'} tone="on-header" role="heading">
+            <Text variant={titleVariant(title)} tone="on-header" role="heading">
               {title}
             </Text>
             {subtitle ? <Text tone="on-header-muted">{subtitle}</Text> : null}

@@ -3,7 +3,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { Animated, type ScrollViewProps, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { gradients } from '@/constants/theme';
-import { Band } from './Band';
+import { Band, titleVariant } from './Band';
 import { Column } from './Frame';
 import { Icon, type IconType } from './Icon';
 import { List, type ListProps } from './List';
@@ -26,8 +26,6 @@ interface HeaderProps {
 }
 
 type Body = (parts: { band: ReactNode; onScroll: ScrollViewProps['onScroll'] }) => ReactNode;
-
-const LONG_TITLE = 16;
 
 function TabFrame(props: HeaderProps & { body: Body }): ReactElement {
   const { title, subtitle, subtitleIcon, actions, stats, gradient = 'header', wide, bottomBar, body } = props;
@@ -56,7 +54,7 @@ function TabFrame(props: HeaderProps & { body: Body }): ReactElement {
         <View className="flex-row items-center gap-2 pb-4 pl-5 pr-4 pt-1">
           <View className="flex-1 gap-0.5">
             <Text
-              variant={title.length > LONG_TITLE ? 'heading' : 'title'}
+              variant={titleVariant(title)}
               tone="on-header"
               role="heading"
               maxFontSizeMultiplier={1}

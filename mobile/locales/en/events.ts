@@ -52,7 +52,7 @@ export const events = {
     action_other: 'Delete the {{count}} later events',
     title_one: 'Delete 1 later “{{name}}”?',
     title_other: 'Delete {{count}} later “{{name}}” events?',
-    message: 'This one stays, and so does any with attendance.',
+    message: 'This one stays, and so does any with students marked.',
     done_one: '1 event deleted',
     done_other: '{{count}} events deleted',
   },

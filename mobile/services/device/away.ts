@@ -3,18 +3,24 @@ import { AppState } from 'react-native';
 /** Android's share sheet and dialler can answer before they have taken the screen. */
 const HANDOVER_MS = 2000;
 
-let openErrands = 0;
+const openErrands = new Set<symbol>();
 let lastErrandEndedAt = -Infinity;
 
 /** Runs something that shows another app (texting, camera, sharing), so that coming back does not lock ours. */
 export async function runErrand<Result>(errand: () => Promise<Result>): Promise<Result> {
-  openErrands += 1;
+  const open = Symbol();
+  openErrands.add(open);
   try {
     return await errand();
   } finally {
-    openErrands -= 1;
+    openErrands.delete(open);
     lastErrandEndedAt = Date.now();
   }
+}
+
+/** When Android destroys the app's screen but keeps its process, an errand that was open never ends. */
+export function forgetErrands(): void {
+  openErrands.clear();
 }
 
 /**
@@ -26,7 +32,7 @@ export function onReturn(listener: (absence: { ms: number; onErrand: boolean }) 
   const subscription = AppState.addEventListener('change', (state) => {
     const now = Date.now();
     if (state === 'background') {
-      left ??= { at: now, onErrand: openErrands > 0 || now - lastErrandEndedAt < HANDOVER_MS };
+      left ??= { at: now, onErrand: openErrands.size > 0 || now - lastErrandEndedAt < HANDOVER_MS };
     } else if (state === 'active' && left) {
       const { at, onErrand } = left;
       left = null;

@@ -45,7 +45,7 @@ export function pickPhoto(source: PhotoSource): Promise<PickedPhoto> {
   });
 }
 
-/** The picture that was being taken when Android closed the app, which it hands over once. */
+/** The picture that was being taken when Android closed the app, if the picker kept it. It is handed over once. */
 export async function recoverPhoto(): Promise<PickedPhoto> {
   const result = await getPendingResultAsync();
   return result && 'assets' in result ? keepPicked(result) : 'cancelled';
