@@ -1,5 +1,5 @@
 import type { Student } from '@ymd/core/contract/roster';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { filterStudents, NO_FILTERS, type StudentFilters } from '@/lib/studentFilters';
 import { useConnections } from './useConnections';
 import { useGroupMembers } from './useGroups';
@@ -45,11 +45,15 @@ export function useStudentFinder(): StudentFinder {
     () => filterStudents(source.items, filters, myIds),
     [source.items, filters, myIds],
   );
+  const change = useCallback(
+    (changes: Partial<StudentFilters>) => setFilters((current) => ({ ...current, ...changes })),
+    [],
+  );
   return {
     query,
     setQuery,
     filters,
-    change: (changes) => setFilters((current) => ({ ...current, ...changes })),
+    change,
     clear: () => {
       setQuery('');
       setFilters(NO_FILTERS);

@@ -19,5 +19,9 @@ void i18next.use(initReactI18next).init({
   interpolation: { escapeValue: false },
 });
 
+// i18next's own `number` makes a new Intl.NumberFormat for each new value, which every tap on the roll would pay for.
+const numbers = new Intl.NumberFormat('en');
+i18next.services.formatter?.add('number', (value: number) => numbers.format(value));
+
 /** For code outside components. Components call `useTranslation`. */
 export const t = i18next.t;

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { MinistryEvent } from '@ymd/core/contract/events';
 import { studentFields } from '@ymd/core/contract/roster';
 import { displayName, type Named } from '@ymd/core/people/names';
-import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
+import { memo, type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
@@ -44,7 +44,8 @@ interface Props {
 }
 
 /** Adds a student and marks them present. Closing it keeps what was typed. */
-export function QuickAddSheet({ event, open, typed, onClose, onMarked }: Props): ReactElement {
+export const QuickAddSheet = memo(function QuickAddSheet(props: Props): ReactElement {
+  const { event, open, typed, onClose, onMarked } = props;
   const { t } = useTranslation();
   const schools = useSchools().items;
   // As the sheet slides away, the student who was just added must not show as their own namesake.
@@ -133,4 +134,4 @@ export function QuickAddSheet({ event, open, typed, onClose, onMarked }: Props):
       </MenuGroup>
     </Sheet>
   );
-}
+});

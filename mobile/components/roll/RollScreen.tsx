@@ -5,7 +5,7 @@ import ChartPie from 'lucide-react-native/icons/chart-pie';
 import Pencil from 'lucide-react-native/icons/pencil';
 import SearchX from 'lucide-react-native/icons/search-x';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import { memo, type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -26,6 +26,27 @@ import { type RollFilters, useRollFilters } from './useRollFilters';
 
 const idOf = ({ id }: RollPerson): string => id;
 
+const EventActions = memo(function EventActions({ id }: { id: string }): ReactElement {
+  const { t } = useTranslation();
+  const canEdit = useCan('manageEvents');
+  return (
+    <>
+      <IconButton
+        icon={ChartPie}
+        label={t('events.stats')}
+        onPress={() => router.push(`/events/${id}/stats`)}
+      />
+      {canEdit && (
+        <IconButton
+          icon={Pencil}
+          label={t('events.edit')}
+          onPress={() => router.push(`/events/${id}/edit`)}
+        />
+      )}
+    </>
+  );
+});
+
 interface Props {
   event: MinistryEvent;
   filters: RollFilters;
@@ -35,10 +56,11 @@ interface Props {
 const RollPage = memo(function RollPage({ event, filters, alone }: Props): ReactElement {
   const { t } = useTranslation();
   const { timeZone } = useMinistry();
-  const canEdit = useCan('manageEvents');
   const isAhead = dayOf(event.startAt, timeZone) > useToday();
   const { query, setQuery } = filters;
   const [adding, setAdding] = useState(false);
+  const stopAdding = useCallback(() => setAdding(false), []);
+  const clearSearch = useCallback(() => setQuery(''), [setQuery]);
 
   const when = formatDayAndTime(event.startAt, timeZone);
   const add = (): void => setAdding(true);
@@ -50,22 +72,7 @@ const RollPage = memo(function RollPage({ event, filters, alone }: Props): React
       <ListScreen
         title={event.name}
         subtitle={when}
-        actions={
-          <>
-            <IconButton
-              icon={ChartPie}
-              label={t('events.stats')}
-              onPress={() => router.push(`/events/${event.id}/stats`)}
-            />
-            {canEdit && (
-              <IconButton
-                icon={Pencil}
-                label={t('events.edit')}
-                onPress={() => router.push(`/events/${event.id}/edit`)}
-              />
-            )}
-          </>
-        }
+        actions={<EventActions id={event.id} />}
         pinned={<RollFilterBar filters={filters} onAdd={add} />}
         header={
           (isAhead || alone) && (
@@ -98,9 +105,9 @@ const RollPage = memo(function RollPage({ event, filters, alone }: Props): React
       <QuickAddSheet
         event={event}
         open={adding}
-        typed={query}
-        onClose={() => setAdding(false)}
-        onMarked={() => setQuery('')}
+        typed={adding ? query : ''}
+        onClose={stopAdding}
+        onMarked={clearSearch}
       />
     </>
   );

@@ -36,13 +36,20 @@ export function StudentsScreen(): ReactElement {
   const mayGroup = useCan('manageGroups');
   const mayText = useCan('sendTexts');
   const finder = useStudentFinder();
-  const { found, filters, query, source } = finder;
+  const { found, filters, query, source, change } = finder;
 
-  const counts = useMemo(
-    () => VIEWS.map((each) => filterStudents(roster.items, { ...NO_FILTERS, ...each.filters }, myIds).length),
-    [roster.items, myIds],
-  );
   const view = filters.archived ? 'archived' : filters.mine ? 'mine' : 'active';
+  const stats = useMemo(
+    () =>
+      VIEWS.map(({ name, icon, filters: own }) => ({
+        icon,
+        value: roster.data ? filterStudents(roster.data, { ...NO_FILTERS, ...own }, myIds).length : '–',
+        label: t(`students.${name}`),
+        selected: name === view,
+        onPress: () => change(own),
+      })),
+    [roster.data, myIds, view, change, t],
+  );
   const narrowed = isFiltered(filters) || query.trim() !== '';
   const title = t(view === 'active' ? 'common.tabs.students' : `students.${view}`);
   const list = useMemo(() => ({ title, studentIds: found.map(({ id }) => id) }), [title, found]);
@@ -78,13 +85,7 @@ export function StudentsScreen(): ReactElement {
           onPress={() => router.push('/students/new')}
         />
       }
-      stats={VIEWS.map(({ name, icon, filters: own }, index) => ({
-        icon,
-        value: (roster.data && counts[index]) ?? '–',
-        label: t(`students.${name}`),
-        selected: name === view,
-        onPress: () => finder.change(own),
-      }))}
+      stats={stats}
       header={
         roster.items.length > 0 && (
           <>

@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { createContext, type ReactElement, type ReactNode, use, useState } from 'react';
 import { Animated, type NativeScrollEvent, type NativeSyntheticEvent, View } from 'react-native';
 import { ListCell } from '@/components/ui/ListCell';
+import { useDrawDistance } from '@/components/ui/useDrawDistance';
 
 export interface TwoWayListProps<Row> {
   /** Of the whole table, which may be far wider than the screen. */
@@ -19,6 +20,7 @@ const Sideways = createContext<Animated.Value | number>(0);
 /** Rows that scroll both ways between a header and a footer that stay in view. Only the visible rows are mounted. */
 export function TwoWayList<Row>(props: TwoWayListProps<Row>): ReactElement {
   const { width, header, footer, rows, rowKey, renderRow, onSideways } = props;
+  const [drawDistance, drawAhead] = useDrawDistance();
   const [offset] = useState(() => new Animated.Value(0));
   const onScroll = Animated.event([{ nativeEvent: { contentOffset: { x: offset } } }], {
     useNativeDriver: true,
@@ -38,6 +40,8 @@ export function TwoWayList<Row>(props: TwoWayListProps<Row>): ReactElement {
           {header}
           <FlashList
             CellRendererComponent={ListCell}
+            drawDistance={drawDistance}
+            onScroll={drawAhead}
             data={rows}
             keyExtractor={rowKey}
             renderItem={({ item }) => renderRow(item)}

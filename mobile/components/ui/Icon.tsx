@@ -1,5 +1,5 @@
 import type Check from 'lucide-react-native/icons/check';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { type ColorName, type Tint, tints } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
@@ -16,14 +16,20 @@ interface Props {
 }
 
 /** Decoration: the control around it carries the label. */
-export function Icon({ as: Glyph, size = 20, tone = 'muted', strokeWidth = 2, filled }: Props): ReactElement {
+export const Icon = memo(function Icon({
+  as: Glyph,
+  size = 20,
+  tone = 'muted',
+  strokeWidth = 2,
+  filled,
+}: Props): ReactElement {
   const color = useTheme().colors[tone];
   return (
     <View aria-hidden>
       <Glyph size={size} color={color} strokeWidth={strokeWidth} fill={filled ? color : 'none'} />
     </View>
   );
-}
+});
 
 interface TileProps {
   icon: IconType;

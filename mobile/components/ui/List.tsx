@@ -2,6 +2,7 @@ import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { ListCell } from './ListCell';
+import { useDrawDistance } from './useDrawDistance';
 import { useRefreshControl } from './useRefreshControl';
 
 type Passed = 'data' | 'keyExtractor' | 'getItemType' | 'extraData' | 'onScroll';
@@ -27,11 +28,17 @@ function rowClass(rows: ListProps<unknown>['rows'], first: boolean, last: boolea
 }
 
 export function List<Item>(props: ListProps<Item> & { band?: ReactNode }): ReactElement {
-  const { renderItem, rows, band, header, empty, footer, onRefresh, ...list } = props;
+  const { renderItem, rows, band, header, empty, footer, onRefresh, onScroll, ...list } = props;
+  const [drawDistance, drawAhead] = useDrawDistance();
   const lastIndex = (list.data?.length ?? 0) - 1;
   return (
     <FlashList
       {...list}
+      drawDistance={drawDistance}
+      onScroll={(event) => {
+        drawAhead();
+        onScroll?.(event);
+      }}
       CellRendererComponent={ListCell}
       renderItem={({ item, index }) => (
         <View className={rowClass(rows, index === 0, index === lastIndex)}>

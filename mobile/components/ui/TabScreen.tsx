@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { Animated, type ScrollViewProps, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { gradients } from '@/constants/theme';
@@ -34,18 +34,26 @@ function TabFrame(props: HeaderProps & { body: Body }): ReactElement {
   const [upper, middle, lower] = gradients[gradient];
 
   // The strip is part of the content, so it slides under the title at the finger's own pace.
-  const band = stats && (
-    <Band colors={[middle, lower]}>
-      <Animated.View
-        style={{
-          paddingHorizontal: 16,
-          paddingBottom: 20,
-          opacity: scrolled.interpolate({ inputRange: [0, 120], outputRange: [1, 0], extrapolate: 'clamp' }),
-        }}
-      >
-        <StatStrip stats={stats} />
-      </Animated.View>
-    </Band>
+  const band = useMemo(
+    () =>
+      stats && (
+        <Band colors={[middle, lower]}>
+          <Animated.View
+            style={{
+              paddingHorizontal: 16,
+              paddingBottom: 20,
+              opacity: scrolled.interpolate({
+                inputRange: [0, 120],
+                outputRange: [1, 0],
+                extrapolate: 'clamp',
+              }),
+            }}
+          >
+            <StatStrip stats={stats} />
+          </Animated.View>
+        </Band>
+      ),
+    [stats, middle, lower, scrolled],
   );
 
   return (

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 import { type ColorName, type fonts, MAX_TEXT_SCALE } from '@/constants/theme';
 import { addedTextScale } from '@/services/device/textScale';
@@ -34,7 +34,7 @@ interface Props extends TextProps {
   weight?: keyof typeof WEIGHTS;
 }
 
-export function Text(props: Props): ReactElement {
+export const Text = memo(function Text(props: Props): ReactElement {
   const { variant = 'body', tone, weight, className = '', maxFontSizeMultiplier, style, ...rest } = props;
   const base = VARIANTS[variant];
   const most = maxFontSizeMultiplier ?? Math.min(MAX_TEXT_SCALE, Math.max(1.25, LARGEST_SIZE / base.size));
@@ -47,4 +47,4 @@ export function Text(props: Props): ReactElement {
       {...rest}
     />
   );
-}
+});
