@@ -4,17 +4,20 @@ import { AppState } from 'react-native';
 const HANDOVER_MS = 2000;
 
 const openErrands = new Set<symbol>();
-let lastErrandEndedAt = -Infinity;
+let handoverEndsAt = -Infinity;
 
 /** Runs something that shows another app (texting, camera, sharing), so that coming back does not lock ours. */
-export async function runErrand<Result>(errand: () => Promise<Result>): Promise<Result> {
+export async function runErrand<Result>(
+  errand: () => Promise<Result>,
+  handoverMs = HANDOVER_MS,
+): Promise<Result> {
   const open = Symbol();
   openErrands.add(open);
   try {
     return await errand();
   } finally {
     openErrands.delete(open);
-    lastErrandEndedAt = Date.now();
+    handoverEndsAt = Date.now() + handoverMs;
   }
 }
 
@@ -32,7 +35,7 @@ export function onReturn(listener: (absence: { ms: number; onErrand: boolean }) 
   const subscription = AppState.addEventListener('change', (state) => {
     const now = Date.now();
     if (state === 'background') {
-      left ??= { at: now, onErrand: openErrands.size > 0 || now - lastErrandEndedAt < HANDOVER_MS };
+      left ??= { at: now, onErrand: openErrands.size > 0 || now < handoverEndsAt };
     } else if (state === 'active' && left) {
       const { at, onErrand } = left;
       left = null;

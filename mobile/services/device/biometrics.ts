@@ -16,7 +16,8 @@ export async function hasBiometrics(): Promise<boolean> {
 export async function askToUnlock(promptMessage: string): Promise<UnlockOutcome> {
   try {
     // Android asks for the passcode on a screen of its own, which sends this app to the background.
-    const result = await runErrand(() => authenticateAsync({ promptMessage }));
+    // The prompt answers once it has gone, so leaving just after it is no errand.
+    const result = await runErrand(() => authenticateAsync({ promptMessage }), 0);
     if (result.success) return 'passed';
     return UNAVAILABLE.has(result.error) ? 'unavailable' : 'refused';
   } catch {
