@@ -115,3 +115,20 @@ test('a half-typed parent, sign-up or import is not dropped without a question',
   await answer(secondPage, 'Keep editing');
   await expect(field(secondPage, 'Ministry name')).toHaveValue('Hillside Youth');
 });
+
+for (const [path, name] of [
+  ['/students', 'Ava Reyes'],
+  ['/parents', 'Ana Reyes'],
+] as const) {
+  test(`the browser’s Back button returns to a reloaded ${path} as it was left`, async ({ page, admin }) => {
+    await admin.call('students.create', { body: { firstName: 'Ava', lastName: 'Reyes' } });
+    await admin.call('parents.create', { body: { firstName: 'Ana', lastName: 'Reyes' } });
+    await openAs(page, admin, path);
+    await page.getByRole('searchbox').fill('rey');
+    await page.getByText(name).click();
+    await expect(page).toHaveURL(new RegExp(`${path}/.+`));
+    await pressBack(page);
+    await expect(page.getByRole('searchbox')).toHaveValue('rey');
+    await expect(page).toHaveURL(`${admin.url}/app${path}`);
+  });
+}

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { useBirthdayNotifications } from '@/hooks/useBirthdayNotifications';
+import { useFirstHistoryEntry } from '@/hooks/useFirstHistoryEntry';
 import { useMe } from '@/hooks/useMe';
 import { reportCrashesAs } from '@/services/device/crashReports';
 import { reopenDraft } from '@/stores/studentDraft';
@@ -12,6 +13,7 @@ export function SignedInServices(): null {
     return () => reportCrashesAs(null);
   }, [id]);
   useBirthdayNotifications();
+  useFirstHistoryEntry();
   useEffect(reopenDraft, []);
   return null;
 }
