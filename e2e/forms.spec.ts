@@ -97,8 +97,12 @@ test('a half-typed parent, sign-up or import is not dropped without a question',
   const parentName = page.getByRole('dialog').getByRole('textbox', { name: 'First name' });
   await parentName.fill('Maria');
   await button(page, 'Close').click();
-  await button(page, 'Keep editing').click();
+  // At once, while the sheet is still on its way down.
+  await button(page, 'Keep editing').dispatchEvent('click');
+  await page.waitForTimeout(1000);
+  await expect(button(page, 'Keep editing')).toBeHidden();
   await expect(parentName).toHaveValue('Maria');
+  await expect(parentName).toBeInViewport();
 
   await openAs(page, admin, '/more');
   await button(page, 'Import').click();

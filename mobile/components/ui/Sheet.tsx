@@ -56,6 +56,8 @@ export function Sheet({ open, onClose, title, footer, tall, children }: SheetPro
   const { t } = useTranslation();
   const sheet = useRef<BottomSheetModal>(null);
   const shown = useRef(false);
+  const closing = useRef(false);
+  const [reopenings, setReopenings] = useState(0);
   const { width, height } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
   const keyboard = useKeyboardHeight();
@@ -67,14 +69,19 @@ export function Sheet({ open, onClose, title, footer, tall, children }: SheetPro
     if (open === shown.current) return;
     shown.current = open;
     Keyboard.dismiss();
+    closing.current ||= !open;
     if (open) sheet.current?.present();
     else sheet.current?.dismiss();
-  }, [open]);
+  }, [open, reopenings]);
 
   const onDismiss = (): void => {
+    const asked = closing.current;
+    closing.current = false;
     if (!shown.current) return;
     shown.current = false;
-    onClose();
+    // A sheet on its way down cannot be stopped, so one that was opened meanwhile comes up again now.
+    if (asked) setReopenings((count) => count + 1);
+    else onClose();
   };
 
   // With little room, as above a keyboard, none is spent on showing the screen behind.
