@@ -1,7 +1,6 @@
 import { firstSeenOn } from '../attendance/history';
 import type { SeatedStudent } from '../attendance/snapshot';
 import { ageOn } from '../calendar/birthdays';
-import { isoDay } from '../calendar/days';
 import { dayOf } from '../calendar/zones';
 import type { Contact } from '../contract/care';
 import { byId } from '../memo';
@@ -66,16 +65,16 @@ export const FIELDS = {
     label: 'First seen',
     section: 'attendance',
     kind: 'date',
-    read: (student, { snapshot, today }) => isoDay(firstSeenOn(snapshot, student, today)),
+    read: (student, { snapshot, today, dateOf }) => dateOf(firstSeenOn(snapshot, student, today)),
   },
   lastAttendedOn: {
     label: 'Last attended',
     section: 'attendance',
     within: 'series',
     kind: 'date',
-    read: ({ seat }, { history }) => {
+    read: ({ seat }, { history, dateOf }) => {
       const visit = history.lastVisit(seat);
-      return visit && isoDay(visit.day);
+      return visit && dateOf(visit.day);
     },
   },
   timesAttended: {
@@ -128,7 +127,7 @@ export const FIELDS = {
     total: 'blank',
     read: (student, scope) => {
       const contact = lastContact(student, scope);
-      return contact ? isoDay(dayOf(contact.createdAt, scope.snapshot.ministry.timeZone)) : null;
+      return contact ? scope.dateOf(dayOf(contact.createdAt, scope.snapshot.ministry.timeZone)) : null;
     },
   },
   lastContactedBy: {

@@ -1,6 +1,6 @@
 import { type DayRange, historyOf } from '../attendance/history';
 import type { SeatedStudent, Snapshot } from '../attendance/snapshot';
-import { type Day, parseDay, windowStart } from '../calendar/days';
+import { type Day, isoDay, parseDay, windowStart } from '../calendar/days';
 import { invalid, notFound } from '../contract/refusal';
 import {
   type Cell,
@@ -9,7 +9,7 @@ import {
   type ReportColumn,
   type ReportOptions,
 } from '../contract/reports';
-import { byId } from '../memo';
+import { byId, memoById } from '../memo';
 import { columnsFor } from './columns';
 import { READY_LAYOUTS } from './layouts';
 
@@ -41,7 +41,8 @@ export function sheetOf(
   if (range.from > range.to) throw invalid('The range must not end before it starts', 'from');
   if (seriesId && !byId(snapshot.series).has(seriesId)) throw notFound('series');
 
-  const scope = { snapshot, students, today, range, history: historyOf(snapshot, today, seriesId) };
+  const history = historyOf(snapshot, today, seriesId);
+  const scope = { snapshot, students, today, range, history, dateOf: memoById(isoDay) };
   const columns = columnsFor(fields, scope);
   if (columns.length * students.length > MOST_CELLS) {
     throw invalid(

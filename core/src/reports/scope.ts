@@ -12,6 +12,8 @@ export interface Scope {
   range: DayRange;
   /** Of the chosen series, or of all. */
   history: History;
+  /** `isoDay`, remembered: rows share few dates, and writing one costs more than reading the rest of a row's counts. */
+  dateOf: (day: Day) => string;
 }
 
 /** How a column's values are written. A `tick` is yes or no; a `mark` is a visit or a blank. */
