@@ -120,14 +120,14 @@ export class Tour {
     }
     await page.locator('button:visible, [role=tab]:visible').first().waitFor();
 
+    // A tap can leave a sheet open or a form changed.
+    if (taps.length > 0) this.signedIn = false;
     for (const tap of taps) {
       await this.settle();
       const name = /^\/.+\/$/.test(tap) ? new RegExp(tap.slice(1, -1)) : tap;
       const control = page.getByLabel(name, { exact: true }).or(page.getByText(name, { exact: true }));
       await control.filter({ visible: true }).last().click();
     }
-    // A tap can leave a sheet open or a form changed.
-    if (taps.length > 0) this.signedIn = false;
   }
 
   /** Waits until every request is answered, and the page has stopped changing. */
