@@ -22,7 +22,9 @@ export function memo<Key extends object, Value>(compute: (key: Key) => Value): (
 }
 
 /** Remembers what a pure function gave for each id, for as long as the function that this returns lives. */
-export function memoById<Id extends string | number | null, Value>(compute: (id: Id) => Value): (id: Id) => Value {
+export function memoById<Id extends string | number | null, Value>(
+  compute: (id: Id) => Value,
+): (id: Id) => Value {
   return remembering(new Map<Id, Value>(), compute);
 }
 

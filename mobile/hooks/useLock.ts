@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useLayoutEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { t } from '@/lib/i18n';
 import { forgetErrands, onReturn } from '@/services/device/away';
@@ -21,7 +21,8 @@ interface Lock {
 export function useLock(): Lock {
   const [locked, setLocked] = useState<Lock['locked']>(() => usesFingerprint() && 'atLaunch');
 
-  useEffect(forgetErrands, []);
+  // Ahead of the lock screen's effect, whose prompt is an errand.
+  useLayoutEffect(forgetErrands, []);
   useEffect(
     () =>
       onReturn(({ ms, onErrand }) => {

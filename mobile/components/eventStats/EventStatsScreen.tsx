@@ -21,6 +21,7 @@ import { useCan, useMinistry } from '@/hooks/useMe';
 import { useOnline } from '@/hooks/useOnline';
 import { sameRoll, useOwnCount } from '@/hooks/useOwnCount';
 import { useEventStats } from '@/hooks/useStats';
+import { useStudents } from '@/hooks/useStudents';
 import { formatDayAndTime } from '@/lib/dates';
 import { openNames } from '@/lib/nameLinks';
 import { EventSplits } from './EventSplits';
@@ -30,10 +31,12 @@ export function EventStatsScreen({ eventId }: { eventId: string }): ReactElement
   const { t } = useTranslation();
   const { timeZone } = useMinistry();
   const mayEdit = useCan('manageEvents');
-  const event = useEvent(eventId).data;
+  const found = useEvent(eventId);
+  const event = found.data;
   const query = useEventStats(eventId);
   const online = useOnline();
-  const marks = useMarks(eventId);
+  // What the phone counts from is refreshed with the server's figures, or losing the signal would turn them back.
+  const sources = [query, found, useMarks(eventId), useStudents()];
   const counted = useOwnCount(eventId, !online || query.error ? event : undefined);
   // The server's last figures know a past event's grades, so they stand until the roll has moved on.
   const ownCount = counted && query.data && sameRoll(counted, query.data) ? undefined : counted;
@@ -78,7 +81,7 @@ export function EventStatsScreen({ eventId }: { eventId: string }): ReactElement
           { icon: ShieldCheck, label: t('trends.event.ratio'), value: stats.ratio, onPress: openStaff },
         ]
       }
-      onRefresh={() => Promise.all([query.refetch(), marks.refetch()])}
+      onRefresh={() => Promise.all(sources.map(({ refetch }) => refetch()))}
       bottomBar={
         event && (
           <BottomBar>

@@ -9,7 +9,7 @@ import { attempt } from '@/stores/attempt';
 import { confirmDelete, toast } from '@/stores/overlays';
 import { save } from '@/stores/writes';
 
-/** Ends a repeating event here. Only events still to come, with no student or guest marked, are offered. */
+/** Ends a repeating event here. Only events still to come, with no marks that this phone knows of, are offered. */
 export function DeleteLater({ event }: { event: MinistryEvent }): ReactElement | null {
   const { t } = useTranslation();
   const hasMarks = useHasMarks();
