@@ -1,4 +1,5 @@
 import type { ImportReview, Problem } from '../contract/imports';
+import { inFigures } from '../contract/limits';
 import { IMPORT_LIMITS } from './limits';
 
 /** A list that only counts what comes after its limit: a grid read the wrong way has a problem in every cell. */
@@ -23,7 +24,7 @@ class Listing {
 
   /** A sentence about those that are not listed, if any. */
   rest(what: string): string[] {
-    const [listed, more] = [this.items.length, this.more].map((count) => count.toLocaleString('en-US'));
+    const [listed, more] = [this.items.length, this.more].map(inFigures);
     return this.more > 0 ? [`Only the first ${listed} ${what} are listed, and not ${more} more.`] : [];
   }
 }

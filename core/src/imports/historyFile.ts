@@ -1,5 +1,5 @@
 import type { Day } from '../calendar/days';
-import { LIMITS } from '../contract/limits';
+import { inFigures, LIMITS } from '../contract/limits';
 import { IMPORT_LIMITS } from './limits';
 import { invalid, type Refusal } from '../contract/refusal';
 import { FIRST_GRADE, LAST_GRADE } from '../people/grades';
@@ -33,10 +33,7 @@ export interface FileEvent extends When {
 }
 
 const tooMany = (things: string, most: number): Refusal =>
-  invalid(
-    `One import can hold at most ${most.toLocaleString('en-US')} ${things}. Split the file by year.`,
-    'file',
-  );
+  invalid(`One import can hold at most ${inFigures(most)} ${things}. Split the file by year.`, 'file');
 
 const IDENTITY: Field[] = ['firstName', 'lastName', 'name', 'studentId', 'birthDate'];
 

@@ -1,7 +1,7 @@
 import { ageOn } from '../calendar/birthdays';
 import { schoolYearOf } from '../calendar/days';
 import type { OrderRead } from '../contract/imports';
-import { LIMITS } from '../contract/limits';
+import { inFigures, LIMITS } from '../contract/limits';
 import { IMPORT_LIMITS } from './limits';
 import { invalid } from '../contract/refusal';
 import type { Gender } from '../contract/values';
@@ -151,7 +151,7 @@ export async function readRoster(table: Table, setting: Setting): Promise<Roster
     );
   if (table.rows.length > IMPORT_LIMITS.people)
     throw invalid(
-      `A roster can have at most ${IMPORT_LIMITS.people.toLocaleString('en-US')} rows. Split the file.`,
+      `A roster can have at most ${inFigures(IMPORT_LIMITS.people)} rows. Split the file.`,
       'file',
     );
   const findings = new Findings();

@@ -1,6 +1,7 @@
 import { type DayRange, historyOf } from '../attendance/history';
 import type { SeatedStudent, Snapshot } from '../attendance/snapshot';
 import { type Day, isoDay, parseDay, windowStart } from '../calendar/days';
+import { inFigures } from '../contract/limits';
 import { invalid, notFound } from '../contract/refusal';
 import {
   type Cell,
@@ -46,7 +47,7 @@ export function sheetOf(
   const columns = columnsFor(fields, scope);
   if (columns.length * students.length > MOST_CELLS) {
     throw invalid(
-      `A report holds at most ${MOST_CELLS.toLocaleString('en-US')} cells. Choose a shorter range or fewer students`,
+      `A report holds at most ${inFigures(MOST_CELLS)} cells. Choose a shorter range or fewer students`,
       'fields',
     );
   }

@@ -12,7 +12,7 @@ export interface Scope {
   range: DayRange;
   /** Of the chosen series, or of all. */
   history: History;
-  /** `isoDay`, remembered: rows share few dates, and writing one costs more than reading the rest of a row's counts. */
+  /** `isoDay`, remembered: a long report's rows share few dates. */
   dateOf: (day: Day) => string;
 }
 
